@@ -1,0 +1,5 @@
+export { colors, withOpacity, type ColorName } from './colors';
+export { fontAssets, fontFamilies } from './fonts';
+export { borderWidths, durationsMs, iconSizes, opacities, radii, sizes, spacing } from './layout';
+export { shadows } from './shadows';
+export { MAX_FONT_SCALE, typography, type TextVariant } from './typography';
