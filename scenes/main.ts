@@ -1,0 +1,17 @@
+/** The entry point of every page: starts the scene that `<body data-scene>` names. */
+import './engine/page.css';
+
+import { postEvent } from './bridge/pageBridge';
+
+/** Each function builds its scene and subscribes to commands before it returns. */
+const START_FUNCTIONS: Record<string, () => void> = {};
+
+window.addEventListener('error', (event) => postEvent({ type: 'scene.failed', message: event.message }));
+
+const sceneName = document.body.dataset.scene ?? '';
+const startScene = START_FUNCTIONS[sceneName];
+if (startScene === undefined) {
+  throw new Error(`data-scene "${sceneName}" is not a key of START_FUNCTIONS`);
+}
+startScene();
+postEvent({ type: 'scene.ready' });
