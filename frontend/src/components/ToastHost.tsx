@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, iconSizes, radii, shadows, sizes, spacing } from '../theme';
+import type { ToastTone } from '../utils/toast';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const TONE_ICONS: Record<ToastTone, IconName> = {
+  success: 'checkmark-circle',
+  error: 'alert-circle',
+  info: 'information-circle',
+};
+
+function renderToast(tone: ToastTone, params: ToastConfigParams<unknown>): ReactElement | null {
+  // The library keeps a hidden toast mounted off screen, where screen readers would still reach its text.
+  if (!params.isVisible) {
+    return null;
+  }
+  const isError = tone === 'error';
+  return (
+    <Pressable role="alert" onPress={params.onPress} style={[styles.toast, isError && styles.error]}>
+      <Icon name={TONE_ICONS[tone]} size={iconSizes.xl} color={isError ? 'white' : 'accentOnDark'} />
+      <View style={styles.text}>
+        <AppText variant="label" color="white">
+          {params.text1}
+        </AppText>
+        {params.text2 !== undefined && (
+          <AppText variant="small" color="white">
+            {params.text2}
+          </AppText>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (params) => renderToast('success', params),
+  error: (params) => renderToast('error', params),
+  info: (params) => renderToast('info', params),
+};
+
+/** Renders the toasts of `showToast`. Mount it once, after BottomSheetModalProvider, so that it covers sheets. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // The offset keeps the header's buttons reachable while a toast is visible.
+  return <Toast config={toastConfig} topOffset={insets.top + sizes.stackHeader + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: sizes.button,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: sizes.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.heading,
+    ...shadows.raised,
+  },
+  error: { backgroundColor: colors.danger },
+  text: { flex: 1 },
+});
