@@ -16,7 +16,7 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', pressed: 'primaryPressed', content: 'surface' },
   secondary: { background: 'surface', pressed: 'fill', content: 'heading', border: 'borderEmphasis' },
   tint: { background: 'primaryTint', pressed: 'primaryBorder', content: 'primary' },
-  danger: { background: 'danger', pressed: 'dangerPressed', content: 'white' },
+  danger: { background: 'danger', pressed: 'dangerPressed', content: 'surface' },
   success: { background: 'surface', pressed: 'fill', content: 'success', border: 'success' },
   dark: { background: 'heading', pressed: 'text', content: 'surface' },
   light: { background: 'surface', pressed: 'border', content: 'primary' },

@@ -22,13 +22,13 @@ function renderToast(tone: ToastTone, params: ToastConfigParams<unknown>): React
   const isError = tone === 'error';
   return (
     <Pressable role="alert" onPress={params.onPress} style={[styles.toast, isError && styles.error]}>
-      <Icon name={TONE_ICONS[tone]} size={iconSizes.xl} color={isError ? 'white' : 'accentOnDark'} />
+      <Icon name={TONE_ICONS[tone]} size={iconSizes.xl} color={isError ? 'surface' : 'accentOnDark'} />
       <View style={styles.text}>
-        <AppText variant="label" color="white">
+        <AppText variant="label" color="surface">
           {params.text1}
         </AppText>
         {params.text2 !== undefined && (
-          <AppText variant="small" color="white">
+          <AppText variant="small" color="surface">
             {params.text2}
           </AppText>
         )}
