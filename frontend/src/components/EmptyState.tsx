@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -26,7 +27,7 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ art, title, body, action, secondaryAction, style }: EmptyStateProps): ReactElement {
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight } = useSafeAreaFrame();
   const artHeight = Math.max(MIN_ART_HEIGHT, Math.min(ART_HEIGHT, windowHeight - RESERVED_HEIGHT));
   return (
     <View style={[styles.container, style]}>
