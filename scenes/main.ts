@@ -2,9 +2,14 @@
 import './engine/page.css';
 
 import { postEvent } from './bridge/pageBridge';
+import { startBusyRoad } from './busy-road';
+import { startHorseshoes } from './horseshoes';
 
 /** Each function builds its scene and subscribes to commands before it returns. */
-const START_FUNCTIONS: Record<string, () => void> = {};
+const START_FUNCTIONS: Record<string, () => void> = {
+  busy_road: startBusyRoad,
+  horseshoes: startHorseshoes,
+};
 
 window.addEventListener('error', (event) => postEvent({ type: 'scene.failed', message: event.message }));
 

@@ -1,9 +1,12 @@
 /** The messages between the app and a scene page. The app imports this file, so it must not import three.js. */
 import type { CityCommand, CityEvent } from '../city/protocol';
+import type { GameCommand, GameEvent } from '../games/protocol';
 
 /** A command travels from the app to the page; an event travels from the page to the app. */
 interface SceneProtocols {
   city: { command: CityCommand; event: CityEvent };
+  busy_road: { command: GameCommand; event: GameEvent };
+  horseshoes: { command: GameCommand; event: GameEvent };
 }
 
 export type SceneName = keyof SceneProtocols;
