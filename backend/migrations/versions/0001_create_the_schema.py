@@ -1,0 +1,384 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", "deleted", name="userstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+    )
+    op.create_index(
+        "ix_users_suspended", "users", ["id"], unique=False, postgresql_where=sa.text("status = 'suspended'")
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("initiator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["initiator_id"], ["users.id"], name=op.f("fk_conversations_initiator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("member_ids", name=op.f("uq_conversations_member_ids")),
+    )
+    op.create_index(
+        op.f("ix_conversations_initiator_id_created_at"), "conversations", ["initiator_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "likes",
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("verdict", sa.Enum("hot", "not", name="verdict", native_enum=False, length=32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_likes_from_id")),
+        sa.ForeignKeyConstraint(["to_id"], ["users.id"], name=op.f("fk_likes_to_id")),
+        sa.PrimaryKeyConstraint("from_id", "to_id", name=op.f("pk_likes")),
+    )
+    op.create_index(
+        op.f("ix_likes_to_id_created_at_from_id"), "likes", ["to_id", "created_at", "from_id"], unique=False
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_a", sa.Uuid(), nullable=False),
+        sa.Column("user_b", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_a < user_b", name=op.f("ck_matches_ordered_pair")),
+        sa.ForeignKeyConstraint(["user_a"], ["users.id"], name=op.f("fk_matches_user_a")),
+        sa.ForeignKeyConstraint(["user_b"], ["users.id"], name=op.f("fk_matches_user_b")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("user_a", "user_b", name=op.f("uq_matches_user_a_user_b")),
+    )
+    op.create_index(op.f("ix_matches_user_b"), "matches", ["user_b"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "usage",
+            sa.Enum("unattached", "profile", "message", name="mediausage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_media_unattached", "media", ["created_at"], unique=False, postgresql_where=sa.text("usage = 'unattached'")
+    )
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("gender", sa.Enum("man", "woman", name="gender", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "seeking",
+            postgresql.ARRAY(sa.Enum("man", "woman", name="gender", native_enum=False, length=32)),
+            nullable=False,
+        ),
+        sa.Column(
+            "leaning",
+            sa.Enum(
+                "republican",
+                "libertarian",
+                "conservative",
+                "independent",
+                "other",
+                name="leaning",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "religion",
+            sa.Enum(
+                "protestant",
+                "catholic",
+                "orthodox",
+                "latter_day_saint",
+                "other_christian",
+                "jewish",
+                "muslim",
+                "hindu",
+                "buddhist",
+                "spiritual",
+                "not_religious",
+                "other",
+                "undisclosed",
+                name="religion",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "education",
+            sa.Enum(
+                "high_school",
+                "trade_school",
+                "some_college",
+                "associate",
+                "bachelor",
+                "master",
+                "doctorate",
+                "undisclosed",
+                name="education",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "hobbies",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "baking",
+                    "barbecue",
+                    "baseball",
+                    "basketball",
+                    "bible_study",
+                    "board_games",
+                    "boating",
+                    "camping",
+                    "cars",
+                    "coffee",
+                    "cooking",
+                    "country_music",
+                    "crafts",
+                    "cycling",
+                    "dancing",
+                    "dogs",
+                    "farming",
+                    "fishing",
+                    "fitness",
+                    "football",
+                    "gardening",
+                    "golf",
+                    "hiking",
+                    "history",
+                    "horses",
+                    "hunting",
+                    "live_music",
+                    "motorcycles",
+                    "movies",
+                    "painting",
+                    "photography",
+                    "politics",
+                    "reading",
+                    "running",
+                    "shooting",
+                    "singing",
+                    "skiing",
+                    "travel",
+                    "volunteering",
+                    "woodworking",
+                    name="hobby",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("geohash5", sa.String(length=5), nullable=True),
+        sa.Column("location_change_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hide_visits", sa.Boolean(), nullable=False),
+        sa.Column("hide_profile", sa.Boolean(), nullable=False),
+        sa.Column("is_under_review", sa.Boolean(), nullable=False),
+        sa.Column("hidden_photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("promotion_tier", sa.Integer(), nullable=False),
+        sa.Column("promotion_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan", sa.Enum("d7", "m1", "m3", "m6", "m12", name="plan", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("store", "paypal", name="subscriptionsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "grace", "cancelled", "expired", name="subscriptionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("original_tx_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint("original_tx_id", name=op.f("uq_subscriptions_original_tx_id")),
+    )
+    op.create_index(op.f("ix_subscriptions_period_end"), "subscriptions", ["period_end"], unique=False)
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_id", sa.Uuid(), nullable=False),
+        sa.Column("visited_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["visited_id"], ["users.id"], name=op.f("fk_visits_visited_id")),
+        sa.ForeignKeyConstraint(["visitor_id"], ["users.id"], name=op.f("fk_visits_visitor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+    )
+    op.create_index(op.f("ix_visits_visited_id_at_id"), "visits", ["visited_id", "at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_visits_visitor_id_visited_id_at"), "visits", ["visitor_id", "visited_id", "at"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "sticker", "gif", "image", "gift", "call", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("media_width", sa.Integer(), nullable=True),
+        sa.Column("media_height", sa.Integer(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["media_key"], ["media.key"], name=op.f("fk_messages_media_key"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence_number", name=op.f("uq_messages_conversation_id_sequence_number")
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        "ix_messages_media_key",
+        "messages",
+        ["media_key"],
+        unique=False,
+        postgresql_where=sa.text("media_key IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False)
+    op.create_index(
+        "ix_messages_unread", "messages", ["conversation_id"], unique=False, postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.create_table(
+        "participants",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("other_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("has_written", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_read_only", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_participants_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["other_id"], ["users.id"], name=op.f("fk_participants_other_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_participants_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "other_id", name=op.f("pk_participants")),
+        sa.UniqueConstraint("conversation_id", "user_id", name=op.f("uq_participants_conversation_id_user_id")),
+    )
+    op.create_index(
+        "ix_participants_unread",
+        "participants",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_participants_user_id_last_message_at_conversation_id"),
+        "participants",
+        ["user_id", "last_message_at", "conversation_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_participants_user_id_last_message_at_conversation_id"), table_name="participants")
+    op.drop_index("ix_participants_unread", table_name="participants", postgresql_where=sa.text("unread_count > 0"))
+    op.drop_table("participants")
+    op.drop_index("ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(op.f("ix_messages_sender_id_sent_at"), table_name="messages")
+    op.drop_index("ix_messages_media_key", table_name="messages", postgresql_where=sa.text("media_key IS NOT NULL"))
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_visits_visitor_id_visited_id_at"), table_name="visits")
+    op.drop_index(op.f("ix_visits_visited_id_at_id"), table_name="visits")
+    op.drop_table("visits")
+    op.drop_index(op.f("ix_subscriptions_period_end"), table_name="subscriptions")
+    op.drop_table("subscriptions")
+    op.drop_table("profiles")
+    op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'"))
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_matches_user_b"), table_name="matches")
+    op.drop_table("matches")
+    op.drop_index(op.f("ix_likes_to_id_created_at_from_id"), table_name="likes")
+    op.drop_table("likes")
+    op.drop_index(op.f("ix_conversations_initiator_id_created_at"), table_name="conversations")
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("status = 'suspended'"))
+    op.drop_table("users")

@@ -1,0 +1,21 @@
+"""What an entry point hands to the server."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Protocol
+
+from limits.aio.storage import Storage
+
+from porchlight.core.broker import EventBroker
+
+
+class Clock(Protocol):
+    def now(self) -> datetime:
+        """Return the current time in UTC."""
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock
+    broker: EventBroker
+    rate_limit_storage: Storage

@@ -1,0 +1,37 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from porchlight.models.base import Base, PrimaryId, UserId
+
+
+class UserStatus(StrEnum):
+    ACTIVE = auto()
+    SUSPENDED = auto()
+    DELETED = auto()
+
+
+class User(Base):
+    """An account. Deletion keeps the row, without `auth_subject`, because messages refer to it."""
+
+    __tablename__ = "users"
+    __table_args__ = (Index("ix_users_suspended", "id", postgresql_where=text("status = 'suspended'")),)
+
+    id: Mapped[PrimaryId]
+    auth_subject: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[datetime]
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    is_moderator: Mapped[bool] = mapped_column(default=False)
+
+
+class AuthSession(Base):
+    """A signed-in device. Its token is valid only while this row exists."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
