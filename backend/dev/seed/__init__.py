@@ -1,0 +1,18 @@
+"""Fictional data for development. Each feature's function receives the members' ids by display name."""
+
+from sqlalchemy import exists, select
+
+from dev.seed.conversations import seed_conversations
+from dev.seed.members import seed_members
+from dev.stand_ins import StandIns
+from porchlight.core.context import Context
+from porchlight.models.users import User
+
+
+async def seed_database(context: Context, stand_ins: StandIns) -> None:
+    """Fill the database, unless it has members already."""
+    async with context.database.read() as session:
+        if await session.scalar(select(exists(User))):
+            return
+    user_ids = await seed_members(context, stand_ins)
+    await seed_conversations(context, user_ids)

@@ -1,0 +1,42 @@
+"""Runs the jobs. Every other file of this package is one: it defines `INTERVAL` and an idempotent `run_job`."""
+
+import importlib
+import pkgutil
+import zlib
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import func, select
+
+from porchlight import jobs
+from porchlight.core.context import Context
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    interval: timedelta
+    run: Callable[[Context], Awaitable[None]]
+
+
+def list_jobs() -> list[Job]:
+    names = [info.name for info in pkgutil.iter_modules(jobs.__path__, f"{jobs.__name__}.") if info.name != __name__]
+    modules = [importlib.import_module(name) for name in names]
+    return [Job(module.__name__, module.INTERVAL, module.run_job) for module in modules]
+
+
+async def run_exclusively(context: Context, job: Job) -> None:
+    """Run `job` unless another worker is running it."""
+    async with context.database.begin() as session:
+        if await session.scalar(select(func.pg_try_advisory_xact_lock(zlib.crc32(job.name.encode())))):
+            await job.run(context)
+
+
+def create_scheduler(context: Context) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    for job in list_jobs():
+        seconds = job.interval.total_seconds()
+        scheduler.add_job(run_exclusively, "interval", args=[context, job], name=job.name, seconds=seconds)
+    return scheduler

@@ -1,0 +1,52 @@
+"""The production entry point: the `porchlight` command."""
+
+import argparse
+import sys
+
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from porchlight.adapters.factory import create_adapters
+from porchlight.app import create_app
+from porchlight.core.config import DatabaseSettings, Settings
+from porchlight.core.database import run_migrations
+from porchlight.core.logging import configure_logging
+from porchlight.core.server import UVICORN_OPTIONS
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, create_adapters(settings))
+
+
+def run_server(settings: Settings) -> None:
+    uvicorn.run(
+        "porchlight.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.worker_count,
+        **UVICORN_OPTIONS,
+    )
+
+
+def format_settings_errors(error: ValidationError) -> str:
+    lines = [f"{'.'.join(map(str, item['loc'])).upper() or 'Settings'}: {item['msg']}" for item in error.errors()]
+    return "\n".join(lines)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="porchlight")
+    commands = parser.add_subparsers(dest="command", required=True)
+    commands.add_parser("serve", help="run the server")
+    commands.add_parser("migrate", help="upgrade the database to the newest revision")
+    arguments = parser.parse_args()
+    try:
+        if arguments.command == "serve":
+            run_server(Settings())
+        elif arguments.command == "migrate":
+            run_migrations(DatabaseSettings())
+    except ValidationError as error:
+        sys.exit(format_settings_errors(error))

@@ -1,0 +1,82 @@
+"""Reads of a member's inbox. Each one is limited to the conversations that the member may see."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, literal_column, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.core.errors import NotFoundError
+from porchlight.models.conversations import Conversation, Message, Participant
+from porchlight.models.likes import Match
+from porchlight.models.profiles import Profile
+from porchlight.modules.conversations.responses import build_summary
+from porchlight.modules.conversations.schemas import ConversationSummary, InboxFilter
+from porchlight.modules.members.account import Member
+from porchlight.modules.visibility.queries import is_unobstructed
+
+_IS_UNOBSTRUCTED = is_unobstructed(Participant.user_id, Participant.other_id)
+_IS_MATCH = exists().where(
+    Match.user_a == func.least(Participant.user_id, Participant.other_id),
+    Match.user_b == func.greatest(Participant.user_id, Participant.other_id),
+)
+# The bound is a literal so that a prepared statement can use the partial index `ix_participants_unread`.
+_IS_UNREAD = Participant.unread_count > literal_column("0")
+_IS_LAST_MESSAGE = and_(
+    Message.conversation_id == Conversation.id, Message.sequence_number == Conversation.last_sequence_number
+)
+
+FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
+    InboxFilter.ALL: true(),
+    InboxFilter.UNREAD: _IS_UNREAD,
+    InboxFilter.MATCHES: _IS_MATCH,
+    InboxFilter.NEW_PEOPLE: and_(~Participant.has_written, ~_IS_MATCH),
+}
+
+# The columns are the positional arguments of `build_summary`.
+SELECT_SUMMARIES = (
+    select(Participant, Profile, Message, _IS_MATCH)
+    .select_from(Participant)
+    .join(Conversation, Conversation.id == Participant.conversation_id)
+    .join(Message, _IS_LAST_MESSAGE)
+    .outerjoin(Profile, Profile.user_id == Participant.other_id)
+    .where(_IS_UNOBSTRUCTED)
+)
+_SELECT_SUMMARY = SELECT_SUMMARIES.where(
+    Participant.user_id == bindparam("viewer_id"), Participant.other_id == bindparam("other_id")
+)
+_SELECT_PARTICIPANT = select(Participant).where(
+    Participant.user_id == bindparam("viewer_id"),
+    Participant.conversation_id == bindparam("conversation_id"),
+    _IS_UNOBSTRUCTED,
+)
+_COUNT_UNREAD_MESSAGES = select(func.coalesce(func.sum(Participant.unread_count), 0)).where(
+    Participant.user_id == bindparam("viewer_id"), _IS_UNREAD, ~Participant.is_muted, _IS_UNOBSTRUCTED
+)
+
+
+async def find_summary(
+    session: AsyncSession, viewer: Member, other_id: UUID, now: datetime
+) -> ConversationSummary | None:
+    row = (await session.execute(_SELECT_SUMMARY, {"viewer_id": viewer.id, "other_id": other_id})).one_or_none()
+    return None if row is None else build_summary(*row, viewer=viewer, now=now)
+
+
+async def get_summary(session: AsyncSession, viewer: Member, other_id: UUID, now: datetime) -> ConversationSummary:
+    summary = await find_summary(session, viewer, other_id, now)
+    if summary is None:
+        raise NotFoundError("conversation")
+    return summary
+
+
+async def get_participant(session: AsyncSession, viewer_id: UUID, conversation_id: UUID) -> Participant:
+    """Return the viewer's side of `conversation_id`, or raise `NotFoundError`."""
+    parameters = {"viewer_id": viewer_id, "conversation_id": conversation_id}
+    participant = await session.scalar(_SELECT_PARTICIPANT, parameters)
+    if participant is None:
+        raise NotFoundError("conversation")
+    return participant
+
+
+async def count_unread_messages(session: AsyncSession, viewer_id: UUID) -> int:
+    return (await session.execute(_COUNT_UNREAD_MESSAGES, {"viewer_id": viewer_id})).scalar_one()

@@ -1,0 +1,150 @@
+"""Writes to a conversation, for messages, gifts and calls. The caller holds the pair's lock."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, tuple_, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.core.errors import ApiError, ErrorCode
+from porchlight.core.quotas import enforce_quota
+from porchlight.models.conversations import Conversation, Message, Participant
+from porchlight.models.media import Media
+from porchlight.modules.conversations.inbox_queries import find_summary
+from porchlight.modules.conversations.responses import build_chat_message
+from porchlight.modules.conversations.schemas import MessageNewEvent
+from porchlight.modules.members.account import Member
+from porchlight.modules.members.queries import lock_pair
+from porchlight.modules.visibility.queries import get_visible_profile
+from porchlight.policies.messaging import NEW_ACCOUNT_CONTACT_QUOTA, MessageKind, is_new_account
+
+
+@dataclass(frozen=True)
+class MessageDelivery:
+    """The `message.new` event of each member, to pass to `publish_message` after the commit."""
+
+    events_by_user_id: dict[UUID, MessageNewEvent]
+
+
+async def lock_correspondents(
+    session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
+) -> tuple[Member, Member]:
+    """Lock the pair and return the sender and the recipient. Call `check_can_write` before adding a message."""
+    return await lock_pair(session, sender_id, recipient_id, now, requires_visibility=False)
+
+
+async def check_can_write(session: AsyncSession, sender: Member, recipient_id: UUID, now: datetime) -> None:
+    """Raise unless `sender` may continue or start a conversation with `recipient_id`."""
+    participant = await session.get(Participant, (sender.id, recipient_id))
+    if participant is not None:
+        if participant.is_read_only:
+            raise ApiError(409, ErrorCode.CONVERSATION_READ_ONLY, "conversation is read-only until the pair matches")
+        return
+    await get_visible_profile(session, sender.id, recipient_id)
+    if sender.profile.is_under_review:
+        raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a member under review cannot start a conversation")
+    if is_new_account(sender.user.created_at, now):
+        await enforce_quota(
+            session,
+            NEW_ACCOUNT_CONTACT_QUOTA,
+            used_at=Conversation.created_at,
+            where=Conversation.initiator_id == sender.id,
+            code=ErrorCode.CONTACT_LIMIT_REACHED,
+            now=now,
+        )
+
+
+async def find_sent_message(
+    session: AsyncSession, sender_id: UUID, recipient_id: UUID, client_id: UUID
+) -> Message | None:
+    """Return the message that an earlier send with `client_id` stored, which must be to the same recipient."""
+    message = await session.scalar(
+        select(Message).where(Message.sender_id == sender_id, Message.client_id == client_id)
+    )
+    if message is None:
+        return None
+    conversation = await session.get_one(Conversation, message.conversation_id)
+    if recipient_id not in conversation.member_ids:
+        raise ApiError(409, ErrorCode.CONFLICT, f"clientId={client_id} was used for another recipient")
+    return message
+
+
+async def append_message(
+    session: AsyncSession,
+    *,
+    sender_id: UUID,
+    recipient_id: UUID,
+    client_id: UUID,
+    kind: MessageKind,
+    body: str,
+    now: datetime,
+    media: Media | None = None,
+) -> Message:
+    """Store the pair's next message, creating their conversation if it is the first."""
+    conversation = await _get_or_create_conversation(session, sender_id, recipient_id, now)
+    conversation.last_sequence_number += 1
+    conversation.last_message_at = now
+    message = Message(
+        conversation_id=conversation.id,
+        sequence_number=conversation.last_sequence_number,
+        sender_id=sender_id,
+        client_id=client_id,
+        kind=kind,
+        body=body,
+        media_key=media.key if media else None,
+        media_width=media.width if media else None,
+        media_height=media.height if media else None,
+        sent_at=now,
+    )
+    session.add(message)
+    for participant in await session.scalars(select(Participant).where(Participant.conversation_id == conversation.id)):
+        participant.last_message_at = now
+        if participant.user_id == sender_id:
+            participant.has_written = True
+        else:
+            participant.unread_count += 1
+    await session.flush()
+    return message
+
+
+async def _get_or_create_conversation(
+    session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
+) -> Conversation:
+    member_ids = sorted([sender_id, recipient_id])
+    conversation = await session.scalar(select(Conversation).where(Conversation.member_ids == member_ids))
+    if conversation is not None:
+        return conversation
+    conversation = Conversation(
+        id=uuid4(),
+        member_ids=member_ids,
+        initiator_id=sender_id,
+        created_at=now,
+        last_message_at=now,
+        last_sequence_number=0,
+    )
+    session.add(conversation)
+    await session.flush()
+    for user_id, other_id in (member_ids, reversed(member_ids)):
+        session.add(
+            Participant(user_id=user_id, other_id=other_id, conversation_id=conversation.id, last_message_at=now)
+        )
+    return conversation
+
+
+async def build_delivery(
+    session: AsyncSession, message: Message, sender: Member, recipient: Member, now: datetime
+) -> MessageDelivery:
+    """Return the events for `message`. A member who cannot see the conversation gets none."""
+    events_by_user_id = {}
+    for viewer, other in ((sender, recipient), (recipient, sender)):
+        if summary := await find_summary(session, viewer, other.id, now):
+            chat_message = build_chat_message(message, viewer)
+            events_by_user_id[viewer.id] = MessageNewEvent(message=chat_message, conversation=summary)
+    return MessageDelivery(events_by_user_id)
+
+
+async def set_read_only(session: AsyncSession, first_id: UUID, second_id: UUID, is_read_only: bool) -> None:
+    """Close or reopen the pair's conversation, if they have one."""
+    is_pair = tuple_(Participant.user_id, Participant.other_id).in_([(first_id, second_id), (second_id, first_id)])
+    await session.execute(update(Participant).where(is_pair).values(is_read_only=is_read_only))

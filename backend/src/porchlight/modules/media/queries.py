@@ -1,0 +1,26 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.core.errors import ApiError, ErrorCode
+from porchlight.models.media import Media, MediaUsage
+
+
+async def attach_media(
+    session: AsyncSession, owner_id: UUID, keys: Collection[UUID], usage: MediaUsage
+) -> Sequence[Media]:
+    """Mark the uploads `keys` as used for `usage`. Each must belong to `owner_id` and have no other usage."""
+    is_attachable = Media.usage.in_([MediaUsage.UNATTACHED, usage])
+    statement = update(Media).where(Media.key.in_(keys), Media.owner_id == owner_id, is_attachable).values(usage=usage)
+    attached_media = (await session.scalars(statement.returning(Media))).all()
+    missing_keys = set(keys) - {media.key for media in attached_media}
+    if missing_keys:
+        key_list = ", ".join(sorted(map(str, missing_keys)))
+        raise ApiError(422, ErrorCode.MEDIA_UNAVAILABLE, f"not an available upload of this member: {key_list}")
+    return attached_media
+
+
+async def delete_media(session: AsyncSession, keys: Collection[UUID]) -> None:
+    await session.execute(delete(Media).where(Media.key.in_(keys)))

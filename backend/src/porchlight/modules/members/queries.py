@@ -1,0 +1,57 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.core.errors import NotFoundError
+from porchlight.models.profiles import Profile
+from porchlight.models.subscriptions import Subscription
+from porchlight.models.users import User
+from porchlight.modules.members.account import Account, Member, build_account, require_member
+from porchlight.modules.visibility.queries import is_reachable, is_visible
+
+SELECT_ACCOUNTS = (
+    select(User, Profile, Subscription)
+    .outerjoin(Profile, Profile.user_id == User.id)
+    .outerjoin(Subscription, Subscription.user_id == User.id)
+)
+
+
+async def lock_users(session: AsyncSession, *user_ids: UUID) -> None:
+    """Serialize the writes that involve these users until the transaction ends. The id order prevents deadlocks."""
+    await session.execute(
+        select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update(key_share=True)
+    )
+
+
+async def get_account(session: AsyncSession, user_id: UUID, now: datetime) -> Account:
+    row = (await session.execute(SELECT_ACCOUNTS.where(User.id == user_id))).one_or_none()
+    if row is None:
+        raise NotFoundError("member")
+    user, profile, subscription = row
+    return build_account(user, profile, subscription, now)
+
+
+async def lock_account(session: AsyncSession, user_id: UUID, now: datetime) -> Account:
+    """Lock `user_id` and return the account as it is under the lock, with rows that `session` can change."""
+    await lock_users(session, user_id)
+    return await get_account(session, user_id, now)
+
+
+async def lock_pair(
+    session: AsyncSession, actor_id: UUID, target_id: UUID, now: datetime, *, requires_visibility: bool = True
+) -> tuple[Member, Member]:
+    """Lock two members for a write by the actor, and return the actor and the target as they are under the lock.
+
+    Raises `NotFoundError` if the target is the actor, or is not visible (without `requires_visibility`: not reachable).
+    """
+    await lock_users(session, actor_id, target_id)
+    actor = require_member(await get_account(session, actor_id, now))
+    is_allowed = is_visible(actor_id) if requires_visibility else is_reachable(actor_id)
+    statement = SELECT_ACCOUNTS.where(Profile.user_id == target_id, Profile.user_id != actor_id, is_allowed)
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        raise NotFoundError("member")
+    user, profile, subscription = row
+    return actor, require_member(build_account(user, profile, subscription, now))

@@ -1,0 +1,80 @@
+"""Decides whether a viewer may see or reach another member.
+
+The three `is_...` conditions apply to a statement that selects from `Profile`. From widest to narrowest:
+
+- `is_reachable`: shared spaces (rooms, the city) and existing conversations.
+- `is_visible`: a profile, its photos, likes, visits and a first contact.
+- `is_listed`: lists of strangers (Discover, Swipe, leaderboards).
+"""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, literal_column, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from porchlight.core.errors import NotFoundError
+from porchlight.models.blocks import Block
+from porchlight.models.conversations import Participant
+from porchlight.models.likes import Like, Verdict
+from porchlight.models.profiles import Profile
+from porchlight.models.users import User
+from porchlight.models.visits import Visit
+
+UserIdExpression = UUID | SQLColumnExpression[UUID]
+
+# Aliases keep the subqueries from correlating with the same tables in the enclosing statement.
+_block = aliased(Block)
+_like = aliased(Like)
+_participant = aliased(Participant)
+_user = aliased(User)
+_visit = aliased(Visit)
+
+
+def is_unobstructed(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
+    """Neither has blocked the other, and the member is not suspended. Unlike the rest, it admits a deleted member."""
+    # The status is a literal so that a prepared statement can use the partial index `ix_users_suspended`.
+    is_suspended = _user.status == literal_column("'suspended'")
+    return and_(
+        ~exists().where(_block.blocker_id == viewer_id, _block.blocked_id == member_id).correlate_except(_block),
+        ~exists().where(_block.blocker_id == member_id, _block.blocked_id == viewer_id).correlate_except(_block),
+        ~exists().where(_user.id == member_id, is_suspended).correlate_except(_user),
+    )
+
+
+def is_reachable(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    return is_unobstructed(viewer_id, Profile.user_id)
+
+
+def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """A hidden member is visible only to those they have liked, visited or have a conversation with."""
+    has_revealed_self = or_(
+        exists()
+        .where(_like.from_id == Profile.user_id, _like.to_id == viewer_id, _like.verdict == Verdict.HOT)
+        .correlate_except(_like),
+        exists().where(_visit.visitor_id == Profile.user_id, _visit.visited_id == viewer_id).correlate_except(_visit),
+        exists()
+        .where(_participant.user_id == Profile.user_id, _participant.other_id == viewer_id)
+        .correlate_except(_participant),
+    )
+    is_shown = and_(~Profile.is_under_review, or_(~Profile.hide_profile, has_revealed_self))
+    return and_(is_reachable(viewer_id), or_(Profile.user_id == viewer_id, is_shown))
+
+
+def is_listed(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    return and_(is_reachable(viewer_id), ~Profile.is_under_review, ~Profile.hide_profile)
+
+
+def get_visible_photo_keys(profile: Profile) -> list[UUID]:
+    """Return the photos of `profile` that other members may see."""
+    if profile.is_under_review:
+        return []
+    return [key for key in profile.photo_keys if key not in profile.hidden_photo_keys]
+
+
+async def get_visible_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -> Profile:
+    """Return the profile of `member_id`, or raise `NotFoundError` if it is missing or not visible."""
+    profile = await session.scalar(select(Profile).where(Profile.user_id == member_id, is_visible(viewer_id)))
+    if profile is None:
+        raise NotFoundError("member")
+    return profile

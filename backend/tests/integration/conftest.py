@@ -1,0 +1,140 @@
+"""Each test gets its own app, on a real HTTP server and a PostgreSQL database built by the migrations."""
+
+from datetime import timedelta
+from functools import partial
+from uuid import UUID, uuid4
+
+import pytest
+from sqlalchemy import event
+
+from dev.app import create_dev_app
+from dev.database import create_database, drop_database, replace_database_name
+from dev.settings import DevSettings
+from dev.snapshot import restore_snapshot, take_snapshot
+from dev.stand_ins import StandIns
+from porchlight.core.database import Database
+from porchlight.jobs.scheduler import list_jobs
+from porchlight.models.blocks import Block
+from tests.support.members import MemberClient, create_client
+from tests.support.server import SharedServer
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    database_url = replace_database_name(DevSettings().database_url, f"porchlight_test_{uuid4().hex[:12]}")
+    settings = DevSettings(database_url=database_url)
+    await create_database(settings)
+    yield database_url
+    await drop_database(settings)
+
+
+@pytest.fixture(scope="session")
+async def reset_database(database_url):
+    """A function that restores the rows that the migrations left."""
+    database = Database(DevSettings(database_url=database_url))
+    yield partial(restore_snapshot, database, await take_snapshot(database))
+    await database.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+async def shared_server():
+    async with SharedServer().run() as server:
+        yield server
+
+
+@pytest.fixture
+def settings(database_url):
+    """Override this fixture in a test file to change a setting."""
+    return DevSettings(database_url=database_url, redis_url=None)
+
+
+@pytest.fixture
+def stand_ins():
+    return StandIns()
+
+
+@pytest.fixture
+async def app(settings, stand_ins, shared_server, reset_database):
+    await reset_database()
+    shared_server.app = create_dev_app(settings, stand_ins)
+    yield shared_server.app
+    await shared_server.wait_until_idle()
+    await shared_server.app.state.context.database.engine.dispose()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def server_url(app, shared_server):
+    return shared_server.url
+
+
+@pytest.fixture
+async def anonymous_client(server_url):
+    async with create_client(server_url) as client:
+        yield client
+
+
+@pytest.fixture
+async def create_member(server_url, anonymous_client):
+    """A function that takes the fields of `dev.members.MemberTemplate` and returns a `MemberClient`."""
+    members = []
+
+    async def create(**fields):
+        credentials = (await anonymous_client.post("/dev/members", json=fields)).raise_for_status().json()
+        token = credentials["token"]
+        member = MemberClient(credentials["userId"], token, server_url, create_client(server_url, token))
+        members.append(member)
+        return member
+
+    yield create
+    for member in members:
+        await member.close()
+
+
+@pytest.fixture
+def advance_clock(stand_ins):
+    """A function that takes the arguments of `timedelta`. It runs no job."""
+    return lambda **duration: stand_ins.clock.advance(timedelta(**duration))
+
+
+@pytest.fixture
+def run_jobs(context):
+    async def run():
+        for job in list_jobs():
+            await job.run(context)
+
+    return run
+
+
+@pytest.fixture
+def insert_rows(context):
+    async def add_rows(*rows):
+        async with context.database.begin() as session:
+            session.add_all(rows)
+
+    return add_rows
+
+
+@pytest.fixture
+def create_block(context, insert_rows):
+    async def create(blocker, blocked):
+        blocker_id, blocked_id = UUID(blocker.user_id), UUID(blocked.user_id)
+        await insert_rows(Block(blocker_id=blocker_id, blocked_id=blocked_id, created_at=context.now()))
+
+    return create
+
+
+@pytest.fixture
+def executed_statements(context):
+    """The SQL that the app has run. Clear the list before the request that the test measures."""
+    statements = []
+
+    @event.listens_for(context.database.engine.sync_engine, "before_cursor_execute")
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    return statements

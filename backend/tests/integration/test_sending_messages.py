@@ -1,0 +1,204 @@
+import asyncio
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import pytest
+
+from porchlight.models.conversations import Message
+from porchlight.modules.conversations.queries import append_message
+from porchlight.policies.messaging import FREE_MESSAGE_QUOTA, NEW_ACCOUNT_CONTACT_QUOTA, MessageKind
+from tests.support.responses import get_items
+
+
+@pytest.fixture
+async def sender(create_member):
+    return await create_member()
+
+
+@pytest.fixture
+async def recipient(create_member):
+    return await create_member()
+
+
+@pytest.fixture
+def use_message_quota(context):
+    """A function that leaves `sender` one message short of the free quota."""
+
+    async def store_messages(sender, recipient):
+        async with context.database.begin() as session:
+            message = await append_message(
+                session,
+                sender_id=UUID(sender.user_id),
+                recipient_id=UUID(recipient.user_id),
+                client_id=uuid4(),
+                kind=MessageKind.TEXT,
+                body="Hello",
+                now=context.now(),
+            )
+            fields = {"conversation_id": message.conversation_id, "sender_id": message.sender_id, "kind": message.kind}
+            for index in range(1, FREE_MESSAGE_QUOTA.count - 1):
+                session.add(
+                    Message(**fields, sequence_number=-index, client_id=uuid4(), body="Hi", sent_at=context.now())
+                )
+
+    return store_messages
+
+
+async def list_bodies(member, conversation_id):
+    return [item["body"] for item in get_items(await member.client.get(f"/conversations/{conversation_id}/messages"))]
+
+
+async def test_recipient_receives_message_live(sender, recipient):
+    socket = await recipient.connect()
+
+    await sender.send_message(recipient, "Good evening")
+
+    assert (await socket.receive("message.new"))["message"]["body"] == "Good evening"
+
+
+async def test_resend_repeats_acknowledgement_of_stored_message(sender, recipient):
+    client_id = str(uuid4())
+
+    first_message = await sender.send_message(recipient, clientId=client_id)
+    second_message = await sender.send_message(recipient, clientId=client_id)
+
+    assert second_message == first_message
+    assert await list_bodies(recipient, first_message["conversationId"]) == ["Hello"]
+
+
+async def test_client_id_cannot_be_reused_for_another_recipient(sender, recipient, create_member):
+    client_id = str(uuid4())
+    await sender.send_message(recipient, clientId=client_id)
+
+    event = await sender.send_message(await create_member(), clientId=client_id)
+
+    assert event["error"]["code"] == "conflict"
+
+
+async def test_simultaneous_first_messages_share_one_gapless_conversation(sender, recipient):
+    async def send_messages(author, addressee):
+        for _ in range(5):
+            await author.send_message(addressee)
+
+    await asyncio.gather(send_messages(sender, recipient), send_messages(recipient, sender))
+
+    [conversation] = get_items(await sender.client.get("/conversations"))
+    messages = get_items(await sender.client.get(f"/conversations/{conversation['id']}/messages"))
+    assert [message["sequenceNumber"] for message in messages] == list(range(10, 0, -1))
+
+
+async def test_length_limit_counts_code_points(sender, recipient):
+    message = await sender.send_message(recipient, "🌻" * 2000)
+
+    assert message["body"] == "🌻" * 2000
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"body": "x" * 2001},
+        {"body": " \n "},
+        {"body": "a\x00b"},
+        {"kind": "gift", "body": "rose"},
+        {"kind": "gif", "body": "https://example.com/a.gif"},
+        {"kind": "image"},
+    ],
+)
+async def test_invalid_content_is_refused_with_its_client_id(sender, recipient, fields):
+    client_id = str(uuid4())
+
+    event = await sender.send_message(recipient, clientId=client_id, **fields)
+
+    assert (event["error"]["code"], event["clientId"]) == ("invalid_request", client_id)
+
+
+async def test_member_cannot_message_self(sender):
+    assert (await sender.send_message(sender))["error"]["code"] == "not_found"
+
+
+async def test_message_to_blocker_is_refused_as_missing(sender, recipient, create_block):
+    await sender.send_message(recipient)
+    await create_block(recipient, sender)
+
+    assert (await sender.send_message(recipient))["error"]["code"] == "not_found"
+
+
+async def test_stranger_cannot_message_hidden_member(sender, create_member):
+    hidden_member = await create_member(is_upgraded=True, hide_profile=True)
+
+    assert (await sender.send_message(hidden_member))["error"]["code"] == "not_found"
+
+
+async def test_hidden_member_can_be_answered(sender, create_member):
+    hidden_member = await create_member(is_upgraded=True, hide_profile=True)
+    await hidden_member.send_message(sender)
+
+    assert (await sender.send_message(hidden_member))["sequenceNumber"] == 2
+
+
+async def test_free_member_cannot_send_image(sender, recipient):
+    event = await sender.send_message(recipient, "", kind="image", mediaKey=str(uuid4()))
+
+    assert event["error"]["code"] == "upgrade_required"
+
+
+async def test_image_of_another_member_cannot_be_sent(recipient, create_member):
+    sender = await create_member(is_upgraded=True)
+    [photo_key] = (await recipient.get_me())["profile"]["photoKeys"]
+
+    event = await sender.send_message(recipient, "", kind="image", mediaKey=photo_key)
+
+    assert event["error"]["code"] == "media_unavailable"
+
+
+async def test_message_over_free_quota_is_refused_with_available_time(sender, recipient, use_message_quota, context):
+    await use_message_quota(sender, recipient)
+    last_allowed_message = await sender.send_message(recipient)
+
+    error = (await sender.send_message(recipient))["error"]
+
+    assert last_allowed_message["body"] == "Hello"
+    assert error["code"] == "message_limit_reached"
+    assert datetime.fromisoformat(error["details"]["availableAt"]) - context.now() > timedelta(hours=23)
+
+
+async def test_refused_message_is_delivered_once_on_next_day(sender, recipient, use_message_quota, advance_clock):
+    await use_message_quota(sender, recipient)
+    await sender.send_message(recipient)
+    client_id = str(uuid4())
+    await sender.send_message(recipient, "Number 301", clientId=client_id)
+    advance_clock(days=1)
+
+    message = await sender.send_message(recipient, "Number 301", clientId=client_id)
+
+    assert (await list_bodies(recipient, message["conversationId"])).count("Number 301") == 1
+
+
+async def test_upgraded_member_has_no_message_quota(recipient, create_member, use_message_quota):
+    sender = await create_member(is_upgraded=True)
+    await use_message_quota(sender, recipient)
+    await sender.send_message(recipient)
+
+    assert (await sender.send_message(recipient, "Number 301"))["body"] == "Number 301"
+
+
+async def test_contact_quota_of_new_account_refuses_only_new_people(create_member):
+    sender = await create_member(account_age_days=1)
+    contacts = [await create_member() for _ in range(NEW_ACCOUNT_CONTACT_QUOTA.count)]
+    for contact in contacts:
+        await sender.send_message(contact)
+
+    refusal = await sender.send_message(await create_member())
+    message = await sender.send_message(contacts[-1])
+
+    assert refusal["error"]["code"] == "contact_limit_reached"
+    assert message["sequenceNumber"] == 2
+
+
+async def test_payment_request_warns_only_its_recipient(sender, recipient):
+    socket = await recipient.connect()
+
+    sent_message = await sender.send_message(recipient, "Could you wire me $400?")
+
+    assert not sent_message["hasScamWarning"]
+    assert (await socket.receive("message.new"))["message"]["hasScamWarning"]

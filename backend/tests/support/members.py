@@ -1,0 +1,50 @@
+from dataclasses import dataclass, field
+from uuid import uuid4
+
+import httpx
+
+from tests.support.sockets import Socket
+
+
+def create_client(server_url, token=None):
+    headers = {"Authorization": f"Bearer {token}"} if token else {}
+    # The server speaks plain HTTP, and loading certificates would take longer than most tests.
+    return httpx.AsyncClient(base_url=server_url, headers=headers, verify=False, trust_env=False, timeout=30)
+
+
+@dataclass
+class MemberClient:
+    """A signed-in member, as a client of the running server."""
+
+    user_id: str
+    token: str
+    server_url: str
+    client: httpx.AsyncClient
+    sockets: list[Socket] = field(default_factory=list)
+
+    async def connect(self):
+        """Open one more authenticated socket."""
+        socket = await Socket.open(self.server_url)
+        self.sockets.append(socket)
+        await socket.authenticate(self.token)
+        return socket
+
+    async def get_socket(self):
+        return self.sockets[-1] if self.sockets else await self.connect()
+
+    async def get_me(self):
+        return (await self.client.get("/me")).raise_for_status().json()
+
+    async def send_message(self, recipient, body="Hello", **fields):
+        """Send a direct message and return its acknowledgement's `message`, or the `error` event."""
+        socket = await self.get_socket()
+        event = {"clientId": str(uuid4()), "recipientId": recipient.user_id, "kind": "text", "body": body, **fields}
+        await socket.send("message.send", **event)
+        if errors := await socket.drain("error"):
+            return errors[-1]
+        return (await socket.drain("message.new"))[-1]["message"]
+
+    async def close(self):
+        for socket in self.sockets:
+            await socket.close()
+        await self.client.aclose()

@@ -1,0 +1,34 @@
+import asyncio
+import socket
+from contextlib import asynccontextmanager
+
+import uvicorn
+
+from porchlight.core.server import UVICORN_OPTIONS
+
+
+class SharedServer:
+    """One uvicorn server for the test run, which serves each test's own `app`. A restart would take 200 ms a test."""
+
+    def __init__(self):
+        self.app = None
+        self._listener = socket.create_server(("127.0.0.1", 0))
+        self._listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        self.url = f"http://127.0.0.1:{self._listener.getsockname()[1]}"
+        config = uvicorn.Config(self._call_app, interface="asgi3", lifespan="off", **UVICORN_OPTIONS)
+        self._server = uvicorn.Server(config)
+
+    async def _call_app(self, scope, receive, send):
+        await self.app(scope, receive, send)
+
+    @asynccontextmanager
+    async def run(self):
+        task = asyncio.create_task(self._server.serve([self._listener]))
+        yield self
+        self._server.should_exit = True
+        await task
+
+    async def wait_until_idle(self):
+        """Wait for every request and socket handler, disconnect handlers included."""
+        async with asyncio.timeout(10):
+            await asyncio.gather(*self._server.server_state.tasks, return_exceptions=True)
