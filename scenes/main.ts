@@ -3,11 +3,13 @@ import './engine/page.css';
 
 import { postEvent } from './bridge/pageBridge';
 import { startBusyRoad } from './busy-road';
+import { startCity } from './city';
 import { startHorseshoes } from './horseshoes';
 
 /** Each function builds its scene and subscribes to commands before it returns. */
 const START_FUNCTIONS: Record<string, () => void> = {
   busy_road: startBusyRoad,
+  city: startCity,
   horseshoes: startHorseshoes,
 };
 

@@ -20,8 +20,8 @@ export type CityCommand =
   | { type: 'members'; members: CityMember[] }
   | { type: 'positions'; positions: (GroundPoint & { userId: string })[] }
   | { type: 'bubble'; bubbleId: string; userId: string; body: string }
-  /** The heights, in points, that the app's own controls cover. */
-  | { type: 'insets'; top: number; bottom: number };
+  /** The height, in points, that the app's composer covers. */
+  | { type: 'insets'; bottom: number };
 
 export type CityEvent =
   | { type: 'entered' }
