@@ -16,7 +16,7 @@ const APP_LAYERS = [
   ['utils'],
 ];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/src/test-utils/**'];
-const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/i';
+const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i';
 
 const NON_PRODUCTION_IMPORTS = [
   { regex: '(^|/)dev(/|$)', message: 'Only dev/ and tests may import dev/.' },

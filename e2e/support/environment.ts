@@ -1,0 +1,20 @@
+import path from 'node:path';
+
+const DEFAULT_DATABASE_URL = 'postgresql://postgres:postgres@127.0.0.1:5432/porchlight_dev';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** The port of the web export. Each worker's server takes one of the following ports. */
+export const WEB_PORT = Number(process.env.E2E_PORT ?? 8400);
+export const WEB_URL = `http://localhost:${WEB_PORT}`;
+
+export function getApiPort(workerIndex: number): number {
+  return WEB_PORT + 1 + workerIndex;
+}
+
+/** Returns the address of a temporary database on the PostgreSQL server of DATABASE_URL. */
+export function getDatabaseUrl(apiPort: number): string {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname = `/porchlight_e2e_${apiPort}`;
+  return url.href;
+}

@@ -1,0 +1,108 @@
+import { test as baseTest, expect, type APIRequestContext, type BrowserContext, type Page } from '@playwright/test';
+
+import { WEB_URL } from './environment';
+import type { Member, MemberFields } from './member';
+import { startServer, type Server } from './server';
+
+type Credentials = Omit<Member, 'api'>;
+
+interface TestFixtures {
+  /** Calls the API without a session, and throws unless the response is a success. */
+  api: APIRequestContext;
+  createMember(fields?: MemberFields): Promise<Member>;
+  /** Loads the dev seed and returns its test logins. Call it before creating any other member. */
+  loadSeed(): Promise<{ freeMember: Member; upgradedMember: Member; moderator: Member }>;
+  /** Opens the app on a device of its own, signed in as `member` if one is given. A reload restarts the app. */
+  openApp(member?: Member): Promise<Page>;
+  advanceClock(seconds: number): Promise<void>;
+  connectMember(credentials: Credentials): Promise<Member>;
+}
+
+/** Each worker has its own server, and each test starts with no members and the system time. */
+export const test = baseTest.extend<TestFixtures, { server: Server }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
+    async ({}, use, { parallelIndex }) => {
+      const server = await startServer(parallelIndex);
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 150_000 },
+  ],
+
+  api: [
+    async ({ playwright, server }, use) => {
+      const api = await playwright.request.newContext({ baseURL: server.url, failOnStatusCode: true });
+      await api.post('/dev/reset', { data: {} });
+      await use(api);
+      await api.dispose();
+    },
+    { auto: true },
+  ],
+
+  connectMember: async ({ playwright, server }, use) => {
+    const contexts: APIRequestContext[] = [];
+    await use(async (credentials) => {
+      const extraHTTPHeaders = { Authorization: `Bearer ${credentials.token}` };
+      const api = await playwright.request.newContext({
+        baseURL: server.url,
+        failOnStatusCode: true,
+        extraHTTPHeaders,
+      });
+      contexts.push(api);
+      return { ...credentials, api };
+    });
+    await Promise.all(contexts.map((context) => context.dispose()));
+  },
+
+  createMember: async ({ api, connectMember }, use) => {
+    await use(async (fields = {}) => connectMember(await (await api.post('/dev/members', { data: fields })).json()));
+  },
+
+  loadSeed: async ({ api, connectMember }, use) => {
+    async function signIn({ userId }: { userId: string }): Promise<Member> {
+      return connectMember(await (await api.post('/dev/sessions', { data: { userId } })).json());
+    }
+    await use(async () => {
+      await api.post('/dev/reset', { data: { isSeeded: true }, timeout: 120_000 });
+      const { items } = await (await api.get('/dev/logins')).json();
+      return {
+        freeMember: await signIn(items[0]),
+        upgradedMember: await signIn(items[1]),
+        moderator: await signIn(items[2]),
+      };
+    });
+  },
+
+  openApp: async ({ browser, server }, use) => {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+    await use(async (member) => {
+      const origins = [{ origin: WEB_URL, localStorage: [{ name: 'apiUrl', value: server.url }] }];
+      const context = await browser.newContext({ storageState: { cookies: [], origins } });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      if (member) {
+        // Only on the first load, so that a sign-out outlasts a reload.
+        await page.addInitScript((token) => {
+          if (window !== window.top || sessionStorage.getItem('isTokenSupplied')) return;
+          sessionStorage.setItem('isTokenSupplied', 'true');
+          sessionStorage.setItem('sessionToken', token);
+        }, member.token);
+      }
+      await page.goto('/');
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  advanceClock: async ({ api }, use) => {
+    await use(async (seconds) => {
+      await api.post('/dev/clock', { data: { seconds } });
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from './environment';
+
+const MAX_CAPTURE_COUNT = 8;
+const CAPTURE_INTERVAL_MS = 300;
+
+/** Writes screenshots/<width>x<height>/<name>.png once images have loaded and the page has stopped changing. */
+export async function captureScreenshot(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize();
+  const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', `${viewport?.width}x${viewport?.height}`, `${name}.png`);
+  let previousImage: Buffer = Buffer.alloc(0);
+  let captureCount = 0;
+
+  // A page with an endless animation never settles, so the number of captures is bounded.
+  async function captureAndCompare(): Promise<boolean> {
+    const image = await page.screenshot({ path: outputPath });
+    const isUnchanged = image.equals(previousImage);
+    previousImage = image;
+    captureCount += 1;
+    return isUnchanged || captureCount >= MAX_CAPTURE_COUNT;
+  }
+
+  await expect.poll(captureAndCompare, { intervals: [CAPTURE_INTERVAL_MS], timeout: 60_000 }).toBe(true);
+}

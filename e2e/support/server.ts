@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { getApiPort, getDatabaseUrl, ROOT_DIRECTORY } from './environment';
+
+const START_TIMEOUT_MS = 120_000;
+
+export interface Server {
+  url: string;
+  stop(): Promise<void>;
+}
+
+async function isHealthy(url: string): Promise<boolean> {
+  const response = await fetch(`${url}/health`).catch(() => null);
+  return response?.ok ?? false;
+}
+
+/** Starts a dev server on a database of its own, which it drops when it stops. */
+export async function startServer(workerIndex: number): Promise<Server> {
+  const port = getApiPort(workerIndex);
+  const url = `http://localhost:${port}`;
+  if (await isHealthy(url)) throw new Error(`port=${port} is in use: set E2E_PORT to the start of a free range`);
+
+  const serverProcess = spawn(
+    'poetry',
+    ['-C', 'backend', 'run', 'python', '-m', 'dev', '--no-seed', '--drop-database'],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, PORT: String(port), DATABASE_URL: getDatabaseUrl(port) },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  const exit = once(serverProcess, 'exit');
+  const hasSettled = async () => serverProcess.exitCode !== null || (await isHealthy(url));
+  await expect.poll(hasSettled, { timeout: START_TIMEOUT_MS, intervals: [250] }).toBe(true);
+  if (serverProcess.exitCode !== null) throw new Error(`the dev server exited with code=${serverProcess.exitCode}`);
+
+  return {
+    url,
+    async stop() {
+      serverProcess.kill('SIGINT');
+      await exit;
+    },
+  };
+}

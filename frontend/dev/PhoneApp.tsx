@@ -1,0 +1,31 @@
+import { registerDevMenuItems } from 'expo-dev-client';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Modal } from 'react-native';
+
+import { App } from '../src/App';
+import { initializeApp } from '../src/initializeApp';
+import { DevMenu } from './menu/DevMenu';
+import { createPhoneServices } from './services/createPhoneServices';
+
+void initializeApp(createPhoneServices());
+
+/** The menu opens from Expo's developer menu, so that it covers no control of the app. */
+export default function PhoneApp(): ReactElement {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = () => setIsMenuOpen(false);
+
+  useEffect(() => {
+    void registerDevMenuItems([
+      { name: 'Porchlight dev menu', shouldCollapse: true, callback: () => setIsMenuOpen(true) },
+    ]);
+  }, []);
+
+  return (
+    <>
+      <App />
+      <Modal visible={isMenuOpen} animationType="slide" presentationStyle="pageSheet" onRequestClose={closeMenu}>
+        <DevMenu onClose={closeMenu} />
+      </Modal>
+    </>
+  );
+}

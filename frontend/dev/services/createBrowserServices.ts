@@ -1,0 +1,39 @@
+import { TextInput } from 'react-native';
+
+import { openWebSocket } from '../../src/services/device/openWebSocket';
+import type { KeyValueStorage, LocalFile, Services } from '../../src/services/services';
+import { showToast } from '../../src/utils/toast';
+import { PreviewSafeAreaProvider } from '../preview/PreviewSafeAreaProvider';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createTokenStorage } from './createTokenStorage';
+import { getDevApiUrl } from './devApiUrl';
+
+// Each tab has its own sessionStorage, which makes it a device of its own.
+const tabStorage: KeyValueStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
+};
+
+async function createUploadBody({ uri, name, type }: LocalFile): Promise<FormData> {
+  const content = await (await fetch(uri)).blob();
+  const body = new FormData();
+  body.append('file', new File([content], name, { type }));
+  return body;
+}
+
+export function createBrowserServices(): Services {
+  return {
+    // End-to-end tests point one export at several servers through localStorage.
+    apiUrl: localStorage.getItem('apiUrl') ?? getDevApiUrl(location.hostname),
+    storage: tabStorage,
+    tokenStorage: createTokenStorage(tabStorage),
+    openSocket: openWebSocket,
+    createUploadBody,
+    openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
+    DatePicker: BrowserDatePicker,
+    SafeAreaProvider: PreviewSafeAreaProvider,
+    SheetTextInput: TextInput,
+  };
+}

@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+
+import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import type { Services } from '../../src/services/services';
+import { getDevApiUrl } from './devApiUrl';
+
+export function createPhoneServices(): Services {
+  const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return { ...createDeviceServices(getDevApiUrl(metroHostname)) };
+}

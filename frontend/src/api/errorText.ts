@@ -1,0 +1,48 @@
+import { differenceInCalendarDays, differenceInSeconds } from 'date-fns';
+
+import { formatShortDate, formatTime } from '../utils/dates';
+import { ApiError, type ApiErrorCode } from './ApiError';
+
+const FALLBACK_TEXT = 'Something went wrong on our end. Please try again.';
+const SHORT_WAIT_SECONDS = 60;
+
+/** The text that members see for each code. A code that is missing here gets `FALLBACK_TEXT`. */
+const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
+  unreachable: 'Porchlight isn’t answering right now. Check your connection and try again.',
+  unauthorized: 'Please sign in again.',
+  upgrade_required: 'This is part of Porchlight Gold.',
+  account_suspended: 'Your account is suspended.',
+  profile_required: 'Finish your profile first.',
+  profile_under_review: 'You can’t do this while your profile is under review.',
+  not_found: 'That’s no longer available.',
+  conflict: 'That changed a moment ago. Please take another look.',
+  payload_too_large: 'That file is too large. Choose a photo under 10 MB.',
+  invalid_request: 'Something in there doesn’t look right. Please check it and try again.',
+  rate_limited: 'You’re going a little fast.',
+
+  underage: 'You must be 18 or older to join Porchlight.',
+  birth_date_locked: 'Contact support to correct your birth date.',
+  media_unavailable: 'That photo is no longer available. Please add it again.',
+  location_limit_reached: 'Your area has changed too many times today.',
+
+  conversation_read_only: 'This conversation is closed.',
+  message_limit_reached: 'You’ve reached today’s message limit.',
+  contact_limit_reached: 'You’ve written to as many new people as a new account can in a day.',
+};
+
+/** Returns "in a minute", "at 9:38 PM", "tomorrow at 9:38 PM" or "on Jan 16 at 9:38 PM". */
+export function formatAvailability(availableAt: string, now = new Date()): string {
+  if (differenceInSeconds(availableAt, now) <= SHORT_WAIT_SECONDS) return 'in a minute';
+  const time = `at ${formatTime(availableAt)}`;
+  const dayCount = differenceInCalendarDays(availableAt, now);
+  if (dayCount === 0) return time;
+  return dayCount === 1 ? `tomorrow ${time}` : `on ${formatShortDate(availableAt, now)} ${time}`;
+}
+
+/** Returns the text that a member sees for anything that was thrown. The text of a limit says when it lifts. */
+export function getErrorText(error: unknown): string {
+  if (!(error instanceof ApiError)) return FALLBACK_TEXT;
+  const text = ERROR_TEXTS[error.code] ?? FALLBACK_TEXT;
+  const { availableAt } = error.details;
+  return availableAt ? `${text} Try again ${formatAvailability(availableAt)}.` : text;
+}

@@ -1,0 +1,107 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Icon, type IconName } from '../components/Icon';
+import { borderWidths, colors, iconSizes, opacities, radii, shadows, sizes, spacing, withOpacity } from '../theme';
+import type { TabParamList } from './routes';
+
+const FADE_HEIGHT = 112;
+/** How far the bar reaches into the bottom safe area. */
+const SAFE_AREA_OVERLAP = 6;
+/** Five labels share the width of the smallest phone. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+const TAB_ICONS: Record<string, IconName> = {
+  Discover: 'compass-outline',
+  Swipe: 'flame-outline',
+  Likes: 'heart-outline',
+  Inbox: 'mail-outline',
+  Community: 'people-outline',
+} satisfies Record<keyof TabParamList, IconName>;
+
+interface TabButtonProps {
+  label: string;
+  badgeCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ label, badgeCount, isSelected, onPress }: TabButtonProps): ReactElement {
+  const color = isSelected ? 'primaryPressed' : 'heading';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <View>
+        <Icon name={TAB_ICONS[label] ?? 'ellipse-outline'} size={iconSizes.xl} color={color} />
+        <Badge count={badgeCount} style={styles.badge} />
+      </View>
+      <AppText
+        variant={isSelected ? 'tabSelected' : 'tab'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+      <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
+    </Pressable>
+  );
+}
+
+/** Floats above the screens, which pad their content by `sizes.tabBarClearance`. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <LinearGradient
+        colors={[withOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
+      <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom - SAFE_AREA_OVERLAP, spacing.md) }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            label={route.name}
+            badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+            isSelected={index === state.index}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT, pointerEvents: 'none' },
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    minHeight: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.xxl,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.borderEmphasis,
+    backgroundColor: colors.tabBar,
+    ...shadows.tabBar,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
+  pressed: { opacity: opacities.pressed },
+  badge: { position: 'absolute', top: -spacing.xs, left: iconSizes.xl - spacing.sm },
+  underline: { width: 36, height: 2.5, borderRadius: radii.full, transform: [{ rotate: '-3deg' }] },
+  selectedUnderline: { backgroundColor: colors.primaryPressed },
+});

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { UnregisteredScreen } from './UnregisteredScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Discover" component={UnregisteredScreen} />
+      <Tab.Screen name="Swipe" component={UnregisteredScreen} />
+      <Tab.Screen name="Likes" component={UnregisteredScreen} />
+      <Tab.Screen name="Inbox" component={UnregisteredScreen} />
+      <Tab.Screen name="Community" component={UnregisteredScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Replaces a tree that threw during rendering with a screen that mounts it again. */
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen edges={['top', 'bottom']}>
+        <EmptyState
+          art="error"
+          title="Something went wrong"
+          body="That’s on us. Your profile and messages are safe."
+          action={{ label: 'Try again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
+        />
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { restoreSession, signOut } from '../../store/sessionStore';
+
+export function UnreachableScreen(): ReactElement {
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function handleRetry(): Promise<void> {
+    setIsRetrying(true);
+    await restoreSession();
+    setIsRetrying(false);
+  }
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <EmptyState
+        art="offline"
+        title="We couldn’t sign you in"
+        body="Porchlight isn’t answering right now. Check your connection and try again."
+        action={{ label: 'Try again', icon: 'refresh', isBusy: isRetrying, onPress: handleRetry }}
+        secondaryAction={{ label: 'Sign out', onPress: signOut }}
+      />
+    </Screen>
+  );
+}

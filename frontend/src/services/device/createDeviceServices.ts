@@ -1,0 +1,36 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { LocalFile, Services } from '../services';
+import { DatePicker } from './DatePicker';
+import { openWebSocket } from './openWebSocket';
+import { tokenStorage } from './tokenStorage';
+
+declare global {
+  interface FormData {
+    /** React Native streams the file at `uri` from disk. */
+    append(name: string, file: LocalFile): void;
+  }
+}
+
+async function createUploadBody({ uri, name, type }: LocalFile): Promise<FormData> {
+  const body = new FormData();
+  body.append('file', { uri, name, type });
+  return body;
+}
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    storage: AsyncStorage,
+    tokenStorage,
+    openSocket: openWebSocket,
+    createUploadBody,
+    openSettings: () => Linking.openSettings(),
+    DatePicker,
+    SafeAreaProvider,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

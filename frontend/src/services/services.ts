@@ -1,0 +1,73 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { TextInputProps } from 'react-native';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onFrame(frame: string): void;
+  onClose(code: number): void;
+}
+
+export interface SocketConnection {
+  send(frame: string): void;
+  /** Closes the connection. No handler is called afterwards. */
+  close(): void;
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  /** A full MIME type, such as `image/jpeg`. */
+  type: string;
+}
+
+/** The picker is open for as long as it is mounted. */
+export interface DatePickerProps {
+  accessibilityLabel: string;
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  onChange(date: Date): void;
+  /** Called when a picker that is a system dialog closes. An inline picker never calls it. */
+  onClose(): void;
+}
+
+/** Everything that differs between a phone, the browser preview and tests. An entry point supplies it. */
+export interface Services {
+  /** The origin of the server, without a trailing slash. */
+  apiUrl: string;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  openSocket(url: string, handlers: SocketHandlers): SocketConnection;
+  /** Returns a multipart body whose `file` field holds `file`. */
+  createUploadBody(file: LocalFile): Promise<FormData>;
+  openSettings(): Promise<void>;
+  DatePicker: ComponentType<DatePickerProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  SheetTextInput: ComponentType<TextInputProps>;
+}
+
+let currentServices: Services | null = null;
+
+export function setServices(services: Services): void {
+  currentServices = services;
+}
+
+export function getServices(): Services {
+  if (currentServices === null) {
+    throw new Error('getServices was called before initializeApp(services)');
+  }
+  return currentServices;
+}

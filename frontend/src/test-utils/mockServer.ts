@@ -1,0 +1,82 @@
+import { AxiosError, CanceledError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+
+import { EchoSocketServer } from '../../dev/services/EchoSocketServer';
+import { ApiError } from '../api/ApiError';
+import { httpClient, type Method, type PathFor, type RequestBody, type ResponseBody } from '../api/client';
+import type { ErrorCode, ErrorDetails } from '../api/generated/schema';
+
+export interface MockRequest<Body = unknown> {
+  path: Record<string, string>;
+  query: Record<string, unknown>;
+  body: Body;
+  token: string | null;
+}
+
+interface Route {
+  method: Method;
+  pathTemplate: string;
+  handle(request: MockRequest): unknown;
+  requests: MockRequest[];
+}
+
+let routes: Route[] = [];
+
+export const socketServer = new EchoSocketServer(() => ({ type: 'auth.ok' }));
+
+/** Returns an error that a route handler throws to answer with `status`. */
+export function createHttpError(status: number, code: ErrorCode, details: Partial<ErrorDetails> = {}): ApiError {
+  return new ApiError(
+    { code, message: `mock ${code}`, details: { availableAt: null, fields: [], ...details } },
+    status,
+  );
+}
+
+/**
+ * Answers an operation with `handle` and returns the array that collects its requests. A later call for the same
+ * operation takes precedence. A request that no route matches fails like one to an unreachable server.
+ */
+export function mockRoute<M extends Method, P extends PathFor<M>>(
+  method: M,
+  pathTemplate: P,
+  handle: (request: MockRequest<RequestBody<M, P>>) => ResponseBody<M, P> | Promise<ResponseBody<M, P>>,
+): MockRequest<RequestBody<M, P>>[] {
+  const requests: MockRequest<RequestBody<M, P>>[] = [];
+  routes.unshift({ method, pathTemplate, handle, requests });
+  return requests;
+}
+
+function matchPath(pathTemplate: string, url: string): RegExpExecArray | null {
+  return new RegExp(`^${pathTemplate.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`).exec(url);
+}
+
+async function respond(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const { method, url = '' } = config;
+  const route = routes.find((candidate) => candidate.method === method && matchPath(candidate.pathTemplate, url));
+  const createResponse = (status: number, data: unknown) => ({ status, data, statusText: '', headers: {}, config });
+  try {
+    if (!route) throw ApiError.createUnreachable(`no mock route for ${method} ${url}`);
+    const request: MockRequest = {
+      path: { ...matchPath(route.pathTemplate, url)?.groups },
+      query: config.params ?? {},
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      token: config.headers.Authorization?.toString().replace('Bearer ', '') ?? null,
+    };
+    route.requests.push(request);
+    return createResponse(200, await route.handle(request));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const { status, code, message, details } = error;
+    const response = status === null ? undefined : createResponse(status, { error: { code, message, details } });
+    throw new AxiosError(message, undefined, config, undefined, response);
+  }
+}
+
+export function resetMockServer(): void {
+  routes = [];
+  socketServer.reset();
+  httpClient.defaults.adapter = (config) =>
+    new Promise((resolve, reject) => {
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+      respond(config).then(resolve, reject);
+    });
+}

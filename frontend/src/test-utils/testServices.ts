@@ -1,0 +1,30 @@
+import { TextInput } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createTokenStorage } from '../../dev/services/createTokenStorage';
+import { DatePicker } from '../services/device/DatePicker';
+import type { KeyValueStorage, Services } from '../services/services';
+import { socketServer } from './mockServer';
+
+/** What the device has on disk. */
+export const storedItems = new Map<string, string>();
+
+const storage: KeyValueStorage = {
+  getItem: async (key) => storedItems.get(key) ?? null,
+  setItem: async (key, value) => void storedItems.set(key, value),
+  removeItem: async (key) => void storedItems.delete(key),
+  getAllKeys: async () => [...storedItems.keys()],
+};
+
+/** Use `jest.spyOn(testServices, name)` to observe or replace a function. */
+export const testServices: Services = {
+  apiUrl: 'http://localhost',
+  storage,
+  tokenStorage: createTokenStorage(storage),
+  openSocket: socketServer.openSocket,
+  createUploadBody: async () => new FormData(),
+  openSettings: jest.fn(async () => undefined),
+  DatePicker,
+  SafeAreaProvider,
+  SheetTextInput: TextInput,
+};
