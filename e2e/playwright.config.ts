@@ -37,7 +37,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   webServer: {
-    command: process.env.E2E_REUSE_EXPORT ? serveCommand : `npm run export:web && ${serveCommand}`,
+    command: process.env.E2E_REUSE_EXPORT ? serveCommand : `npm run export --prefix ../frontend/dev && ${serveCommand}`,
     url: WEB_URL,
     timeout: 600_000,
     env: { NO_UPDATE_CHECK: '1' },

@@ -27,7 +27,7 @@ export async function startServer(workerIndex: number): Promise<Server> {
     ['-C', 'backend', 'run', 'python', '-m', 'dev', '--no-seed', '--drop-database'],
     {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, PORT: String(port), DATABASE_URL: getDatabaseUrl(port) },
+      env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), DATABASE_URL: getDatabaseUrl(port) },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

@@ -2,12 +2,12 @@ import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
 import { subscribeToConnectivity } from './store/connectivityStore';
 import { subscribeOutboxToConnectivity } from './store/outbox';
-import { getToken, pauseSession, restoreSession, subscribeToAccountEvents } from './store/sessionStore';
+import { getToken, pauseSession, refreshMe, restoreSession, subscribeToAccountEvents } from './store/sessionStore';
 
 /** Wires the layers together and resumes the stored session. An entry point calls it once, before rendering `App`. */
 export function initializeApp(services: Services): Promise<void> {
   setServices(services);
-  setCredentials({ getToken, onUnauthorized: () => void pauseSession() });
+  setCredentials({ getToken, onUnauthorized: () => void pauseSession(), onSuspended: () => void refreshMe() });
 
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();

@@ -2,6 +2,7 @@
 export interface Credentials {
   getToken(): string | null;
   onUnauthorized(): void;
+  onSuspended(): void;
 }
 
 let currentCredentials: Credentials | null = null;

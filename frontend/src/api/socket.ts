@@ -8,6 +8,7 @@ import type { ClientEvent, ServerEvent } from './generated/schema';
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const SUSPENDED_CLOSE_CODE = 4403;
 
 export type ServerEventOf<Type extends ServerEvent['type']> = Extract<ServerEvent, { type: Type }>;
 
@@ -64,9 +65,10 @@ function handleClose(code: number): void {
   if (code === UNAUTHORIZED_CLOSE_CODE) {
     stopSocket();
     getCredentials().onUnauthorized();
-  } else {
-    reconnectWithBackoff();
+    return;
   }
+  reconnectWithBackoff();
+  if (code === SUSPENDED_CLOSE_CODE) getCredentials().onSuspended();
 }
 
 function openConnection(): void {
