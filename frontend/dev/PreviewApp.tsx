@@ -7,6 +7,7 @@ import { initializeApp } from '../src/initializeApp';
 import { colors, radii, shadows, spacing } from '../src/theme';
 import { DevMenu } from './menu/DevMenu';
 import { DevMenuButton } from './preview/DevMenuButton';
+import './preview/preview.css';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const PHONE_WIDTH = 390;
