@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from porchlight.core.adapters import Adapters
 from porchlight.core.config import Settings
@@ -36,11 +37,11 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         webhooks=events.schema_router,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=MAX_JSON_BODY_BYTES,
         # OpenTelemetry would record paths and refused input.
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = Context(settings, adapters)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     add_error_handlers(app)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(RequestLogMiddleware)

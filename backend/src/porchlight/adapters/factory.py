@@ -1,15 +1,24 @@
-from limits.aio.storage import MemoryStorage
+from limits.aio.storage import MemoryStorage, RedisStorage, Storage
 
 from porchlight.adapters.local_broker import LocalBroker
+from porchlight.adapters.redis_broker import REDIS_TIMEOUT_SECONDS, RedisBroker
 from porchlight.adapters.system_clock import SystemClock
 from porchlight.core.adapters import Adapters
 from porchlight.core.config import Settings
+
+
+def create_rate_limit_storage(settings: Settings) -> Storage:
+    if settings.redis_url is None:
+        return MemoryStorage()
+    return RedisStorage(
+        str(settings.redis_url), implementation="redispy", wrap_exceptions=True, socket_timeout=REDIS_TIMEOUT_SECONDS
+    )
 
 
 def create_adapters(settings: Settings) -> Adapters:
     """Return the production adapters for `settings`."""
     return Adapters(
         clock=SystemClock(),
-        broker=LocalBroker(),
-        rate_limit_storage=MemoryStorage(),
+        broker=RedisBroker(str(settings.redis_url)) if settings.redis_url else LocalBroker(),
+        rate_limit_storage=create_rate_limit_storage(settings),
     )

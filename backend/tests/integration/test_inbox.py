@@ -1,0 +1,137 @@
+import pytest
+
+from porchlight.core.pagination import PAGE_SIZE
+from tests.support.responses import get_error_code, get_items, get_user_ids
+
+
+@pytest.fixture
+async def viewer(create_member):
+    return await create_member()
+
+
+@pytest.fixture
+async def sender(create_member):
+    return await create_member()
+
+
+async def get_inbox(member):
+    return (await member.client.get("/conversations")).raise_for_status().json()
+
+
+async def read_message(member, message):
+    socket = await member.get_socket()
+    await socket.send("message.read", conversationId=message["conversationId"], messageId=message["id"])
+    return (await socket.receive("conversation.updated"))["conversation"]
+
+
+async def test_inbox_lists_newest_conversation_first(viewer, sender, create_member):
+    later_sender = await create_member()
+    await sender.send_message(viewer)
+    await later_sender.send_message(viewer)
+
+    assert get_user_ids(await viewer.client.get("/conversations")) == [later_sender.user_id, sender.user_id]
+
+
+async def test_reading_leaves_later_messages_unread(viewer, sender):
+    first_message = await sender.send_message(viewer)
+    await sender.send_message(viewer)
+
+    conversation = await read_message(viewer, first_message)
+
+    assert conversation["unreadCount"] == 1
+
+
+async def test_upgraded_sender_receives_read_receipt(viewer, create_member):
+    sender = await create_member(is_upgraded=True)
+    message = await sender.send_message(viewer)
+
+    await read_message(viewer, message)
+
+    assert (await (await sender.get_socket()).receive("message.read"))["messageId"] == message["id"]
+
+
+async def test_free_sender_never_learns_of_read(viewer, sender):
+    await read_message(viewer, await sender.send_message(viewer))
+
+    assert await (await sender.get_socket()).drain("message.read") == []
+    assert (await get_inbox(sender))["items"][0]["lastMessage"]["readAt"] is None
+
+
+async def test_block_removes_row_and_unread_count_together(viewer, sender, create_block):
+    await sender.send_message(viewer)
+    await create_block(viewer, sender)
+
+    inbox = await get_inbox(viewer)
+
+    assert (inbox["items"], inbox["totalUnreadCount"]) == ([], 0)
+
+
+async def test_muted_conversation_is_left_out_of_total_unread_count(viewer, sender):
+    message = await sender.send_message(viewer)
+
+    await viewer.client.put(f"/conversations/{message['conversationId']}/mute", json={"isMuted": True})
+
+    inbox = await get_inbox(viewer)
+    assert (inbox["items"][0]["unreadCount"], inbox["totalUnreadCount"]) == (1, 0)
+
+
+@pytest.mark.parametrize("inbox_filter", ["unread", "new_people"])
+async def test_filter_omits_conversation_that_viewer_started(viewer, sender, create_member, inbox_filter):
+    await sender.send_message(viewer)
+    await viewer.send_message(await create_member())
+
+    response = await viewer.client.get("/conversations", params={"filter": inbox_filter})
+
+    assert get_user_ids(response) == [sender.user_id]
+
+
+async def test_catch_up_pages_through_every_missed_message(viewer, sender):
+    messages = [await sender.send_message(viewer) for _ in range(PAGE_SIZE + 5)]
+    path = f"/conversations/{messages[0]['conversationId']}/messages"
+
+    first_page = (await viewer.client.get(path, params={"afterSequenceNumber": 2})).json()
+    response = await viewer.client.get(path, params={"afterSequenceNumber": 2, "cursor": first_page["nextCursor"]})
+
+    sequence_numbers = [item["sequenceNumber"] for item in first_page["items"] + get_items(response)]
+    assert sequence_numbers == list(range(PAGE_SIZE + 5, 2, -1))
+
+
+async def test_third_member_cannot_read_conversation(viewer, sender, create_member):
+    message = await sender.send_message(viewer)
+    third_member = await create_member()
+
+    response = await third_member.client.get(f"/conversations/{message['conversationId']}/messages")
+
+    assert get_error_code(response) == "not_found"
+
+
+async def test_forged_cursor_is_refused(viewer):
+    response = await viewer.client.get("/conversations", params={"cursor": "forged"})
+
+    assert get_error_code(response) == "invalid_request"
+
+
+async def test_lookup_before_first_message_gives_profile_alone(viewer, sender):
+    lookup = (await viewer.client.get(f"/conversations/with/{sender.user_id}")).json()
+
+    assert (lookup["profile"]["userId"], lookup["conversation"]) == (sender.user_id, None)
+
+
+async def test_typing_reaches_other_member(viewer, sender):
+    socket = await viewer.connect()
+    conversation_id = (await sender.send_message(viewer))["conversationId"]
+
+    await (await sender.get_socket()).send("message.typing", conversationId=conversation_id)
+
+    assert (await socket.receive("message.typing"))["conversationId"] == conversation_id
+
+
+async def test_inbox_query_count_does_not_grow_with_rows(viewer, create_member, executed_statements):
+    query_counts = []
+    for _ in range(3):
+        await (await create_member()).send_message(viewer)
+        executed_statements.clear()
+        await get_inbox(viewer)
+        query_counts.append(len(executed_statements))
+
+    assert query_counts == [3, 3, 3]

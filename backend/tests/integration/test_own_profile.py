@@ -1,0 +1,140 @@
+from datetime import timedelta
+from uuid import UUID
+
+import pytest
+
+from dev.photos import build_photo
+from porchlight.models.media import Media, MediaUsage
+from tests.support.responses import get_error_code
+
+
+@pytest.fixture
+async def new_user(create_member):
+    return await create_member(has_profile=False)
+
+
+@pytest.fixture
+def store_upload(context, insert_rows):
+    async def store(member):
+        photo = build_photo(UUID(member.user_id), "man-01", MediaUsage.UNATTACHED, context.now())
+        await insert_rows(photo)
+        return str(photo.key)
+
+    return store
+
+
+@pytest.fixture
+async def save_profile(new_user, store_upload):
+    valid_fields = {
+        "displayName": "Daniel",
+        "birthDate": "1994-05-15",
+        "gender": "man",
+        "seeking": ["woman"],
+        "leaning": "conservative",
+        "religion": "catholic",
+        "education": "bachelor",
+        "hobbies": ["hiking"],
+        "bio": "Builds bookshelves.",
+        "photoKeys": [await store_upload(new_user)],
+    }
+    return lambda **fields: new_user.client.put("/me/profile", json={**valid_fields, **fields})
+
+
+async def save_location(member, geohash5):
+    return await member.client.put("/me/location", json={"geohash5": geohash5})
+
+
+async def test_saved_profile_is_returned_by_me(new_user, save_profile):
+    await save_profile()
+
+    assert (await new_user.get_me())["profile"]["bio"] == "Builds bookshelves."
+
+
+async def test_user_without_profile_cannot_use_member_routes(new_user):
+    assert get_error_code(await new_user.client.get("/conversations")) == "profile_required"
+
+
+async def test_underage_birth_date_is_refused(save_profile, context):
+    birth_date = context.now().date() - timedelta(days=17 * 366)
+
+    assert get_error_code(await save_profile(birthDate=birth_date.isoformat())) == "underage"
+
+
+async def test_birth_date_cannot_change_after_onboarding(save_profile):
+    await save_profile()
+
+    assert get_error_code(await save_profile(birthDate="1990-01-01")) == "birth_date_locked"
+
+
+@pytest.mark.parametrize(
+    ("typed_name", "expected_name"),
+    [("  Mary \n Ann ", "Mary Ann"), ("李明", "李明"), ("محمد", "محمد"), ("𠮷" * 30, "𠮷" * 30)],
+)
+async def test_name_in_any_script_is_stored_without_extra_spaces(save_profile, typed_name, expected_name):
+    response = await save_profile(displayName=typed_name)
+
+    assert response.json()["profile"]["displayName"] == expected_name
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("displayName", " D "),
+        ("displayName", "D" * 31),
+        ("displayName", "\u200b\u200b"),
+        ("displayName", "Dan\u202eiel"),
+        ("bio", "x" * 501),
+        ("bio", "a\x00b"),
+        ("seeking", []),
+        ("photoKeys", []),
+        ("birthDate", "1899-12-31"),
+        ("isModerator", True),
+    ],
+)
+async def test_invalid_field_is_named_in_error(save_profile, field, value):
+    response = await save_profile(**{field: value})
+
+    assert [error["field"] for error in response.json()["error"]["details"]["fields"]] == [field]
+
+
+async def test_lone_surrogate_is_refused(new_user):
+    headers = {"Content-Type": "application/json"}
+
+    response = await new_user.client.put("/me/profile", content=rb'{"bio": "\ud83d", "\ud83d": 1}', headers=headers)
+
+    assert get_error_code(response) == "invalid_request"
+
+
+async def test_upload_of_another_member_cannot_be_attached(save_profile, store_upload, create_member):
+    foreign_key = await store_upload(await create_member())
+
+    assert get_error_code(await save_profile(photoKeys=[foreign_key])) == "media_unavailable"
+
+
+async def test_removed_photo_is_deleted(new_user, save_profile, store_upload, context):
+    [removed_key] = (await save_profile()).json()["profile"]["photoKeys"]
+
+    await save_profile(photoKeys=[await store_upload(new_user)])
+
+    async with context.database.read() as session:
+        assert await session.get(Media, UUID(removed_key)) is None
+
+
+async def test_precise_geohash_is_refused(create_member):
+    assert get_error_code(await save_location(await create_member(), "dn6m9xyz")) == "invalid_request"
+
+
+async def test_sixth_location_change_in_a_day_is_refused(create_member):
+    member = await create_member()
+    for last_character in "12345":
+        (await save_location(member, f"dn6m{last_character}")).raise_for_status()
+
+    assert get_error_code(await save_location(member, "dn6m6")) == "location_limit_reached"
+
+
+async def test_location_can_be_removed_after_quota_is_used(create_member):
+    member = await create_member()
+    for last_character in "12345":
+        await save_location(member, f"dn6m{last_character}")
+
+    assert (await save_location(member, None)).json()["profile"]["geohash5"] is None
