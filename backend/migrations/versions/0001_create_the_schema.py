@@ -10,6 +10,32 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "chatrooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column(
+            "banner",
+            sa.Enum(
+                "front_porch",
+                "great_outdoors",
+                "faith_and_family",
+                "liberty_hall",
+                "supper_club",
+                "game_day",
+                "book_club",
+                "over_fifty",
+                name="roombanner",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chatrooms")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=True),
@@ -61,6 +87,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_conversations_initiator_id_created_at"), "conversations", ["initiator_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "game_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game", sa.Enum("busy_road", "horseshoes", name="game", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("is_personal_best", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_game_runs_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_game_runs")),
+    )
+    op.create_index(op.f("ix_game_runs_started_at"), "game_runs", ["started_at"], unique=False)
+    op.create_index(op.f("ix_game_runs_user_id"), "game_runs", ["user_id"], unique=False)
+    op.create_table(
+        "game_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game", sa.Enum("busy_road", "horseshoes", name="game", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_game_scores_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "game", name=op.f("pk_game_scores")),
+    )
+    op.create_index(
+        "ix_game_scores_rank", "game_scores", ["game", sa.literal_column("score DESC"), "at", "user_id"], unique=False
     )
     op.create_table(
         "likes",
@@ -240,6 +295,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
     )
     op.create_table(
+        "room_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["chatrooms.id"], name=op.f("fk_room_messages_room_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_room_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_room_messages_sender_id_client_id")),
+    )
+    op.create_index(op.f("ix_room_messages_room_id_at_id"), "room_messages", ["room_id", "at", "id"], unique=False)
+    op.create_index(op.f("ix_room_messages_sender_id_at"), "room_messages", ["sender_id", "at"], unique=False)
+    op.create_table(
+        "room_presences",
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["chatrooms.id"], name=op.f("fk_room_presences_room_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_presences_user_id")),
+        sa.PrimaryKeyConstraint("connection_id", name=op.f("pk_room_presences")),
+    )
+    op.create_index(op.f("ix_room_presences_room_id_user_id"), "room_presences", ["room_id", "user_id"], unique=False)
+    op.create_table(
         "subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -365,6 +448,11 @@ def downgrade() -> None:
     op.drop_table("visits")
     op.drop_index(op.f("ix_subscriptions_period_end"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_room_presences_room_id_user_id"), table_name="room_presences")
+    op.drop_table("room_presences")
+    op.drop_index(op.f("ix_room_messages_sender_id_at"), table_name="room_messages")
+    op.drop_index(op.f("ix_room_messages_room_id_at_id"), table_name="room_messages")
+    op.drop_table("room_messages")
     op.drop_table("profiles")
     op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'"))
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
@@ -373,6 +461,11 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_likes_to_id_created_at_from_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_index("ix_game_scores_rank", table_name="game_scores")
+    op.drop_table("game_scores")
+    op.drop_index(op.f("ix_game_runs_user_id"), table_name="game_runs")
+    op.drop_index(op.f("ix_game_runs_started_at"), table_name="game_runs")
+    op.drop_table("game_runs")
     op.drop_index(op.f("ix_conversations_initiator_id_created_at"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
@@ -382,3 +475,4 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("status = 'suspended'"))
     op.drop_table("users")
+    op.drop_table("chatrooms")

@@ -28,6 +28,9 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   conversation_read_only: 'This conversation is closed.',
   message_limit_reached: 'You’ve reached today’s message limit.',
   contact_limit_reached: 'You’ve written to as many new people as a new account can in a day.',
+  room_message_limit_reached: 'That’s a lot of messages at once.',
+
+  impossible_score: 'We couldn’t verify that score.',
 };
 
 /** Returns "in a minute", "at 9:38 PM", "tomorrow at 9:38 PM" or "on Jan 16 at 9:38 PM". */

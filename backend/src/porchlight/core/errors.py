@@ -29,6 +29,9 @@ class ErrorCode(StrEnum):
     CONVERSATION_READ_ONLY = auto()
     MESSAGE_LIMIT_REACHED = auto()
     CONTACT_LIMIT_REACHED = auto()
+    ROOM_MESSAGE_LIMIT_REACHED = auto()
+
+    IMPOSSIBLE_SCORE = auto()
 
 
 class FieldError(ApiModel):

@@ -11,13 +11,17 @@ from porchlight.core.connection import Connection
 from porchlight.core.context import Context
 from porchlight.core.error_handlers import convert_exception
 from porchlight.core.errors import ApiError, ErrorCode, convert_validation_errors
+from porchlight.modules.chatrooms import socket_handlers as room_handlers
+from porchlight.modules.chatrooms.schemas import RoomClientEvent
 from porchlight.modules.conversations import socket_handlers as conversation_handlers
 from porchlight.modules.conversations.schemas import ConversationClientEvent
 from porchlight.websocket.events import AnyClientEvent, AuthEvent, ClientEvent, ErrorEvent, PingEvent, PongEvent
 
 logger = structlog.get_logger()
 
-DISCONNECT_HANDLERS: list[Callable[[Context, Connection], Awaitable[None]]] = []
+DISCONNECT_HANDLERS: list[Callable[[Context, Connection], Awaitable[None]]] = [
+    room_handlers.handle_disconnect,
+]
 
 
 class FrameHeader(BaseModel):
@@ -34,6 +38,8 @@ async def dispatch_event(context: Context, connection: Connection, event: AnyCli
         raise ApiError(409, ErrorCode.CONFLICT, "socket is already authenticated")
     elif isinstance(event, ConversationClientEvent):
         await conversation_handlers.handle_event(context, connection, event)
+    elif isinstance(event, RoomClientEvent):
+        await room_handlers.handle_event(context, connection, event)
     else:
         assert_never(event)
 

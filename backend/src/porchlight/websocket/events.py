@@ -8,6 +8,7 @@ from pydantic import Field, RootModel
 
 from porchlight.core.errors import ErrorBody
 from porchlight.core.schemas import ApiModel
+from porchlight.modules.chatrooms.schemas import RoomClientEvent, RoomServerEvent
 from porchlight.modules.conversations.schemas import ConversationClientEvent, ConversationServerEvent
 from porchlight.modules.members.schemas import MeUpdatedEvent
 
@@ -44,6 +45,7 @@ AnyClientEvent = (
     AuthEvent
     | PingEvent
     | ConversationClientEvent
+    | RoomClientEvent
 )
 AnyServerEvent = (
     AuthOkEvent
@@ -51,6 +53,7 @@ AnyServerEvent = (
     | ErrorEvent
     | MeUpdatedEvent
     | ConversationServerEvent
+    | RoomServerEvent
 )
 # fmt: on
 
