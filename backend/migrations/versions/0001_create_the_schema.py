@@ -74,6 +74,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
     op.create_table(
+        "city_bubbles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "location",
+            sa.Enum("endless_city", "toy_forest", "superyacht", name="citylocation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_city_bubbles_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_city_bubbles")),
+    )
+    op.create_index(
+        op.f("ix_city_bubbles_sender_id_created_at"), "city_bubbles", ["sender_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "city_presences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "location",
+            sa.Enum("endless_city", "toy_forest", "superyacht", name="citylocation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("instance_index", sa.Integer(), nullable=False),
+        sa.Column("x", sa.Double(), nullable=False),
+        sa.Column("y", sa.Double(), nullable=False),
+        sa.Column("z", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_city_presences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_city_presences")),
+        sa.UniqueConstraint("connection_id", name=op.f("uq_city_presences_connection_id")),
+    )
+    op.create_index(
+        op.f("ix_city_presences_location_instance_index"),
+        "city_presences",
+        ["location", "instance_index"],
+        unique=False,
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
@@ -468,6 +509,10 @@ def downgrade() -> None:
     op.drop_table("game_runs")
     op.drop_index(op.f("ix_conversations_initiator_id_created_at"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_city_presences_location_instance_index"), table_name="city_presences")
+    op.drop_table("city_presences")
+    op.drop_index(op.f("ix_city_bubbles_sender_id_created_at"), table_name="city_bubbles")
+    op.drop_table("city_bubbles")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")

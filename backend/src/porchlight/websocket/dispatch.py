@@ -13,6 +13,8 @@ from porchlight.core.error_handlers import convert_exception
 from porchlight.core.errors import ApiError, ErrorCode, convert_validation_errors
 from porchlight.modules.chatrooms import socket_handlers as room_handlers
 from porchlight.modules.chatrooms.schemas import RoomClientEvent
+from porchlight.modules.city import socket_handlers as city_handlers
+from porchlight.modules.city.schemas import CityClientEvent
 from porchlight.modules.conversations import socket_handlers as conversation_handlers
 from porchlight.modules.conversations.schemas import ConversationClientEvent
 from porchlight.websocket.events import AnyClientEvent, AuthEvent, ClientEvent, ErrorEvent, PingEvent, PongEvent
@@ -20,6 +22,7 @@ from porchlight.websocket.events import AnyClientEvent, AuthEvent, ClientEvent, 
 logger = structlog.get_logger()
 
 DISCONNECT_HANDLERS: list[Callable[[Context, Connection], Awaitable[None]]] = [
+    city_handlers.handle_disconnect,
     room_handlers.handle_disconnect,
 ]
 
@@ -40,6 +43,8 @@ async def dispatch_event(context: Context, connection: Connection, event: AnyCli
         await conversation_handlers.handle_event(context, connection, event)
     elif isinstance(event, RoomClientEvent):
         await room_handlers.handle_event(context, connection, event)
+    elif isinstance(event, CityClientEvent):
+        await city_handlers.handle_event(context, connection, event)
     else:
         assert_never(event)
 

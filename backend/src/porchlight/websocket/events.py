@@ -9,6 +9,7 @@ from pydantic import Field, RootModel
 from porchlight.core.errors import ErrorBody
 from porchlight.core.schemas import ApiModel
 from porchlight.modules.chatrooms.schemas import RoomClientEvent, RoomServerEvent
+from porchlight.modules.city.schemas import CityClientEvent, CityServerEvent
 from porchlight.modules.conversations.schemas import ConversationClientEvent, ConversationServerEvent
 from porchlight.modules.members.schemas import MeUpdatedEvent
 
@@ -44,6 +45,7 @@ class ErrorEvent(ApiModel):
 AnyClientEvent = (
     AuthEvent
     | PingEvent
+    | CityClientEvent
     | ConversationClientEvent
     | RoomClientEvent
 )
@@ -52,6 +54,7 @@ AnyServerEvent = (
     | PongEvent
     | ErrorEvent
     | MeUpdatedEvent
+    | CityServerEvent
     | ConversationServerEvent
     | RoomServerEvent
 )
