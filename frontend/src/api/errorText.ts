@@ -20,9 +20,12 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   invalid_request: 'Something in there doesn’t look right. Please check it and try again.',
   rate_limited: 'You’re going a little fast.',
 
+  invalid_authorization_code: 'That sign-in has expired. Please try again.',
+
   underage: 'You must be 18 or older to join Porchlight.',
   birth_date_locked: 'Contact support to correct your birth date.',
   media_unavailable: 'That photo is no longer available. Please add it again.',
+  invalid_image: 'That file isn’t a photo we can open. Try a JPEG, HEIC or PNG.',
   location_limit_reached: 'Your area has changed too many times today.',
 
   conversation_read_only: 'This conversation is closed.',

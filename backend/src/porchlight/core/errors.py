@@ -21,9 +21,12 @@ class ErrorCode(StrEnum):
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
+    INVALID_AUTHORIZATION_CODE = auto()
+
     UNDERAGE = auto()
     BIRTH_DATE_LOCKED = auto()
     MEDIA_UNAVAILABLE = auto()
+    INVALID_IMAGE = auto()
     LOCATION_LIMIT_REACHED = auto()
 
     CONVERSATION_READ_ONLY = auto()

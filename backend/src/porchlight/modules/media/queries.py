@@ -1,11 +1,26 @@
 from collections.abc import Collection, Sequence
-from uuid import UUID
+from datetime import datetime
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.models.media import Media, MediaUsage
+from porchlight.modules.media.renditions import Renditions
+
+
+def build_media(owner_id: UUID, renditions: Renditions, usage: MediaUsage, now: datetime) -> Media:
+    return Media(
+        key=uuid4(),
+        owner_id=owner_id,
+        usage=usage,
+        width=renditions.width,
+        height=renditions.height,
+        content=renditions.content,
+        thumbnail=renditions.thumbnail,
+        created_at=now,
+    )
 
 
 async def attach_media(
