@@ -7,6 +7,7 @@ import { PreviewSafeAreaProvider } from '../preview/PreviewSafeAreaProvider';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createTokenStorage } from './createTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
+import { IframeSceneHost } from './IframeSceneHost';
 
 // Each tab has its own sessionStorage, which makes it a device of its own.
 const tabStorage: KeyValueStorage = {
@@ -34,6 +35,7 @@ export function createBrowserServices(): Services {
     openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
     DatePicker: BrowserDatePicker,
     SafeAreaProvider: PreviewSafeAreaProvider,
+    SceneHost: IframeSceneHost,
     SheetTextInput: TextInput,
   };
 }

@@ -1,4 +1,5 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { SceneName } from '@porchlight/scenes/protocol';
+import type { ComponentType, PropsWithChildren, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
 export interface KeyValueStorage {
@@ -44,6 +45,19 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+export interface SceneHostHandle {
+  postMessage(data: string): void;
+}
+
+/** Runs the page of a scene, which can neither navigate nor reach the network. */
+export interface SceneHostProps {
+  ref: Ref<SceneHostHandle>;
+  name: SceneName;
+  onMessage(data: string): void;
+  /** Called when the system ends the page's process. */
+  onTerminate(): void;
+}
+
 /** Everything that differs between a phone, the browser preview and tests. An entry point supplies it. */
 export interface Services {
   /** The origin of the server, without a trailing slash. */
@@ -56,6 +70,7 @@ export interface Services {
   openSettings(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  SceneHost: ComponentType<SceneHostProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }
 

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createTokenStorage } from '../../dev/services/createTokenStorage';
 import { DatePicker } from '../services/device/DatePicker';
 import type { KeyValueStorage, Services } from '../services/services';
+import { FakeSceneHost } from './fakeScene';
 import { socketServer } from './mockServer';
 
 /** What the device has on disk. */
@@ -26,5 +27,6 @@ export const testServices: Services = {
   openSettings: jest.fn(async () => undefined),
   DatePicker,
   SafeAreaProvider,
+  SceneHost: FakeSceneHost,
   SheetTextInput: TextInput,
 };

@@ -7,6 +7,7 @@ import type { LocalFile, Services } from '../services';
 import { DatePicker } from './DatePicker';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
+import { WebViewSceneHost } from './WebViewSceneHost';
 
 declare global {
   interface FormData {
@@ -31,6 +32,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSettings: () => Linking.openSettings(),
     DatePicker,
     SafeAreaProvider,
+    SceneHost: WebViewSceneHost,
     SheetTextInput: BottomSheetTextInput,
   };
 }

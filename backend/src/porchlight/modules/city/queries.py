@@ -50,7 +50,7 @@ def build_city_member(profile: Profile) -> CityMember:
 async def count_members_by_location(session: AsyncSession, viewer_id: UUID, now: datetime) -> dict[CityLocation, int]:
     statement = select(CityPresence.location, func.count()).group_by(CityPresence.location)
     rows = await session.execute(statement.where(is_present(now), is_unobstructed(viewer_id, CityPresence.user_id)))
-    return {location: member_count for location, member_count in rows}
+    return dict(rows.all())
 
 
 async def lock_instance_counts(session: AsyncSession, location: CityLocation, now: datetime) -> dict[int, int]:
@@ -58,7 +58,7 @@ async def lock_instance_counts(session: AsyncSession, location: CityLocation, no
     await session.execute(select(func.pg_advisory_xact_lock(zlib.crc32(f"city:{location}".encode()))))
     statement = select(CityPresence.instance_index, func.count()).group_by(CityPresence.instance_index)
     rows = await session.execute(statement.where(CityPresence.location == location, is_present(now)))
-    return {instance_index: member_count for instance_index, member_count in rows}
+    return dict(rows.all())
 
 
 async def delete_presence(session: AsyncSession, condition: ColumnElement[bool]) -> SceneKey | None:
