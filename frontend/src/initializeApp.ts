@@ -1,7 +1,10 @@
 import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
 import { subscribeToConnectivity } from './store/connectivityStore';
+import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
 import { subscribeOutboxToConnectivity } from './store/outbox';
+import { subscribeToSafetyEvents } from './store/safetyStore';
+import { subscribeToScamWarnings } from './store/scamWarningStore';
 import { getToken, pauseSession, refreshMe, restoreSession, subscribeToAccountEvents } from './store/sessionStore';
 
 /** Wires the layers together and resumes the stored session. An entry point calls it once, before rendering `App`. */
@@ -12,6 +15,9 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
   subscribeToAccountEvents();
+  subscribeToSafetyEvents();
+  subscribeToScamWarnings();
+  subscribeToPhotoEvents();
 
   return restoreSession();
 }

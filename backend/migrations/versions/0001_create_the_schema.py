@@ -36,6 +36,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chatrooms")),
     )
     op.create_table(
+        "snapshot_images",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("last_reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_snapshot_images")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=True),
@@ -46,6 +53,22 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.Column(
+            "suspension_reason",
+            sa.Enum(
+                "scam",
+                "spam",
+                "harassment",
+                "nudity",
+                "fake_profile",
+                "underage",
+                "other",
+                name="suspensionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
@@ -73,6 +96,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_blocked_id"),
+        "blocks",
+        ["blocker_id", "created_at", "blocked_id"],
+        unique=False,
+    )
     op.create_table(
         "city_bubbles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -336,6 +365,75 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "profile",
+                "message",
+                "roomMessage",
+                "photo",
+                "cityBubble",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam_scam",
+                "harassment",
+                "nudity",
+                "fake_profile",
+                "underage",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_auto_hidden_target", sa.Boolean(), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("image_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(["reported_id"], ["users.id"], name=op.f("fk_reports_reported_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_reported_id_created_at"), "reports", ["reported_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id_created_at"), "reports", ["reporter_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_reports_status_created_at"), "reports", ["status", "created_at"], unique=False)
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_table(
+        "retained_identities",
+        sa.Column("identity_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_retained_identities_user_id")),
+        sa.PrimaryKeyConstraint("identity_hash", name=op.f("pk_retained_identities")),
+    )
+    op.create_index(op.f("ix_retained_identities_user_id"), "retained_identities", ["user_id"], unique=False)
+    op.create_table(
         "room_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("room_id", sa.Uuid(), nullable=False),
@@ -363,6 +461,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("connection_id", name=op.f("pk_room_presences")),
     )
     op.create_index(op.f("ix_room_presences_room_id_user_id"), "room_presences", ["room_id", "user_id"], unique=False)
+    op.create_table(
+        "scam_warnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("suspended_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["suspended_id"], ["users.id"], name=op.f("fk_scam_warnings_suspended_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_scam_warnings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scam_warnings")),
+        sa.UniqueConstraint("user_id", "suspended_id", name=op.f("uq_scam_warnings_user_id_suspended_id")),
+    )
+    op.create_index(op.f("ix_scam_warnings_suspended_id"), "scam_warnings", ["suspended_id"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -399,6 +509,45 @@ def upgrade() -> None:
     op.create_index(op.f("ix_visits_visited_id_at_id"), "visits", ["visited_id", "at", "id"], unique=False)
     op.create_index(
         op.f("ix_visits_visitor_id_visited_id_at"), "visits", ["visitor_id", "visited_id", "at"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "dismiss",
+                "hide",
+                "restore",
+                "suspend",
+                "reinstate",
+                "auto_hide",
+                "rejoin",
+                "correct_birth_date",
+                "save_ad",
+                "save_chatroom",
+                "grant_role",
+                "revoke_role",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["users.id"], name=op.f("fk_audit_entries_member_id")),
+        sa.ForeignKeyConstraint(["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_audit_entries_report_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_member_id_created_at"), "audit_entries", ["member_id", "created_at"], unique=False
     )
     op.create_table(
         "messages",
@@ -484,16 +633,29 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_sender_id_sent_at"), table_name="messages")
     op.drop_index("ix_messages_media_key", table_name="messages", postgresql_where=sa.text("media_key IS NOT NULL"))
     op.drop_table("messages")
+    op.drop_index(op.f("ix_audit_entries_member_id_created_at"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_visits_visitor_id_visited_id_at"), table_name="visits")
     op.drop_index(op.f("ix_visits_visited_id_at_id"), table_name="visits")
     op.drop_table("visits")
     op.drop_index(op.f("ix_subscriptions_period_end"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_scam_warnings_suspended_id"), table_name="scam_warnings")
+    op.drop_table("scam_warnings")
     op.drop_index(op.f("ix_room_presences_room_id_user_id"), table_name="room_presences")
     op.drop_table("room_presences")
     op.drop_index(op.f("ix_room_messages_sender_id_at"), table_name="room_messages")
     op.drop_index(op.f("ix_room_messages_room_id_at_id"), table_name="room_messages")
     op.drop_table("room_messages")
+    op.drop_index(op.f("ix_retained_identities_user_id"), table_name="retained_identities")
+    op.drop_table("retained_identities")
+    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_status_created_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id_created_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_id_created_at"), table_name="reports")
+    op.drop_index("ix_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
+    op.drop_table("reports")
     op.drop_table("profiles")
     op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'"))
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
@@ -513,6 +675,7 @@ def downgrade() -> None:
     op.drop_table("city_presences")
     op.drop_index(op.f("ix_city_bubbles_sender_id_created_at"), table_name="city_bubbles")
     op.drop_table("city_bubbles")
+    op.drop_index(op.f("ix_blocks_blocker_id_created_at_blocked_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -520,4 +683,5 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("status = 'suspended'"))
     op.drop_table("users")
+    op.drop_table("snapshot_images")
     op.drop_table("chatrooms")

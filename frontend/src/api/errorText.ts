@@ -31,6 +31,9 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   conversation_read_only: 'This conversation is closed.',
   message_limit_reached: 'You’ve reached today’s message limit.',
   contact_limit_reached: 'You’ve written to as many new people as a new account can in a day.',
+
+  already_reported: 'Our moderators are looking into it.',
+  report_limit_reached: 'You’ve reached today’s report limit.',
   room_message_limit_reached: 'That’s a lot of messages at once.',
 
   impossible_score: 'We couldn’t verify that score.',

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getMediaSource, type MediaSize } from '../api/mediaSource';
 import { useConnectivityStore } from '../store/connectivityStore';
+import { useIsPhotoHidden } from '../store/hiddenPhotoStore';
 import { colors, durationsMs, iconSizes } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -29,6 +30,7 @@ export function MemberPhoto({
   ...imageProps
 }: MemberPhotoProps): ReactElement {
   const source = useMemo(() => (photoKey === null ? null : getMediaSource(photoKey, size)), [photoKey, size]);
+  const isHidden = useIsPhotoHidden(photoKey);
   // A failure counts only for this photo and connection state: a recycled cell or a reconnection tries again.
   const isSocketConnected = useConnectivityStore((state) => state.isSocketConnected);
   const attemptId = `${photoKey}:${isSocketConnected}`;
@@ -36,7 +38,7 @@ export function MemberPhoto({
 
   return (
     <View aria-hidden={accessibilityLabel === undefined} style={[styles.frame, style]}>
-      {source === null || failedAttemptId === attemptId ? (
+      {source === null || isHidden || failedAttemptId === attemptId ? (
         <Icon name={placeholderIcon} size={placeholderIconSize} color="borderEmphasis" />
       ) : (
         <Image

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { ReportSheet } from '../screens/safety/ReportSheet';
+import { ScamWarningSheet } from '../screens/safety/ScamWarningSheet';
+
 /** The sheets and overlays that a store can open above any screen of a member. */
 export function MemberOverlays(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <ReportSheet />
+      <ScamWarningSheet />
+    </>
+  );
 }

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
+import { RecentSendersScreen } from '../screens/safety/RecentSendersScreen';
+import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
 import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
@@ -37,11 +40,13 @@ export function RootNavigator(): ReactElement {
 
         {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={UnregisteredScreen} />}
 
-        {stage === 'suspended' && <Stack.Screen name="Suspended" component={UnregisteredScreen} />}
+        {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
 
         {stage === 'member' && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+            <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
             <Stack.Screen name="Conversation" component={UnregisteredScreen} getId={getMemberRouteId} />
           </Stack.Group>
         )}

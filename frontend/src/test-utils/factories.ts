@@ -28,6 +28,7 @@ export function createMe(overrides: Partial<Me> = {}): Me {
   return {
     userId: randomUUID(),
     status: 'active',
+    suspensionReason: null,
     profile: createOwnProfile(),
     isUpgraded: false,
     subscription: null,
@@ -39,6 +40,7 @@ export function createMe(overrides: Partial<Me> = {}): Me {
       maxHobbyCount: 10,
       maxPhotoCount: 6,
       maxMessageLength: 2000,
+      maxReportNoteLength: 500,
     },
     supportEmail: 'support@porchlight.example',
     serverTime: new Date().toISOString(),

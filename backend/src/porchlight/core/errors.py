@@ -32,6 +32,9 @@ class ErrorCode(StrEnum):
     CONVERSATION_READ_ONLY = auto()
     MESSAGE_LIMIT_REACHED = auto()
     CONTACT_LIMIT_REACHED = auto()
+
+    ALREADY_REPORTED = auto()
+    REPORT_LIMIT_REACHED = auto()
     ROOM_MESSAGE_LIMIT_REACHED = auto()
 
     IMPOSSIBLE_SCORE = auto()

@@ -8,7 +8,7 @@ from porchlight.models.base import Base, UserId
 
 class Block(Base):
     __tablename__ = "blocks"
-    __table_args__ = (Index(None, "blocked_id", "blocker_id"),)
+    __table_args__ = (Index(None, "blocked_id", "blocker_id"), Index(None, "blocker_id", "created_at", "blocked_id"))
 
     blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
     blocked_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -5,6 +5,7 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, PrimaryId, UserId
+from porchlight.policies.moderation import SuspensionReason
 
 
 class UserStatus(StrEnum):
@@ -24,6 +25,8 @@ class User(Base):
     created_at: Mapped[datetime]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     is_moderator: Mapped[bool] = mapped_column(default=False)
+    # Set while a suspension stands, which can outlast the deletion of the account.
+    suspension_reason: Mapped[SuspensionReason | None]
 
 
 class AuthSession(Base):

@@ -3,12 +3,14 @@
 import asyncio
 from collections import Counter
 from contextlib import AsyncExitStack
+from functools import partial
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, WebSocket
 from pydantic import ValidationError
 
 from porchlight.core import broker
+from porchlight.core.broadcast import BROADCAST_CHANNEL, deliver_broadcast
 from porchlight.core.connection import Connection
 from porchlight.core.context import AppContext, Context
 from porchlight.core.error_handlers import convert_exception
@@ -88,6 +90,7 @@ async def serve_member(context: Context, transport: Transport, claims: SessionCl
         cleanup.callback(socket_counts.release, claims.user_id)
         await subscribe(broker.get_connection_channel(connection.id), transport.send_payload)
         await subscribe(broker.get_member_channel(claims.user_id), transport.send_payload)
+        await subscribe(BROADCAST_CHANNEL, partial(deliver_broadcast, connection))
         cleanup.push_async_callback(handle_disconnect, context, connection)
 
         connection.send_event(AuthOkEvent())

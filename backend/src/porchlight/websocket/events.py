@@ -12,6 +12,7 @@ from porchlight.modules.chatrooms.schemas import RoomClientEvent, RoomServerEven
 from porchlight.modules.city.schemas import CityClientEvent, CityServerEvent
 from porchlight.modules.conversations.schemas import ConversationClientEvent, ConversationServerEvent
 from porchlight.modules.members.schemas import MeUpdatedEvent
+from porchlight.modules.moderation.schemas import ModerationServerEvent
 
 
 class AuthEvent(ApiModel):
@@ -56,6 +57,7 @@ AnyServerEvent = (
     | MeUpdatedEvent
     | CityServerEvent
     | ConversationServerEvent
+    | ModerationServerEvent
     | RoomServerEvent
 )
 # fmt: on

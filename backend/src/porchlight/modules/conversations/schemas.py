@@ -109,6 +109,13 @@ class MessageNewEvent(ApiModel):
     conversation: ConversationSummary
 
 
+class MessageUpdatedEvent(ApiModel):
+    """A moderator hid or restored a message."""
+
+    type: Literal["message.updated"] = "message.updated"
+    message: ChatMessage
+
+
 class ReadReceiptEvent(ApiModel):
     """The other member has read every message up to this one. Only an upgraded sender receives it."""
 
@@ -132,4 +139,6 @@ class ConversationUpdatedEvent(ApiModel):
 
 
 ConversationClientEvent = MessageSendEvent | MessageReadEvent | TypingSendEvent
-ConversationServerEvent = MessageNewEvent | ReadReceiptEvent | TypingEvent | ConversationUpdatedEvent
+ConversationServerEvent = (
+    MessageNewEvent | MessageUpdatedEvent | ReadReceiptEvent | TypingEvent | ConversationUpdatedEvent
+)

@@ -17,6 +17,7 @@ def build_me(context: Context, account: Account) -> Me:
     return Me(
         user_id=account.id,
         status=account.user.status,
+        suspension_reason=account.user.suspension_reason,
         profile=build_own_profile(account.profile, now) if account.profile else None,
         is_upgraded=account.is_upgraded,
         subscription=OwnSubscription.model_validate(account.subscription) if account.subscription else None,

@@ -12,6 +12,7 @@ from porchlight.policies.age import MIN_AGE, MIN_BIRTH_DATE
 from porchlight.policies.distance import GEOHASH5_PATTERN
 from porchlight.policies.entitlement import Plan, SubscriptionStatus
 from porchlight.policies.messaging import MAX_MESSAGE_LENGTH
+from porchlight.policies.moderation import MAX_REPORT_NOTE_LENGTH, SuspensionReason
 from porchlight.policies.profile import (
     MAX_BIO_LENGTH,
     MAX_DISPLAY_NAME_LENGTH,
@@ -105,11 +106,13 @@ class Limits(ApiModel):
     max_hobby_count: int = MAX_HOBBY_COUNT
     max_photo_count: int = MAX_PHOTO_COUNT
     max_message_length: int = MAX_MESSAGE_LENGTH
+    max_report_note_length: int = MAX_REPORT_NOTE_LENGTH
 
 
 class Me(ApiModel):
     user_id: UUID
     status: UserStatus
+    suspension_reason: SuspensionReason | None
     profile: OwnProfile | None
     is_upgraded: bool
     subscription: OwnSubscription | None
