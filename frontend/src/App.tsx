@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { CameraHost } from './components/camera/CameraHost';
 import { DialogHost } from './components/DialogHost';
 import { ToastHost } from './components/ToastHost';
 import { navigationTheme } from './navigation/navigationTheme';
@@ -43,6 +44,7 @@ export function App(): ReactElement | null {
               </BottomSheetModalProvider>
             </NavigationContainer>
           </ErrorBoundary>
+          <CameraHost />
           <DialogHost />
           <ToastHost />
         </KeyboardProvider>

@@ -2,6 +2,7 @@ import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
 import { subscribeToConnectivity } from './store/connectivityStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
+import { subscribeLocationToResync } from './store/locationStore';
 import { subscribeOutboxToConnectivity } from './store/outbox';
 import { subscribeToSafetyEvents } from './store/safetyStore';
 import { subscribeToScamWarnings } from './store/scamWarningStore';
@@ -18,6 +19,7 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToSafetyEvents();
   subscribeToScamWarnings();
   subscribeToPhotoEvents();
+  subscribeLocationToResync();
 
   return restoreSession();
 }

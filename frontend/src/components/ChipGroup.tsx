@@ -6,27 +6,29 @@ import type { Option } from '../utils/options';
 import { Chip } from './Chip';
 import { Field } from './Field';
 
-interface SingleSelection<Value> {
-  isMultiple?: false;
-  value: Value | null;
-  onChange: (value: Value) => void;
-}
-
-interface MultipleSelection<Value> {
-  isMultiple: true;
-  value: readonly Value[];
-  onChange: (values: Value[]) => void;
-  /** Shows a counter, and disables unselected chips once this many are selected. */
-  maxCount?: number;
-}
-
-type ChipGroupProps<Value> = (SingleSelection<Value> | MultipleSelection<Value>) & {
+interface BaseProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   /** `grid` has two equal columns; `wrap` sizes each chip to its label. */
   layout?: 'grid' | 'wrap';
   error?: string;
-};
+}
+
+interface SingleSelection<Value> extends BaseProps<Value> {
+  isMultiple?: false;
+  value: NoInfer<Value> | null;
+  onChange: (value: Value) => void;
+}
+
+interface MultipleSelection<Value> extends BaseProps<Value> {
+  isMultiple: true;
+  value: readonly NoInfer<Value>[];
+  onChange: (values: Value[]) => void;
+  /** Shows a counter, and disables unselected chips once this many are selected. */
+  maxCount?: number;
+}
+
+type ChipGroupProps<Value> = SingleSelection<Value> | MultipleSelection<Value>;
 
 export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): ReactElement {
   const { label, options, layout = 'grid', error } = props;

@@ -4,6 +4,12 @@ import type { ReactElement } from 'react';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
 import { RecentSendersScreen } from '../screens/safety/RecentSendersScreen';
 import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { MyProfileScreen } from '../screens/profile/MyProfileScreen';
+import { HelpArticleScreen } from '../screens/settings/HelpArticleScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SupportScreen } from '../screens/settings/SupportScreen';
 import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
@@ -38,7 +44,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'signedOut' && <Stack.Screen name="Welcome" component={UnregisteredScreen} />}
 
-        {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={UnregisteredScreen} />}
+        {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
 
         {stage === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
 
@@ -48,6 +54,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
             <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
             <Stack.Screen name="Conversation" component={UnregisteredScreen} getId={getMemberRouteId} />
+            <Stack.Screen name="MyProfile" component={MyProfileScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
+            <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

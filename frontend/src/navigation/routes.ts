@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { HelpTopic } from '../screens/settings/helpArticles';
+
 export type LikesSegment = 'matches' | 'likesYou' | 'visitors';
 
 export type TabParamList = {
@@ -22,7 +24,10 @@ export type RootStackParamList = {
   GiftCatalog: { userId: string };
   MyProfile: undefined;
   EditProfile: undefined;
+  ProfilePreview: undefined;
   Settings: undefined;
+  HelpArticle: { topic: HelpTopic };
+  Support: undefined;
   BlockedMembers: undefined;
   RecentSenders: undefined;
   DeleteAccount: undefined;

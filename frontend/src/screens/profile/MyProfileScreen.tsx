@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { StackHeader } from '../../components/StackHeader';
+import { useIsOnline } from '../../store/connectivityStore';
+import { ProfileSummary } from './ProfileSummary';
+import { UnsentEditNotice } from './UnsentEditNotice';
+
+export function MyProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <Screen>
+      <StackHeader
+        title="My profile"
+        trailing={
+          <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        }
+      />
+      {!isOnline && <OfflineBanner />}
+      <ScreenScrollView>
+        <ProfileSummary />
+        <UnsentEditNotice />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

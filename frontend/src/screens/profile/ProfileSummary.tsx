@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { MemberPhoto } from '../../components/MemberPhoto';
+import { PhotoFrame } from '../../components/PhotoFrame';
+import { useOwnProfile } from '../../store/profileStore';
+import { useMe } from '../../store/sessionStore';
+import { opacities, spacing } from '../../theme';
+import { formatNameAndAge, LEANING_LABELS, RELIGION_LABELS } from '../../utils/profileLabels';
+
+const PHOTO_ASPECT_RATIO = 0.8;
+
+export function ProfileSummary(): ReactElement {
+  const navigation = useNavigation();
+  const { isUpgraded } = useMe();
+  const profile = useOwnProfile();
+  const photoKey = profile.photoKeys.find((key) => !profile.hiddenPhotoKeys.includes(key)) ?? null;
+  const leaning = LEANING_LABELS[profile.leaning];
+
+  return (
+    <View style={styles.summary}>
+      <Pressable
+        role="button"
+        aria-label="Preview my profile"
+        onPress={() => navigation.navigate('ProfilePreview')}
+        style={({ pressed }) => [styles.photoButton, pressed && styles.pressed]}
+      >
+        <PhotoFrame tape="small" rotationDegrees={-2} aspectRatio={PHOTO_ASPECT_RATIO}>
+          <MemberPhoto photoKey={photoKey} style={StyleSheet.absoluteFill} />
+        </PhotoFrame>
+      </Pressable>
+      <View style={styles.details}>
+        <AppText variant="overline">{isUpgraded ? 'Gold member' : 'Free member'}</AppText>
+        <AppText variant="title" role="heading">
+          {formatNameAndAge(profile)}
+        </AppText>
+        <AppText color="textMuted">
+          {profile.religion === 'undisclosed' ? leaning : `${leaning} · ${RELIGION_LABELS[profile.religion]}`}
+        </AppText>
+        <Button
+          label="Edit profile"
+          icon="create-outline"
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('EditProfile')}
+          style={styles.editButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.sm },
+  photoButton: { width: '41%', marginLeft: spacing.xs },
+  pressed: { opacity: opacities.pressed },
+  details: { flex: 1 },
+  editButton: { alignSelf: 'flex-start', marginTop: spacing.lg },
+});

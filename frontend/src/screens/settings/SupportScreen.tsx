@@ -1,0 +1,42 @@
+import * as Clipboard from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { StackHeader } from '../../components/StackHeader';
+import { useMe } from '../../store/sessionStore';
+import { showToast } from '../../utils/toast';
+
+export function SupportScreen(): ReactElement {
+  const { supportEmail } = useMe();
+
+  async function composeEmail(): Promise<void> {
+    try {
+      await Linking.openURL(`mailto:${supportEmail}`);
+    } catch {
+      showToast('We couldn’t open a mail app.', { tone: 'error', detail: 'Copy the address instead.' });
+    }
+  }
+
+  async function copyAddress(): Promise<void> {
+    await Clipboard.setStringAsync(supportEmail);
+    showToast('Address copied.');
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Support" />
+      <ScreenScrollView>
+        <EmptyState
+          art="inbox"
+          title="Drop us a line"
+          body={`Write to ${supportEmail} from the address you sign in with, so we can find your account.`}
+          action={{ label: 'Email support', icon: 'mail-outline', onPress: () => void composeEmail() }}
+          secondaryAction={{ label: 'Copy address', onPress: () => void copyAddress() }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
