@@ -10,6 +10,24 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "ads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("subtitle", sa.Text(), nullable=False),
+        sa.Column(
+            "destination",
+            sa.Enum("upgrade", "community", "link", name="addestination", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("image", sa.LargeBinary(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(destination = 'link') = (link_url IS NOT NULL)", name=op.f("ck_ads_link_url")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ads")),
+    )
+    op.create_table(
         "chatrooms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -198,7 +216,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("from_id", "to_id", name=op.f("pk_likes")),
     )
     op.create_index(
-        op.f("ix_likes_to_id_created_at_from_id"), "likes", ["to_id", "created_at", "from_id"], unique=False
+        op.f("ix_likes_to_id_verdict_created_at_from_id"),
+        "likes",
+        ["to_id", "verdict", "created_at", "from_id"],
+        unique=False,
     )
     op.create_table(
         "matches",
@@ -206,13 +227,16 @@ def upgrade() -> None:
         sa.Column("user_a", sa.Uuid(), nullable=False),
         sa.Column("user_b", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_seen_by_a", sa.Boolean(), nullable=False),
+        sa.Column("is_seen_by_b", sa.Boolean(), nullable=False),
         sa.CheckConstraint("user_a < user_b", name=op.f("ck_matches_ordered_pair")),
         sa.ForeignKeyConstraint(["user_a"], ["users.id"], name=op.f("fk_matches_user_a")),
         sa.ForeignKeyConstraint(["user_b"], ["users.id"], name=op.f("fk_matches_user_b")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
         sa.UniqueConstraint("user_a", "user_b", name=op.f("uq_matches_user_a_user_b")),
     )
-    op.create_index(op.f("ix_matches_user_b"), "matches", ["user_b"], unique=False)
+    op.create_index(op.f("ix_matches_user_a_created_at_id"), "matches", ["user_a", "created_at", "id"], unique=False)
+    op.create_index(op.f("ix_matches_user_b_created_at_id"), "matches", ["user_b", "created_at", "id"], unique=False)
     op.create_table(
         "media",
         sa.Column("key", sa.Uuid(), nullable=False),
@@ -351,7 +375,13 @@ def upgrade() -> None:
         ),
         sa.Column("bio", sa.Text(), nullable=False),
         sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("geohash5", sa.String(length=5), nullable=True),
+        sa.Column("geohash5", sa.String(length=5, collation="C"), nullable=True),
+        sa.Column(
+            "geohash3",
+            sa.String(length=3, collation="C"),
+            sa.Computed("left(geohash5, 3)", persisted=True),
+            nullable=True,
+        ),
         sa.Column("location_change_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
@@ -363,6 +393,53 @@ def upgrade() -> None:
         sa.Column("promotion_ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_index("ix_profiles_hobbies", "profiles", ["hobbies"], unique=False, postgresql_using="gin")
+    op.create_index(
+        "ix_profiles_nearby_rank",
+        "profiles",
+        [
+            "geohash3",
+            "gender",
+            "promotion_tier",
+            "last_active_at",
+            "user_id",
+            "geohash5",
+            "birth_date",
+            "created_at",
+            "leaning",
+            "religion",
+            "education",
+        ],
+        unique=False,
+        postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+    )
+    op.create_index(
+        "ix_profiles_promoted",
+        "profiles",
+        ["promotion_ends_at"],
+        unique=False,
+        postgresql_where=sa.text("promotion_ends_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_profiles_rank",
+        "profiles",
+        [
+            "gender",
+            "promotion_tier",
+            "last_active_at",
+            "user_id",
+            "birth_date",
+            "created_at",
+            "leaning",
+            "religion",
+            "education",
+        ],
+        unique=False,
+        postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+    )
+    op.create_index(
+        "ix_profiles_under_review", "profiles", ["user_id"], unique=False, postgresql_where=sa.text("is_under_review")
     )
     op.create_table(
         "reports",
@@ -506,7 +583,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["visitor_id"], ["users.id"], name=op.f("fk_visits_visitor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
     )
-    op.create_index(op.f("ix_visits_visited_id_at_id"), "visits", ["visited_id", "at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_visits_visited_id_at_id"),
+        "visits",
+        ["visited_id", "at", "id"],
+        unique=False,
+        postgresql_include=["visitor_id"],
+    )
     op.create_index(
         op.f("ix_visits_visitor_id_visited_id_at"), "visits", ["visitor_id", "visited_id", "at"], unique=False
     )
@@ -637,7 +720,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_visits_visitor_id_visited_id_at"), table_name="visits")
-    op.drop_index(op.f("ix_visits_visited_id_at_id"), table_name="visits")
+    op.drop_index(op.f("ix_visits_visited_id_at_id"), table_name="visits", postgresql_include=["visitor_id"])
     op.drop_table("visits")
     op.drop_index(op.f("ix_subscriptions_period_end"), table_name="subscriptions")
     op.drop_table("subscriptions")
@@ -656,13 +739,29 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_reported_id_created_at"), table_name="reports")
     op.drop_index("ix_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("reports")
+    op.drop_index("ix_profiles_under_review", table_name="profiles", postgresql_where=sa.text("is_under_review"))
+    op.drop_index(
+        "ix_profiles_rank",
+        table_name="profiles",
+        postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+    )
+    op.drop_index(
+        "ix_profiles_promoted", table_name="profiles", postgresql_where=sa.text("promotion_ends_at IS NOT NULL")
+    )
+    op.drop_index(
+        "ix_profiles_nearby_rank",
+        table_name="profiles",
+        postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+    )
+    op.drop_index("ix_profiles_hobbies", table_name="profiles", postgresql_using="gin")
     op.drop_table("profiles")
     op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'"))
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
-    op.drop_index(op.f("ix_matches_user_b"), table_name="matches")
+    op.drop_index(op.f("ix_matches_user_b_created_at_id"), table_name="matches")
+    op.drop_index(op.f("ix_matches_user_a_created_at_id"), table_name="matches")
     op.drop_table("matches")
-    op.drop_index(op.f("ix_likes_to_id_created_at_from_id"), table_name="likes")
+    op.drop_index(op.f("ix_likes_to_id_verdict_created_at_from_id"), table_name="likes")
     op.drop_table("likes")
     op.drop_index("ix_game_scores_rank", table_name="game_scores")
     op.drop_table("game_scores")
@@ -685,3 +784,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("snapshot_images")
     op.drop_table("chatrooms")
+    op.drop_table("ads")

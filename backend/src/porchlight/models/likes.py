@@ -14,7 +14,7 @@ class Verdict(StrEnum):
 
 class Like(Base):
     __tablename__ = "likes"
-    __table_args__ = (Index(None, "to_id", "created_at", "from_id"),)
+    __table_args__ = (Index(None, "to_id", "verdict", "created_at", "from_id"),)
 
     from_id: Mapped[UserId] = mapped_column(primary_key=True)
     to_id: Mapped[UserId] = mapped_column(primary_key=True)
@@ -24,9 +24,18 @@ class Like(Base):
 
 class Match(Base):
     __tablename__ = "matches"
-    __table_args__ = (UniqueConstraint("user_a", "user_b"), CheckConstraint("user_a < user_b", name="ordered_pair"))
+    __table_args__ = (
+        UniqueConstraint("user_a", "user_b"),
+        CheckConstraint("user_a < user_b", name="ordered_pair"),
+        Index(None, "user_a", "created_at", "id"),
+        Index(None, "user_b", "created_at", "id"),
+    )
 
     id: Mapped[PrimaryId]
     user_a: Mapped[UserId]
-    user_b: Mapped[UserId] = mapped_column(index=True)
+    user_b: Mapped[UserId]
     created_at: Mapped[datetime]
+
+    # Whether that member's app has shown the Match sheet.
+    is_seen_by_a: Mapped[bool] = mapped_column(default=False)
+    is_seen_by_b: Mapped[bool] = mapped_column(default=False)

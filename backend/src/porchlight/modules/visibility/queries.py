@@ -27,6 +27,7 @@ UserIdExpression = UUID | SQLColumnExpression[UUID]
 _block = aliased(Block)
 _like = aliased(Like)
 _participant = aliased(Participant)
+_profile = aliased(Profile)
 _user = aliased(User)
 _visit = aliased(Visit)
 
@@ -59,6 +60,12 @@ def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     )
     is_shown = and_(~Profile.is_under_review, or_(~Profile.hide_profile, has_revealed_self))
     return and_(is_reachable(viewer_id), or_(Profile.user_id == viewer_id, is_shown))
+
+
+def is_visible_contact(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
+    """`is_visible` for a member who has liked or visited the viewer. It needs no join, which keeps counts cheap."""
+    is_under_review = exists().where(_profile.user_id == member_id, _profile.is_under_review).correlate_except(_profile)
+    return and_(is_unobstructed(viewer_id, member_id), ~is_under_review)
 
 
 def is_listed(viewer_id: UserIdExpression) -> ColumnElement[bool]:
