@@ -19,3 +19,9 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
 }));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+// On Android the package requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ View: unknown }>('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
