@@ -37,6 +37,15 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   room_message_limit_reached: 'That’s a lot of messages at once.',
 
   impossible_score: 'We couldn’t verify that score.',
+
+  gift_limit_reached: 'You’ve sent all of today’s gifts.',
+
+  receipt_invalid: 'The store couldn’t confirm that purchase. Contact support if you were charged.',
+  receipt_expired: 'That subscription has ended. Choose a plan to start again.',
+  receipt_in_use: 'That purchase belongs to another Porchlight account. Sign in to that account to use it.',
+  browsing_locked: 'Invisible browsing ended with your Gold plan. Turn it off or renew to keep browsing.',
+  profile_hidden: 'Your profile is hidden, so nobody would see it. Turn off “Hide my profile” in Settings first.',
+  promotion_limit_reached: 'You’ve already used this one.',
 };
 
 /** Returns "in a minute", "at 9:38 PM", "tomorrow at 9:38 PM" or "on Jan 16 at 9:38 PM". */

@@ -39,6 +39,15 @@ class ErrorCode(StrEnum):
 
     IMPOSSIBLE_SCORE = auto()
 
+    GIFT_LIMIT_REACHED = auto()
+
+    RECEIPT_INVALID = auto()
+    RECEIPT_EXPIRED = auto()
+    RECEIPT_IN_USE = auto()
+    BROWSING_LOCKED = auto()
+    PROFILE_HIDDEN = auto()
+    PROMOTION_LIMIT_REACHED = auto()
+
 
 class FieldError(ApiModel):
     field: str
