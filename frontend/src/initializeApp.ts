@@ -1,6 +1,8 @@
 import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
+import { subscribeToChatroomEvents } from './store/chatroomStore';
 import { subscribeToConnectivity } from './store/connectivityStore';
+import { subscribeToGameEvents } from './store/gameStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
 import { subscribeLocationToResync } from './store/locationStore';
 import { subscribeOutboxToConnectivity } from './store/outbox';
@@ -18,6 +20,8 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToAccountEvents();
   subscribeToSafetyEvents();
   subscribeToScamWarnings();
+  subscribeToChatroomEvents();
+  subscribeToGameEvents();
   subscribeToPhotoEvents();
   subscribeLocationToResync();
 

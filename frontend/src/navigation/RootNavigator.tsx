@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
+import { RoomMembersScreen } from '../screens/chatrooms/RoomMembersScreen';
+import { GameScreen } from '../screens/games/GameScreen';
+import { LeaderboardScreen } from '../screens/games/LeaderboardScreen';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
 import { RecentSendersScreen } from '../screens/safety/RecentSendersScreen';
 import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
@@ -54,6 +58,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
             <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
             <Stack.Screen name="Conversation" component={UnregisteredScreen} getId={getMemberRouteId} />
+            <Stack.Screen name="Chatroom" component={ChatroomScreen} />
+            <Stack.Screen name="RoomMembers" component={RoomMembersScreen} />
+            {/* A swipe to the right is a move in the game, not Back. */}
+            <Stack.Screen name="Game" component={GameScreen} options={{ gestureEnabled: false }} />
+            <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CommunityScreen } from '../screens/community/CommunityScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 import { UnregisteredScreen } from './UnregisteredScreen';
@@ -14,7 +15,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Swipe" component={UnregisteredScreen} />
       <Tab.Screen name="Likes" component={UnregisteredScreen} />
       <Tab.Screen name="Inbox" component={UnregisteredScreen} />
-      <Tab.Screen name="Community" component={UnregisteredScreen} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
     </Tab.Navigator>
   );
 }

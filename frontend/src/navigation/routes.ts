@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Game } from '../api/generated/schema';
+
 import type { HelpTopic } from '../screens/settings/helpArticles';
 
 export type LikesSegment = 'matches' | 'likesYou' | 'visitors';
@@ -33,9 +35,10 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
   Upgrade: { feature?: string } | undefined;
   Chatroom: { roomId: string };
+  RoomMembers: undefined;
   City: { location: 'endless_city' | 'toy_forest' | 'superyacht' };
-  Game: { game: 'busy_road' | 'horseshoes' };
-  Leaderboard: { game: 'busy_road' | 'horseshoes' };
+  Game: { game: Game };
+  Leaderboard: { game: Game };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
