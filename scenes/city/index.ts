@@ -55,9 +55,6 @@ export function startCity(): void {
       case 'bubble':
         cityScene?.showBubble(command.bubbleId, command.userId, command.body);
         break;
-      case 'insets':
-        document.body.style.setProperty('--bottom-inset', `${command.bottom}px`);
-        break;
       case 'scene.visibility':
         joystick.release();
         break;

@@ -19,9 +19,7 @@ export type CityCommand =
   /** Replaces the set of other members. An avatar appears with its first position. */
   | { type: 'members'; members: CityMember[] }
   | { type: 'positions'; positions: (GroundPoint & { userId: string })[] }
-  | { type: 'bubble'; bubbleId: string; userId: string; body: string }
-  /** The height, in points, that the app's composer covers. */
-  | { type: 'insets'; bottom: number };
+  | { type: 'bubble'; bubbleId: string; userId: string; body: string };
 
 export type CityEvent =
   | { type: 'entered' }

@@ -1,8 +1,8 @@
 .city-joystick {
   position: fixed;
   z-index: 300;
-  left: 20px;
-  bottom: calc(var(--bottom-inset, 0px) + 16px);
+  left: 16px;
+  bottom: 16px;
   display: grid;
   place-items: center;
   width: 116px;
