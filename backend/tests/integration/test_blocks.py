@@ -1,0 +1,154 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.city import join_city, wait_for_members
+from tests.support.responses import get_items
+from tests.support.rooms import join_room, list_room_ids
+
+
+@pytest.fixture
+async def blocker(create_member):
+    return await create_member(display_name="Anna", is_upgraded=True)
+
+
+@pytest.fixture
+async def other(create_member):
+    return await create_member(display_name="Ben", is_upgraded=True)
+
+
+async def block(blocker, blocked):
+    (await blocker.client.put(f"/blocks/{blocked.user_id}")).raise_for_status()
+
+
+async def unblock(blocker, blocked):
+    (await blocker.client.delete(f"/blocks/{blocked.user_id}")).raise_for_status()
+
+
+async def test_blocked_member_cannot_send(blocker, other):
+    await other.send_message(blocker)
+    await block(blocker, other)
+
+    result = await other.send_message(blocker)
+
+    assert result["error"]["code"] == "not_found"
+
+
+async def test_block_removes_the_conversation_and_its_unread_count(blocker, other):
+    await other.send_message(blocker)
+
+    await block(blocker, other)
+
+    inbox = (await blocker.client.get("/conversations")).json()
+    assert (inbox["items"], inbox["totalUnreadCount"]) == ([], 0)
+
+
+async def test_block_reaches_the_blockers_sockets(blocker, other):
+    socket = await blocker.connect()
+
+    await block(blocker, other)
+
+    assert await socket.drain("member.removed") == [
+        {"type": "member.removed", "userId": other.user_id, "scope": "everywhere"}
+    ]
+
+
+async def test_blocked_member_is_not_told(blocker, other):
+    await other.send_message(blocker)
+    socket = await other.get_socket()
+
+    await block(blocker, other)
+
+    assert await socket.drain("member.removed") == []
+    assert await socket.drain("conversation.updated") == []
+    assert get_items(await other.client.get("/blocks")) == []
+
+
+async def test_block_separates_the_pair_in_a_room(blocker, other):
+    room_id = (await list_room_ids(blocker))[0]
+    await join_room(blocker, room_id)
+    await join_room(other, room_id)
+
+    await block(blocker, other)
+
+    [event] = await (await other.get_socket()).drain("room.member_left")
+    assert event["userId"] == blocker.user_id
+
+
+async def test_block_separates_the_pair_in_the_city(blocker, other):
+    await join_city(blocker)
+    socket = await join_city(other)
+    await wait_for_members(socket, blocker)
+
+    await block(blocker, other)
+
+    assert await wait_for_members(socket) == []
+
+
+async def test_repeated_block_is_listed_once_with_name_and_date_only(blocker, other):
+    await block(blocker, other)
+    await block(blocker, other)
+
+    [item] = get_items(await blocker.client.get("/blocks"))
+
+    assert item.keys() == {"userId", "displayName", "blockedAt"}
+    assert item["displayName"] == "Ben"
+
+
+async def test_member_can_block_someone_who_blocked_first(blocker, other):
+    await block(other, blocker)
+    await block(blocker, other)
+    await unblock(other, blocker)
+
+    result = await other.send_message(blocker)
+
+    assert result["error"]["code"] == "not_found"
+
+
+async def test_unblock_restores_the_conversation(blocker, other):
+    await other.send_message(blocker, "Before the block")
+    await block(blocker, other)
+    socket = await blocker.connect()
+
+    await unblock(blocker, other)
+
+    [event] = await socket.drain("conversation.updated")
+    assert event["conversation"]["lastMessage"]["body"] == "Before the block"
+    assert (await other.send_message(blocker, "After"))["body"] == "After"
+
+
+async def test_blocked_member_cannot_lift_the_block(blocker, other):
+    await block(blocker, other)
+
+    await unblock(other, blocker)
+
+    assert len(get_items(await blocker.client.get("/blocks"))) == 1
+
+
+async def test_blocking_oneself_or_an_unknown_id_is_refused(blocker):
+    responses = [await blocker.client.put(f"/blocks/{user_id}") for user_id in (blocker.user_id, uuid4())]
+
+    assert [response.status_code for response in responses] == [404, 404]
+
+
+async def test_recent_senders_include_a_sender_who_blocked_the_viewer(blocker, other):
+    message = await blocker.send_message(other)
+    await block(blocker, other)
+
+    [item] = get_items(await other.client.get("/recent-senders"))
+
+    assert item == {
+        "userId": blocker.user_id,
+        "displayName": "Anna",
+        "lastMessageId": message["id"],
+        "lastMessageAt": message["sentAt"],
+        "isBlocked": False,
+    }
+
+
+async def test_recent_senders_end_30_days_after_their_last_message(blocker, other, advance_clock):
+    await other.send_message(blocker)
+    advance_clock(days=30, seconds=1)
+    await blocker.send_message(other)
+
+    assert get_items(await blocker.client.get("/recent-senders")) == []
