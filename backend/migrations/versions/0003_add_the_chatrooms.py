@@ -6,7 +6,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0003"
-down_revision = "0001"
+down_revision = "0002"
 
 ROOMS = [
     ("front_porch", "Front Porch", "Come and say hello"),
