@@ -74,7 +74,7 @@ export function removePhoto(photoId: string): void {
 export function movePhoto(photoId: string, targetIndex: number): void {
   const movedPhoto = findPhoto(photoId);
   if (!movedPhoto) return;
-  const photos = getDraft().photos.filter((photo) => photo !== movedPhoto);
+  const photos = getDraft().photos.filter((photo) => photo.id !== photoId);
   photos.splice(targetIndex, 0, movedPhoto);
   updateDraft({ photos });
 }

@@ -174,7 +174,9 @@ describe('the location step', () => {
   test('creates the profile when the permission is denied', async () => {
     const me = await renderStep(LOCATION_STEP_INDEX);
     jest.mocked(requestLocationPermission).mockResolvedValue('denied');
-    mockRoute('put', '/me/profile', () => ({ ...me, profile: createOwnProfile() }));
+    const savedMe = { ...me, profile: createOwnProfile() };
+    mockRoute('put', '/me/profile', () => savedMe);
+    mockRoute('get', '/me', () => savedMe);
 
     await press('Share my area');
 
