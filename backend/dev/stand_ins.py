@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from dev.call_transport import DirectTransport
 from dev.clock import AdjustableClock
 from porchlight.core.adapters import Adapters
 
@@ -20,6 +21,7 @@ class StandIns:
         return replace(
             adapters,
             clock=self.clock,
+            call_transport=adapters.call_transport or DirectTransport(),
         )
 
 

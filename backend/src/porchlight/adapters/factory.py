@@ -3,6 +3,7 @@ from limits.aio.storage import MemoryStorage, RedisStorage, Storage
 from porchlight.adapters.local_broker import LocalBroker
 from porchlight.adapters.redis_broker import REDIS_TIMEOUT_SECONDS, RedisBroker
 from porchlight.adapters.system_clock import SystemClock
+from porchlight.adapters.turn_transport import TurnTransport
 from porchlight.core.adapters import Adapters
 from porchlight.core.config import Settings
 
@@ -21,4 +22,5 @@ def create_adapters(settings: Settings) -> Adapters:
         clock=SystemClock(),
         broker=RedisBroker(str(settings.redis_url)) if settings.redis_url else LocalBroker(),
         rate_limit_storage=create_rate_limit_storage(settings),
+        call_transport=TurnTransport(settings.turn_urls, settings.turn_secret) if settings.turn_secret else None,
     )

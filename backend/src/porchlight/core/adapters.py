@@ -7,6 +7,7 @@ from typing import Protocol
 from limits.aio.storage import Storage
 
 from porchlight.core.broker import EventBroker
+from porchlight.core.call_transport import CallTransport
 
 
 class Clock(Protocol):
@@ -19,3 +20,4 @@ class Adapters:
     clock: Clock
     broker: EventBroker
     rate_limit_storage: Storage
+    call_transport: CallTransport | None

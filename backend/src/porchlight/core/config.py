@@ -22,6 +22,14 @@ class Settings(DatabaseSettings):
     port: int = 8000
     worker_count: int = Field(default=1, ge=1)
     redis_url: RedisDsn | None = None
+    turn_urls: list[str] = []
+    turn_secret: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def check_turn_settings(self) -> Self:
+        if bool(self.turn_urls) != (self.turn_secret is not None):
+            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
+        return self
 
     @model_validator(mode="after")
     def check_worker_count(self) -> Self:

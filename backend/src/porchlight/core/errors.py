@@ -35,6 +35,9 @@ class ErrorCode(StrEnum):
 
     ALREADY_REPORTED = auto()
     REPORT_LIMIT_REACHED = auto()
+    CALLS_UNAVAILABLE = auto()
+    CALL_IN_PROGRESS = auto()
+    CALL_LIMIT_REACHED = auto()
     ROOM_MESSAGE_LIMIT_REACHED = auto()
 
     IMPOSSIBLE_SCORE = auto()

@@ -11,6 +11,8 @@ from porchlight.core.connection import Connection
 from porchlight.core.context import Context
 from porchlight.core.error_handlers import convert_exception
 from porchlight.core.errors import ApiError, ErrorCode, convert_validation_errors
+from porchlight.modules.calls import socket_handlers as call_handlers
+from porchlight.modules.calls.schemas import CallClientEvent
 from porchlight.modules.chatrooms import socket_handlers as room_handlers
 from porchlight.modules.chatrooms.schemas import RoomClientEvent
 from porchlight.modules.city import socket_handlers as city_handlers
@@ -41,6 +43,8 @@ async def dispatch_event(context: Context, connection: Connection, event: AnyCli
         raise ApiError(409, ErrorCode.CONFLICT, "socket is already authenticated")
     elif isinstance(event, ConversationClientEvent):
         await conversation_handlers.handle_event(context, connection, event)
+    elif isinstance(event, CallClientEvent):
+        await call_handlers.handle_event(context, connection, event)
     elif isinstance(event, RoomClientEvent):
         await room_handlers.handle_event(context, connection, event)
     elif isinstance(event, CityClientEvent):

@@ -8,6 +8,7 @@ from pydantic import Field, RootModel
 
 from porchlight.core.errors import ErrorBody
 from porchlight.core.schemas import ApiModel
+from porchlight.modules.calls.schemas import CallClientEvent, CallServerEvent
 from porchlight.modules.chatrooms.schemas import RoomClientEvent, RoomServerEvent
 from porchlight.modules.city.schemas import CityClientEvent, CityServerEvent
 from porchlight.modules.conversations.schemas import ConversationClientEvent, ConversationServerEvent
@@ -48,6 +49,7 @@ AnyClientEvent = (
     | PingEvent
     | CityClientEvent
     | ConversationClientEvent
+    | CallClientEvent
     | RoomClientEvent
 )
 AnyServerEvent = (
@@ -58,6 +60,7 @@ AnyServerEvent = (
     | CityServerEvent
     | ConversationServerEvent
     | ModerationServerEvent
+    | CallServerEvent
     | RoomServerEvent
 )
 # fmt: on

@@ -80,9 +80,10 @@ async def append_message(
     body: str,
     now: datetime,
     media: Media | None = None,
+    is_unread: bool = True,
 ) -> Message:
     """Store the pair's next message, creating their conversation if it is the first."""
-    conversation = await _get_or_create_conversation(session, sender_id, recipient_id, now)
+    conversation = await get_or_create_conversation(session, sender_id, recipient_id, now)
     conversation.last_sequence_number += 1
     conversation.last_message_at = now
     message = Message(
@@ -96,19 +97,20 @@ async def append_message(
         media_width=media.width if media else None,
         media_height=media.height if media else None,
         sent_at=now,
+        read_at=None if is_unread else now,
     )
     session.add(message)
     for participant in await session.scalars(select(Participant).where(Participant.conversation_id == conversation.id)):
         participant.last_message_at = now
         if participant.user_id == sender_id:
             participant.has_written = True
-        else:
+        elif is_unread:
             participant.unread_count += 1
     await session.flush()
     return message
 
 
-async def _get_or_create_conversation(
+async def get_or_create_conversation(
     session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
 ) -> Conversation:
     member_ids = sorted([sender_id, recipient_id])

@@ -1,0 +1,48 @@
+from datetime import datetime, timedelta
+
+from porchlight.core.context import Context
+from porchlight.models.calls import CallLog
+from porchlight.modules.calls.queries import CallChange
+from porchlight.modules.calls.schemas import CallStartedEvent, CallSummary, CallUpdatedEvent
+from porchlight.modules.conversations.events import publish_message
+from porchlight.modules.members.account import Member
+from porchlight.modules.members.schemas import build_profile_card
+from porchlight.policies.calls import ACTIVE_STATES, CallState
+
+
+def build_updated_event(call: CallLog, viewer: Member, other: Member, now: datetime) -> CallUpdatedEvent:
+    ring_timeout = call.deadline - now if call.deadline and call.state is CallState.RINGING else timedelta()
+    is_active = call.state in ACTIVE_STATES
+    summary = CallSummary(
+        id=call.id,
+        mode=call.mode,
+        state=call.state,
+        is_incoming=viewer.id == call.callee_id,
+        end_reason=call.end_reason,
+        seconds=call.seconds,
+        ring_timeout_ms=max(0, ring_timeout // timedelta(milliseconds=1)),
+        profile=build_profile_card(other.profile, viewer.profile.geohash5, now) if is_active else None,
+    )
+    return CallUpdatedEvent(call=summary)
+
+
+async def publish_call(context: Context, change: CallChange) -> None:
+    """Send the call's state to every device of its members, and its message if it has just finished."""
+    call, caller, callee = change.call, change.caller, change.callee
+    await context.publish_to_member(caller.id, build_updated_event(call, caller, callee, context.now()))
+    if not call.is_silenced:
+        await context.publish_to_member(callee.id, build_updated_event(call, callee, caller, context.now()))
+    if change.delivery is not None:
+        await publish_message(context, change.delivery)
+
+
+async def publish_start(context: Context, call: CallLog) -> None:
+    """Tell the two devices of a connected call to connect. The callee comes first, to be ready for the offer."""
+    transport = context.adapters.call_transport
+    if transport is None or call.callee_connection_id is None:
+        return
+    event = CallStartedEvent(
+        call_id=call.id, ice_configuration=transport.create_ice_configuration(call.id, context.now())
+    )
+    for connection_id in (call.callee_connection_id, call.caller_connection_id):
+        await context.publish_to_connection(connection_id, event)
