@@ -121,6 +121,64 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "call_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_id", sa.Uuid(), nullable=False),
+        sa.Column("mode", sa.Enum("audio", "video", name="callmode", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing", "connected", "ended", "missed", "declined", name="callstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("seconds", sa.Integer(), nullable=False),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "declined",
+                "no_answer",
+                "busy",
+                "connection_lost",
+                "time_limit",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_silenced", sa.Boolean(), nullable=False),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("caller_connection_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_connection_id", sa.Uuid(), nullable=True),
+        sa.Column("caller_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("callee_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["callee_id"], ["users.id"], name=op.f("fk_call_logs_callee_id")),
+        sa.ForeignKeyConstraint(["caller_id"], ["users.id"], name=op.f("fk_call_logs_caller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_logs")),
+    )
+    op.create_index(
+        "ix_call_logs_active", "call_logs", ["deadline"], unique=False, postgresql_where=sa.text("deadline IS NOT NULL")
+    )
+    op.create_index(op.f("ix_call_logs_callee_id_started_at"), "call_logs", ["callee_id", "started_at"], unique=False)
+    op.create_index(
+        op.f("ix_call_logs_caller_id_callee_id_started_at"),
+        "call_logs",
+        ["caller_id", "callee_id", "started_at"],
+        unique=False,
+    )
+    op.create_table(
+        "call_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_contacts_only", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_call_preferences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_call_preferences")),
+    )
+    op.create_table(
         "city_bubbles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
@@ -774,6 +832,11 @@ def downgrade() -> None:
     op.drop_table("city_presences")
     op.drop_index(op.f("ix_city_bubbles_sender_id_created_at"), table_name="city_bubbles")
     op.drop_table("city_bubbles")
+    op.drop_table("call_preferences")
+    op.drop_index(op.f("ix_call_logs_caller_id_callee_id_started_at"), table_name="call_logs")
+    op.drop_index(op.f("ix_call_logs_callee_id_started_at"), table_name="call_logs")
+    op.drop_index("ix_call_logs_active", table_name="call_logs", postgresql_where=sa.text("deadline IS NOT NULL"))
+    op.drop_table("call_logs")
     op.drop_index(op.f("ix_blocks_blocker_id_created_at_blocked_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")

@@ -29,7 +29,7 @@ class RedisBroker:
             url, socket_timeout=REDIS_TIMEOUT_SECONDS, retry=Retry(NoBackoff(), 0), decode_responses=True
         )
         # Redis shares channels between its numbered databases.
-        self._redis_channel = f"porchlight:{self._publisher.get_connection_kwargs().get('db', 0)}"
+        self._redis_channel = f"porchlight:{self._publisher.connection_pool.connection_kwargs.get('db', 0)}"
         self._is_listening = asyncio.Event()
         self._has_unpublished_events = False
         self._listener_task: asyncio.Task[None] | None = None
