@@ -3,6 +3,7 @@
 from sqlalchemy import exists, select
 
 from dev.seed.conversations import seed_conversations
+from dev.seed.likes import seed_likes
 from dev.seed.members import seed_members
 from dev.stand_ins import StandIns
 from porchlight.core.context import Context
@@ -16,3 +17,4 @@ async def seed_database(context: Context, stand_ins: StandIns) -> None:
             return
     user_ids = await seed_members(context, stand_ins)
     await seed_conversations(context, user_ids)
+    await seed_likes(context, user_ids)

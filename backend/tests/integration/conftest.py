@@ -5,7 +5,7 @@ from functools import partial
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, update
 
 from dev.app import create_dev_app
 from dev.database import create_database, drop_database, replace_database_name
@@ -15,6 +15,7 @@ from dev.stand_ins import StandIns
 from porchlight.core.database import Database
 from porchlight.jobs.scheduler import list_jobs
 from porchlight.models.blocks import Block
+from porchlight.models.profiles import Profile
 from tests.support.members import MemberClient, create_client
 from tests.support.server import SharedServer
 
@@ -138,3 +139,14 @@ def executed_statements(context):
         statements.append(statement)
 
     return statements
+
+
+@pytest.fixture
+def update_profile(context):
+    """A function that writes columns of a member's profile row."""
+
+    async def write_columns(member, **values):
+        async with context.database.begin() as session:
+            await session.execute(update(Profile).where(Profile.user_id == UUID(member.user_id)).values(**values))
+
+    return write_columns

@@ -28,6 +28,8 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   invalid_image: 'That file isn’t a photo we can open. Try a JPEG, HEIC or PNG.',
   location_limit_reached: 'Your area has changed too many times today.',
 
+  already_matched: 'You two have already matched.',
+
   conversation_read_only: 'This conversation is closed.',
   message_limit_reached: 'You’ve reached today’s message limit.',
   contact_limit_reached: 'You’ve written to as many new people as a new account can in a day.',

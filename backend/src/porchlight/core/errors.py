@@ -29,6 +29,8 @@ class ErrorCode(StrEnum):
     INVALID_IMAGE = auto()
     LOCATION_LIMIT_REACHED = auto()
 
+    ALREADY_MATCHED = auto()
+
     CONVERSATION_READ_ONLY = auto()
     MESSAGE_LIMIT_REACHED = auto()
     CONTACT_LIMIT_REACHED = auto()

@@ -12,6 +12,7 @@ from porchlight.modules.calls.schemas import CallClientEvent, CallServerEvent
 from porchlight.modules.chatrooms.schemas import RoomClientEvent, RoomServerEvent
 from porchlight.modules.city.schemas import CityClientEvent, CityServerEvent
 from porchlight.modules.conversations.schemas import ConversationClientEvent, ConversationServerEvent
+from porchlight.modules.likes.schemas import LikeServerEvent
 from porchlight.modules.members.schemas import MeUpdatedEvent
 from porchlight.modules.moderation.schemas import ModerationServerEvent
 
@@ -59,6 +60,7 @@ AnyServerEvent = (
     | MeUpdatedEvent
     | CityServerEvent
     | ConversationServerEvent
+    | LikeServerEvent
     | ModerationServerEvent
     | CallServerEvent
     | RoomServerEvent
