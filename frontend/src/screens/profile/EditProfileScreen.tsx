@@ -10,6 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
+import { UnderReviewNotice } from '../../components/UnderReviewNotice';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useIsOnline } from '../../store/connectivityStore';
 import { clearDraft, useProfileDraftStore } from '../../store/profileDraftStore';
@@ -89,6 +90,7 @@ export function EditProfileScreen(): ReactElement {
           </>
         }
       >
+        <UnderReviewNotice />
         <PhotoFields form={form} />
         <SectionHeader title="The basics" />
         <BasicFields form={form} />

@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
+import { UnderReviewNotice } from '../../components/UnderReviewNotice';
 import { useIsOnline } from '../../store/connectivityStore';
 import { ProfileSummary } from './ProfileSummary';
 import { UnsentEditNotice } from './UnsentEditNotice';
@@ -24,6 +25,7 @@ export function MyProfileScreen(): ReactElement {
       {!isOnline && <OfflineBanner />}
       <ScreenScrollView>
         <ProfileSummary />
+        <UnderReviewNotice onReplacePhoto={() => navigation.navigate('EditProfile')} />
         <UnsentEditNotice />
       </ScreenScrollView>
     </Screen>

@@ -48,8 +48,8 @@ export function SettingsScreen(): ReactElement {
           />
           <SettingsRow
             icon="flag-outline"
-            label="Block or report a sender"
-            subtitle="Anyone who wrote in the last 30 days"
+            label="Recent senders"
+            subtitle="Block or report anyone who wrote"
             onPress={() => navigation.navigate('RecentSenders')}
           />
         </SettingsCard>

@@ -83,7 +83,7 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps): ReactEleme
         ) : (
           <MemberPhoto photoKey={photo.key} size={index === 0 ? 'full' : 'thumbnail'} style={StyleSheet.absoluteFill} />
         )}
-        {isHidden && <Pill label="Hidden" tone="tint" icon="eye-off-outline" style={styles.pill} />}
+        {isHidden && <Pill label="Under review" tone="tint" style={styles.pill} />}
         {!isHidden && index === 0 && <Pill label="Main photo" tone="dark" style={styles.pill} />}
       </Pressable>
       {photo.key === null && <UploadOverlay photo={photo} index={index} />}
