@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased
 from porchlight.models.city import CityPresence
 from porchlight.models.profiles import Profile
 from porchlight.modules.city.scenes import Occupant, SceneKey
-from porchlight.modules.city.schemas import CityMember, CityRemovalReason
+from porchlight.modules.city.schemas import CityMember
 from porchlight.modules.members.account import build_account
 from porchlight.modules.members.queries import SELECT_ACCOUNTS
 from porchlight.modules.visibility.queries import get_visible_photo_keys, is_unobstructed
@@ -25,7 +25,7 @@ class RosterEntry:
     position: Position
     # The members of the same scene who must not see this one.
     excluded_viewer_ids: set[UUID]
-    removal_reason: CityRemovalReason | None
+    is_upgraded: bool
 
 
 def is_present(now: datetime) -> ColumnElement[bool]:
@@ -98,16 +98,10 @@ async def list_roster(session: AsyncSession, key: SceneKey, now: datetime) -> li
             member=build_city_member(profile),
             position=Position(presence.x, presence.y, presence.z),
             excluded_viewer_ids=set(viewer_ids or ()),
-            removal_reason=_get_removal_reason(profile, build_account(user, profile, subscription, now).is_upgraded),
+            is_upgraded=build_account(user, profile, subscription, now).is_upgraded,
         )
         for user, profile, subscription, presence, viewer_ids in await session.execute(statement)
     ]
-
-
-def _get_removal_reason(profile: Profile, is_upgraded: bool) -> CityRemovalReason | None:
-    if not is_upgraded:
-        return CityRemovalReason.UPGRADE_REQUIRED
-    return CityRemovalReason.PROFILE_UNDER_REVIEW if profile.is_under_review else None
 
 
 async def list_viewer_connection_ids(

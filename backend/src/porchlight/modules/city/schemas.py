@@ -98,7 +98,6 @@ class CityBubbleEvent(ApiModel):
 class CityRemovalReason(StrEnum):
     JOINED_ELSEWHERE = auto()
     UPGRADE_REQUIRED = auto()
-    PROFILE_UNDER_REVIEW = auto()
 
 
 class CityRemovedEvent(ApiModel):

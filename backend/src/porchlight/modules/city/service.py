@@ -24,6 +24,7 @@ from porchlight.modules.city.ticks import remove_occupant, run_ticks
 from porchlight.modules.members.account import Account, Member, require_member, require_upgrade
 from porchlight.modules.members.queries import lock_account
 from porchlight.policies import city as policy
+from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
 from porchlight.policies.city import CityLocation, MoveAllowance, Position
 
 
@@ -96,12 +97,14 @@ async def send_bubble(context: Context, viewer: Member, connection: Connection, 
     now = context.now()
     async with context.database.begin() as session:
         sender = _require_city_access(await lock_account(session, viewer.id, now))
+        if sender.profile.is_under_review:
+            raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a profile under review cannot write in the city")
         await enforce_quota(
             session,
-            policy.BUBBLE_QUOTA,
+            ROOM_MESSAGE_QUOTA,
             used_at=CityBubble.created_at,
             where=CityBubble.sender_id == sender.id,
-            code=ErrorCode.RATE_LIMITED,
+            code=ErrorCode.ROOM_MESSAGE_LIMIT_REACHED,
             now=now,
         )
         bubble = CityBubble(sender_id=sender.id, location=scene.key.location, body=event.body, created_at=now)
@@ -119,8 +122,6 @@ async def send_bubble(context: Context, viewer: Member, connection: Connection, 
 def _require_city_access(account: Account) -> Member:
     member = require_member(account)
     require_upgrade(member, "the city")
-    if member.profile.is_under_review:
-        raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "the city is closed to a profile that is under review")
     return member
 
 

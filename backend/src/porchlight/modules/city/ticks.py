@@ -68,15 +68,17 @@ async def synchronize_roster(context: Context, scene: Scene) -> None:
         },
         **{connection_id: occupant.position for connection_id, occupant in scene.occupants.items()},
     }
-    removal_reasons = {entry.connection_id: entry.removal_reason for entry in roster}
+    entries_by_connection_id = {entry.connection_id: entry for entry in roster}
     for occupant in occupants:
         if scene.occupants.get(occupant.connection.id) is not occupant:
             continue
-        if reason := removal_reasons.get(occupant.connection.id, CityRemovalReason.JOINED_ELSEWHERE):
-            occupant.connection.send_event(CityRemovedEvent(reason=reason))
-            await remove_occupant(context, occupant.connection.id)
-        else:
+        entry = entries_by_connection_id.get(occupant.connection.id)
+        if entry is not None and entry.is_upgraded:
             send_members(scene, occupant, roster)
+            continue
+        reason = CityRemovalReason.JOINED_ELSEWHERE if entry is None else CityRemovalReason.UPGRADE_REQUIRED
+        occupant.connection.send_event(CityRemovedEvent(reason=reason))
+        await remove_occupant(context, occupant.connection.id)
 
 
 async def remove_occupant(context: Context, connection_id: UUID) -> Scene | None:
@@ -94,7 +96,7 @@ def send_members(scene: Scene, occupant: Occupant, roster: list[RosterEntry]) ->
     entries = [
         entry
         for entry in roster
-        if entry.member.user_id != viewer_id and viewer_id not in entry.excluded_viewer_ids and not entry.removal_reason
+        if entry.member.user_id != viewer_id and viewer_id not in entry.excluded_viewer_ids and entry.is_upgraded
     ]
     occupant.visible_positions = [scene.positions[entry.connection_id] for entry in entries]
     members = [entry.member for entry in entries]
