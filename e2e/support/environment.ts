@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
 const DEFAULT_DATABASE_URL = 'postgresql://postgres:postgres@127.0.0.1:5432/porchlight_dev';
@@ -13,8 +14,8 @@ export function getApiPort(workerIndex: number): number {
 }
 
 /** Returns the address of a temporary database on the PostgreSQL server of DATABASE_URL. */
-export function getDatabaseUrl(apiPort: number): string {
+export function createDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  url.pathname = `/porchlight_e2e_${apiPort}`;
+  url.pathname = `/porchlight_e2e_${randomBytes(6).toString('hex')}`;
   return url.href;
 }
