@@ -6,8 +6,8 @@ import { ROOT_DIRECTORY } from './environment';
 const MAX_CAPTURE_COUNT = 8;
 const CAPTURE_INTERVAL_MS = 300;
 
-/** Writes screenshots/<width>x<height>/<name>.png once images have loaded and the page has stopped changing. */
-export async function captureScreenshot(page: Page, name: string): Promise<void> {
+/** Writes screenshots/<width>x<height>/<name>.png once images have loaded and the page has stopped changing, or at once if `isAnimated`. */
+export async function captureScreenshot(page: Page, name: string, { isAnimated = false } = {}): Promise<void> {
   const viewport = page.viewportSize();
   const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', `${viewport?.width}x${viewport?.height}`, `${name}.png`);
   let previousImage: Buffer = Buffer.alloc(0);
@@ -19,7 +19,7 @@ export async function captureScreenshot(page: Page, name: string): Promise<void>
     const isUnchanged = image.equals(previousImage);
     previousImage = image;
     captureCount += 1;
-    return isUnchanged || captureCount >= MAX_CAPTURE_COUNT;
+    return isAnimated || isUnchanged || captureCount >= MAX_CAPTURE_COUNT;
   }
 
   await expect.poll(captureAndCompare, { intervals: [CAPTURE_INTERVAL_MS], timeout: 60_000 }).toBe(true);

@@ -1,6 +1,7 @@
 import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
 import { subscribeToChatroomEvents } from './store/chatroomStore';
+import { subscribeToCityEvents } from './store/cityStore';
 import { subscribeToConnectivity } from './store/connectivityStore';
 import { subscribeToGameEvents } from './store/gameStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
@@ -18,6 +19,7 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
   subscribeToAccountEvents();
+  subscribeToCityEvents();
   subscribeToSafetyEvents();
   subscribeToScamWarnings();
   subscribeToChatroomEvents();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
 import { RoomMembersScreen } from '../screens/chatrooms/RoomMembersScreen';
+import { CityScreen } from '../screens/city/CityScreen';
 import { GameScreen } from '../screens/games/GameScreen';
 import { LeaderboardScreen } from '../screens/games/LeaderboardScreen';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
@@ -61,6 +62,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Chatroom" component={ChatroomScreen} />
             <Stack.Screen name="RoomMembers" component={RoomMembersScreen} />
             {/* A swipe to the right is a move in the game, not Back. */}
+            <Stack.Screen name="City" component={CityScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Game" component={GameScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />

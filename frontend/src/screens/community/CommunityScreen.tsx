@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { sizes, spacing } from '../../theme';
+import { CityTiles } from '../city/CityTiles';
 import { BusyRoadCard } from './BusyRoadCard';
 import { RoomSection } from './RoomSection';
 
@@ -15,6 +16,7 @@ export function CommunityScreen(): ReactElement {
     <Screen>
       <TabHeader overline="Pull up a chair" title="Community" />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <CityTiles />
         <BusyRoadCard />
         <RoomSection />
       </ScrollView>

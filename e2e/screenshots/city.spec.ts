@@ -1,0 +1,68 @@
+import { enterCity, joinCityBySocket } from '../support/city';
+import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/navigation';
+import { captureScreenshot } from '../support/screenshot';
+
+const LOCATIONS = [
+  ['endless_city', 'Endless City'],
+  ['toy_forest', 'Toy Forest'],
+  ['superyacht', 'Superyacht in Storm'],
+] as const;
+const VISITORS = [
+  { displayName: 'Caroline', gender: 'woman', photos: ['woman-01'], position: { x: -2.3, z: 2.2 } },
+  { displayName: 'Wyatt', gender: 'man', photos: ['man-02'], position: { x: 2.6, z: 1.4 } },
+  { displayName: 'Elena', gender: 'woman', photos: ['woman-03'], position: { x: 2.2, z: -3.4 } },
+] as const;
+
+for (const [location, name] of LOCATIONS) {
+  test(name, async ({ createMember, openApp }) => {
+    test.slow();
+    const page = await openApp(await createMember({ gender: 'man', isUpgraded: true }));
+    await enterCity(page, name);
+    const visitors = [];
+    for (const { position, photos, ...fields } of VISITORS) {
+      const member = await createMember({ ...fields, photos: [...photos], isUpgraded: true });
+      visitors.push(await joinCityBySocket(page, member, location, position));
+    }
+    await expect(page.getByRole('button', { name: 'Nearby · 3' })).toBeVisible();
+    await visitors[0]?.sendBubble('Evening! First time here?');
+    await captureScreenshot(page, `city-${location}`, { isAnimated: true });
+  });
+}
+
+test('sheets and notices', async ({ createMember, openApp, advanceClock }) => {
+  test.slow();
+  const viewer = await createMember({ isUpgraded: true });
+  const page = await openApp(viewer);
+  const caroline = await createMember({ displayName: 'Caroline', photos: ['woman-01'], isUpgraded: true });
+  const visitor = await joinCityBySocket(page, caroline, 'superyacht', { x: 2, z: -2 });
+  await openTab(page, 'Community');
+  await expect(page.getByRole('button', { name: 'Superyacht in Storm, 1 here' })).toBeVisible();
+  await captureScreenshot(page, 'city-picker');
+
+  await enterCity(page, 'Superyacht');
+  await page.getByRole('button', { name: 'Nearby · 1' }).click();
+  await visitor.sendBubble('Some weather for a first date!');
+  await expect(page.getByRole('button', { name: /^Caroline said/ })).toBeVisible();
+  await captureScreenshot(page, 'city-nearby');
+  await page.getByRole('button', { name: /^Caroline said/ }).click();
+  await expect(page.getByRole('button', { name: 'Report message' })).toBeVisible();
+  await captureScreenshot(page, 'city-bubble-menu');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await captureScreenshot(page, 'city-offline');
+  await page.context().setOffline(false);
+  await expect(page.getByText('Lowering the gangway…')).toBeVisible();
+  await captureScreenshot(page, 'city-loading', { isAnimated: true });
+
+  await expect(page.getByText(/^\d here$/).last()).toBeVisible();
+  await joinCityBySocket(page, viewer, 'toy_forest', { x: 0, z: 0 });
+  await expect(page.getByRole('button', { name: 'Continue here' })).toBeVisible();
+  await captureScreenshot(page, 'city-other-device');
+
+  await advanceClock(45 * 24 * 60 * 60);
+  await page.getByRole('button', { name: 'Continue here' }).click();
+  await expect(page.getByRole('heading', { name: 'The city is part of Gold' })).toBeVisible();
+  await captureScreenshot(page, 'city-locked');
+});

@@ -1,0 +1,83 @@
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { CityLocation, ClientEvent, ServerEvent } from '../../frontend/src/api/generated/schema';
+import type { Member } from './member';
+import { openTab } from './navigation';
+
+/** Software rendering makes the first frame of a scene slow. */
+export const SCENE_TIMEOUT_MS = 60_000;
+
+export function getScene(page: Page): FrameLocator {
+  return page.frameLocator('iframe >> visible=true');
+}
+
+export async function enterCity(page: Page, locationName: string): Promise<FrameLocator> {
+  await openTab(page, 'Community');
+  await page.getByRole('button', { name: new RegExp(`^${locationName}`) }).click();
+  const scene = getScene(page);
+  await expect(scene.getByText('You', { exact: true })).toBeVisible({ timeout: SCENE_TIMEOUT_MS });
+  return scene;
+}
+
+/** Holds the joystick at an offset from its centre, in pixels, until `waitForArrival` resolves. */
+export async function holdJoystick(
+  page: Page,
+  offset: { x: number; y: number },
+  waitForArrival: () => Promise<void>,
+): Promise<void> {
+  const box = await getScene(page).getByRole('application', { name: 'Joystick' }).boundingBox();
+  if (box === null) throw new Error('the joystick is not visible');
+  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y);
+  await page.mouse.down();
+  await waitForArrival();
+  await page.mouse.up();
+}
+
+export interface SocketVisitor {
+  sendBubble(body: string): Promise<void>;
+  /** Returns the text of every bubble that the server has sent so far. */
+  listBubbles(): Promise<string[]>;
+}
+
+/** Puts `member` into the city through a bare socket that `page` holds, which costs no rendering. */
+export async function joinCityBySocket(
+  page: Page,
+  member: Member,
+  location: CityLocation,
+  position: { x: number; z: number },
+): Promise<SocketVisitor> {
+  const client = await page.evaluateHandle(async () => {
+    const socket = new WebSocket(`${localStorage.getItem('apiUrl')?.replace('http', 'ws')}/ws`);
+    const events: ServerEvent[] = [];
+    socket.addEventListener('message', ({ data }) => events.push(JSON.parse(data)));
+    await new Promise((resolve) => socket.addEventListener('open', resolve));
+    return { socket, events };
+  });
+
+  function sendAndWait(event: ClientEvent, responseType: ServerEvent['type']): Promise<ServerEvent[]> {
+    return client.evaluate(
+      ({ socket, events }, request) =>
+        new Promise<ServerEvent[]>((resolve) => {
+          socket.addEventListener(
+            'message',
+            ({ data }) => JSON.parse(data).type === request.responseType && resolve(events),
+          );
+          socket.send(JSON.stringify(request.event));
+        }),
+      { event, responseType },
+    );
+  }
+
+  await sendAndWait({ type: 'auth', token: member.token }, 'auth.ok');
+  await sendAndWait({ type: 'city.join', location, position }, 'city.members');
+  return {
+    async sendBubble(body) {
+      await sendAndWait({ type: 'city.say', clientId: randomUUID(), body }, 'city.bubble');
+    },
+    async listBubbles() {
+      const events = await sendAndWait({ type: 'ping' }, 'pong');
+      return events.flatMap((event) => (event.type === 'city.bubble' ? [event.body] : []));
+    },
+  };
+}

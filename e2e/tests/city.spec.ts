@@ -1,0 +1,113 @@
+import type { Locator } from '@playwright/test';
+
+import { enterCity, getScene, holdJoystick, joinCityBySocket, SCENE_TIMEOUT_MS } from '../support/city';
+import { expect, test } from '../support/fixtures';
+
+// The smallest phone renders fastest in software, and reduced motion keeps the camera still.
+test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
+
+const MAX_DRAW_CALL_COUNT = 150;
+
+async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  const box = await locator.boundingBox();
+  if (box === null) throw new Error(`${locator} is not rendered`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+test('two members see each other move', async ({ createMember, openApp }) => {
+  const gracePage = await openApp(await createMember({ displayName: 'Grace', isUpgraded: true }));
+  const wyattPage = await openApp(await createMember({ displayName: 'Wyatt', gender: 'man', isUpgraded: true }));
+  const wyattTag = (await enterCity(gracePage, 'Superyacht')).getByRole('button', { name: 'Wyatt' });
+  const graceTag = (await enterCity(wyattPage, 'Superyacht')).getByRole('button', { name: 'Grace' });
+
+  for (const { walkerPage, observedTag } of [
+    { walkerPage: gracePage, observedTag: graceTag },
+    { walkerPage: wyattPage, observedTag: wyattTag },
+  ]) {
+    await expect(observedTag).toBeVisible();
+    const start = await getCenter(observedTag);
+    await holdJoystick(walkerPage, { x: 0, y: -14 }, () =>
+      expect.poll(async () => (await getCenter(observedTag)).y).toBeLessThan(start.y - 15),
+    );
+  }
+});
+
+test('a bubble reaches a near member and not a far one', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ isUpgraded: true }));
+  const scene = await enterCity(page, 'Toy Forest');
+  const nearMember = await joinCityBySocket(page, await createMember({ isUpgraded: true }), 'toy_forest', {
+    x: 2,
+    z: -2,
+  });
+  const farMember = await joinCityBySocket(page, await createMember({ isUpgraded: true }), 'toy_forest', {
+    x: 0,
+    z: -18,
+  });
+  await expect(page.getByText('3 here').last()).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('Evening, all');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
+  expect(await nearMember.listBubbles()).toEqual(['Evening, all']);
+  expect(await farMember.listBubbles()).toEqual([]);
+
+  await nearMember.sendBubble('<b>Howdy</b>');
+  await expect(scene.getByRole('button', { name: '<b>Howdy</b>' })).toBeVisible();
+});
+
+test('a tap on an avatar opens the profile, and Back returns to the same spot', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ isUpgraded: true }));
+  const grace = await createMember({ displayName: 'Grace', bio: 'Biscuits from scratch.', isUpgraded: true });
+  const tag = (await enterCity(page, 'Toy Forest')).getByRole('button', { name: 'Grace' });
+  await joinCityBySocket(page, grace, 'toy_forest', { x: 2, z: -2 });
+  await expect(tag).toBeVisible();
+  const tagCenter = await getCenter(tag);
+
+  await page.mouse.click(tagCenter.x, tagCenter.y + 42);
+  await expect(page.getByText('Biscuits from scratch.')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await expect(tag).toBeVisible();
+  expect(await getCenter(tag)).toEqual(tagCenter);
+});
+
+test('the city recovers from a lost WebGL context', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ isUpgraded: true }));
+  const scene = await enterCity(page, 'Superyacht');
+  await joinCityBySocket(page, await createMember({ displayName: 'Grace', isUpgraded: true }), 'superyacht', {
+    x: 2,
+    z: -2,
+  });
+
+  const frameDetached = page.waitForEvent('framedetached');
+  await scene.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+    setTimeout(() => canvas.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext());
+  });
+  await frameDetached;
+
+  await expect(getScene(page).getByRole('button', { name: 'Grace' })).toBeVisible({ timeout: SCENE_TIMEOUT_MS });
+});
+
+test('fifty avatars stay within the draw call budget', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ isUpgraded: true }));
+  for (let index = 0; index < 49; index += 1) {
+    const member = await createMember({ gender: index % 2 === 0 ? 'man' : 'woman', isUpgraded: true });
+    await joinCityBySocket(page, member, 'endless_city', { x: (index % 7) - 3, z: Math.floor(index / 7) - 5 });
+  }
+  const scene = await enterCity(page, 'Endless City');
+  await expect(scene.locator('button.city-tag:not(.city-tag-kiosk)')).toHaveCount(49);
+
+  const drawCallCount = await scene.locator('canvas').evaluate(async () => {
+    const { prototype } = WebGL2RenderingContext;
+    let count = 0;
+    await new Promise(requestAnimationFrame);
+    for (const name of ['drawArrays', 'drawElements', 'drawArraysInstanced', 'drawElementsInstanced']) {
+      Object.assign(prototype, { [name]: () => (count += 1) });
+    }
+    await new Promise(requestAnimationFrame);
+    return count;
+  });
+
+  expect(drawCallCount).toBeGreaterThan(0);
+  expect(drawCallCount).toBeLessThanOrEqual(MAX_DRAW_CALL_COUNT);
+});

@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { hasErrorCode } from '../../api/ApiError';
+import { getErrorText } from '../../api/errorText';
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { StackHeader } from '../../components/StackHeader';
+import type { StackScreenProps } from '../../navigation/routes';
+import { enterCity, leaveCity, rejoinCity, useCityStore, type CityConnection } from '../../store/cityStore';
+import { useIsOnline } from '../../store/connectivityStore';
+import { refreshMe, useMe } from '../../store/sessionStore';
+import { CITY_LOCATIONS } from './cityLocations';
+import { CityScene } from './CityScene';
+
+const OFFLINE_NOTICE: EmptyStateProps = {
+  art: 'offline',
+  title: 'You’re offline',
+  body: 'The city needs a connection. We’ll bring you back to the same spot as soon as you have one.',
+};
+const JOINED_ELSEWHERE_NOTICE: EmptyStateProps = {
+  art: 'location',
+  title: 'You’re here on another device',
+  body: 'You can be in the city on one device at a time.',
+  action: { label: 'Continue here', onPress: rejoinCity },
+};
+
+function isUpgradeRequired(connection: CityConnection): boolean {
+  if (connection.status === 'refused') return hasErrorCode(connection.error, 'upgrade_required');
+  return connection.status === 'removed' && connection.reason === 'upgrade_required';
+}
+
+export function CityScreen({ navigation, route }: StackScreenProps<'City'>): ReactElement {
+  const { location } = route.params;
+  const { isUpgraded } = useMe();
+  const isOnline = useIsOnline();
+  const connection = useCityStore((state) => state.connection);
+  const hasUpgradeEnded = isUpgradeRequired(connection);
+
+  useEffect(() => {
+    if (!isUpgraded) return undefined;
+    enterCity(location);
+    return leaveCity;
+  }, [isUpgraded, location]);
+
+  useEffect(() => {
+    if (hasUpgradeEnded) void refreshMe();
+  }, [hasUpgradeEnded]);
+
+  function getNotice(): EmptyStateProps | null {
+    if (!isUpgraded || hasUpgradeEnded) {
+      return {
+        art: 'permission',
+        title: 'The city is part of Gold',
+        body: 'Stroll, chat and play with other members in three live 3D places.',
+        action: { label: 'See Porchlight Gold', onPress: () => navigation.navigate('Upgrade', { feature: 'city' }) },
+      };
+    }
+    if (!isOnline) return OFFLINE_NOTICE;
+    if (connection.status === 'removed') return JOINED_ELSEWHERE_NOTICE;
+    if (connection.status === 'refused') {
+      const action = { label: 'Try again', onPress: rejoinCity };
+      return { art: 'error', title: 'We couldn’t get you in', body: getErrorText(connection.error), action };
+    }
+    return null;
+  }
+
+  const notice = getNotice();
+  if (notice === null) return <CityScene location={location} />;
+  return (
+    <Screen>
+      <StackHeader title={CITY_LOCATIONS[location].name} />
+      <ScreenScrollView>
+        <EmptyState {...notice} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

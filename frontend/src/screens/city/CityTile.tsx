@@ -1,0 +1,65 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { CityLocation } from '../../api/generated/schema';
+import { AppText } from '../../components/AppText';
+import { Pill } from '../../components/Pill';
+import { colors, opacities, radii, spacing, withOpacity } from '../../theme';
+import { CITY_LOCATIONS } from './cityLocations';
+
+const MIN_HEIGHT = 72;
+const SHADE_COLORS = [withOpacity(colors.heading, 0), withOpacity(colors.heading, 0.6)] as const;
+
+interface CityTileProps {
+  location: CityLocation;
+  memberCount: number;
+  isLarge?: boolean;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+export function CityTile({ location, memberCount, isLarge = false, isDisabled, onPress }: CityTileProps): ReactElement {
+  const { name, banner, bannerPosition } = CITY_LOCATIONS[location];
+  const countLabel = `${memberCount} here`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={memberCount > 0 ? `${name}, ${countLabel}` : name}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.tile,
+        isLarge && styles.largeTile,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Image source={banner} contentPosition={bannerPosition} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={SHADE_COLORS} locations={[0.4, 1]} style={StyleSheet.absoluteFill} />
+      {memberCount > 0 && <Pill label={countLabel} tone="onDark" dotColor="accentOnDark" style={styles.count} />}
+      <AppText variant={isLarge ? 'name' : 'nameSmall'} color="surface">
+        {name}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: MIN_HEIGHT,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.heading,
+  },
+  largeTile: { paddingVertical: spacing.md },
+  count: { marginBottom: 'auto' },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
