@@ -17,6 +17,7 @@ from dev.database import ForeignDatabaseError, create_database, drop_database
 from dev.routes.reset import create_reset_router
 from dev.seed import seed_database
 from dev.settings import DevSettings
+from dev.simulation.server import SimulatingServer
 from dev.snapshot import take_snapshot
 from dev.stand_ins import StandIns
 from porchlight.core.server import UVICORN_OPTIONS
@@ -30,7 +31,9 @@ async def serve(settings: DevSettings, is_seeded: bool, is_temporary: bool) -> N
     if is_seeded:
         await seed_database(app.state.context, stand_ins)
     print(f"Porchlight server: http://localhost:{settings.port}", flush=True)
-    await uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, **UVICORN_OPTIONS)).serve()
+    config = uvicorn.Config(app, host=settings.host, port=settings.port, **UVICORN_OPTIONS)
+    server = SimulatingServer(config, app.state.context) if is_seeded else uvicorn.Server(config)
+    await server.serve()
 
 
 def main() -> None:

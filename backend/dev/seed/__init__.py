@@ -2,7 +2,9 @@
 
 from sqlalchemy import exists, select
 
+from dev.seed.chatrooms import seed_room_messages
 from dev.seed.conversations import seed_conversations
+from dev.seed.games import seed_game_scores
 from dev.seed.likes import seed_likes
 from dev.seed.members import seed_members
 from dev.stand_ins import StandIns
@@ -17,4 +19,6 @@ async def seed_database(context: Context, stand_ins: StandIns) -> None:
             return
     user_ids = await seed_members(context, stand_ins)
     await seed_conversations(context, user_ids)
+    await seed_room_messages(context, user_ids)
+    await seed_game_scores(context, user_ids)
     await seed_likes(context, user_ids)

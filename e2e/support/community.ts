@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from './fixtures';
+import { openTab } from './navigation';
+
+/** Software rendering runs the game slowly when the computer is busy. */
+const GAME_TIMEOUT_MS = 60_000;
+
+export async function openRoom(page: Page, roomName: string): Promise<void> {
+  await openTab(page, 'Community');
+  await page.getByRole('button', { name: new RegExp(`^${roomName},`) }).click();
+  await expect(page.getByRole('button', { name: /^Members, \d+ here$/ })).toBeVisible();
+}
+
+export async function sendRoomMessage(page: Page, body: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(body);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+export async function openBusyRoad(page: Page): Promise<void> {
+  await openTab(page, 'Community');
+  await page.getByRole('button', { name: 'Play Busy Road' }).click();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible({ timeout: GAME_TIMEOUT_MS });
+}
+
+/** Taps the playing field until the score is `score`. The first two rows are always free of traffic and trees. */
+export async function hopToScore(page: Page, score: number): Promise<void> {
+  for (let nextScore = 1; nextScore <= score; nextScore += 1) {
+    await tapPlayingField(page);
+    await expect(page.getByLabel(`Score ${nextScore}`, { exact: true })).toBeVisible({ timeout: GAME_TIMEOUT_MS });
+  }
+}
+
+/** From row 2, hops onto the first road and stays there until a vehicle comes. Returns the final score. */
+export async function hopIntoTraffic(page: Page): Promise<number> {
+  await tapPlayingField(page);
+  const finalScore = page.getByLabel(/^Final score/);
+  await expect(finalScore).toBeVisible({ timeout: GAME_TIMEOUT_MS });
+  return Number(await finalScore.textContent());
+}
+
+function tapPlayingField(page: Page): Promise<void> {
+  return page.frameLocator('iframe').locator('canvas').click();
+}
