@@ -28,6 +28,7 @@ async def serve(settings: DevSettings, is_seeded: bool, is_temporary: bool) -> N
     app = create_dev_app(settings, stand_ins)
     if is_temporary:
         app.include_router(create_reset_router(await take_snapshot(app.state.context.database)))
+    await stand_ins.store.import_subscriptions(app.state.context.database)
     if is_seeded:
         await seed_database(app.state.context, stand_ins)
     print(f"Porchlight server: http://localhost:{settings.port}", flush=True)

@@ -12,12 +12,12 @@ from porchlight.core.context import Context
 from porchlight.core.schemas import ApiModel
 from porchlight.models.media import MediaUsage
 from porchlight.models.profiles import Profile
-from porchlight.models.subscriptions import Subscription
 from porchlight.models.users import User
 from porchlight.modules.me.schemas import DisplayName, Geohash5
 from porchlight.modules.sessions.queries import create_auth_session
 from porchlight.modules.sessions.tokens import encode_token
-from porchlight.policies.entitlement import Plan, SubscriptionSource, SubscriptionStatus
+from porchlight.modules.subscriptions.queries import claim_purchase
+from porchlight.policies.entitlement import Plan
 from porchlight.policies.profile import Education, Gender, Hobby, Leaning, Religion
 
 ImageName = Annotated[str, Field(pattern=r"^((man|woman)-(0[1-9]|1\d|20)|scene-0[1-8])$")]
@@ -75,16 +75,7 @@ async def create_member(context: Context, stand_ins: StandIns, template: MemberT
             )
             session.add_all([*photos, profile])
         if template.is_upgraded:
-            session.add(
-                Subscription(
-                    user_id=user_id,
-                    plan=Plan.M1,
-                    source=SubscriptionSource.STORE,
-                    status=SubscriptionStatus.ACTIVE,
-                    period_end=now + timedelta(days=30),
-                    original_tx_id=uuid4().hex,
-                )
-            )
+            await claim_purchase(session, user_id, stand_ins.store.buy_plan(user_id, Plan.M1), now)
     return user_id
 
 

@@ -5,6 +5,8 @@ from fastapi import Depends, Request
 
 from dev.call_transport import DirectTransport
 from dev.clock import AdjustableClock
+from dev.fake_store import FakeStore
+from dev.recording_push_sender import RecordingPushSender
 from porchlight.core.adapters import Adapters
 
 
@@ -13,14 +15,23 @@ class StandIns:
     """The adapters that replace the production ones, with the controls that dev routes and tests use."""
 
     clock: AdjustableClock = field(default_factory=AdjustableClock)
+    push_sender: RecordingPushSender = field(default_factory=RecordingPushSender)
+    store: FakeStore = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.store = FakeStore(self.clock)
 
     def reset(self) -> None:
         self.clock.reset()
+        self.push_sender.reset()
+        self.store.reset()
 
     def replace_adapters(self, adapters: Adapters) -> Adapters:
         return replace(
             adapters,
             clock=self.clock,
+            push_sender=self.push_sender,
+            receipt_verifier=self.store,
             call_transport=adapters.call_transport or DirectTransport(),
         )
 

@@ -264,6 +264,39 @@ def upgrade() -> None:
         "ix_game_scores_rank", "game_scores", ["game", sa.literal_column("score DESC"), "at", "user_id"], unique=False
     )
     op.create_table(
+        "gifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "catalog_code",
+            sa.Enum(
+                "rose",
+                "honey",
+                "coffee",
+                "sunflower",
+                "chocolate",
+                "teddy-bear",
+                "pie",
+                "bouquet",
+                "love-letter",
+                "heart-box",
+                "champagne",
+                "ring",
+                name="giftcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_gifts_from_id")),
+        sa.ForeignKeyConstraint(["to_id"], ["users.id"], name=op.f("fk_gifts_to_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gifts")),
+    )
+    op.create_index(op.f("ix_gifts_from_id_at"), "gifts", ["from_id", "at"], unique=False)
+    op.create_index(op.f("ix_gifts_to_id_at_id"), "gifts", ["to_id", "at", "id"], unique=False)
+    op.create_table(
         "likes",
         sa.Column("from_id", sa.Uuid(), nullable=False),
         sa.Column("to_id", sa.Uuid(), nullable=False),
@@ -315,6 +348,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_index(
         "ix_media_unattached", "media", ["created_at"], unique=False, postgresql_where=sa.text("usage = 'unattached'")
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "disabled_kinds",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "message",
+                    "match",
+                    "like",
+                    "gift",
+                    "missed_call",
+                    name="notificationkind",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_preferences")),
     )
     op.create_table(
         "profiles",
@@ -500,6 +555,19 @@ def upgrade() -> None:
         "ix_profiles_under_review", "profiles", ["user_id"], unique=False, postgresql_where=sa.text("is_under_review")
     )
     op.create_table(
+        "promotions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("boost", "spotlight", name="promotionkind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_promotions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_promotions")),
+    )
+    op.create_index(op.f("ix_promotions_user_id_starts_at"), "promotions", ["user_id", "starts_at"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -626,11 +694,14 @@ def upgrade() -> None:
         ),
         sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
         sa.Column("original_tx_id", sa.Text(), nullable=False),
+        sa.Column("next_verification_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_subscriptions")),
         sa.UniqueConstraint("original_tx_id", name=op.f("uq_subscriptions_original_tx_id")),
     )
-    op.create_index(op.f("ix_subscriptions_period_end"), "subscriptions", ["period_end"], unique=False)
+    op.create_index(
+        op.f("ix_subscriptions_next_verification_at"), "subscriptions", ["next_verification_at"], unique=False
+    )
     op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -764,9 +835,21 @@ def upgrade() -> None:
         ["user_id", "last_message_at", "conversation_id"],
         unique=False,
     )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["auth_sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_push_tokens_session_id"), table_name="push_tokens")
+    op.drop_table("push_tokens")
     op.drop_index(op.f("ix_participants_user_id_last_message_at_conversation_id"), table_name="participants")
     op.drop_index("ix_participants_unread", table_name="participants", postgresql_where=sa.text("unread_count > 0"))
     op.drop_table("participants")
@@ -780,7 +863,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_visits_visitor_id_visited_id_at"), table_name="visits")
     op.drop_index(op.f("ix_visits_visited_id_at_id"), table_name="visits", postgresql_include=["visitor_id"])
     op.drop_table("visits")
-    op.drop_index(op.f("ix_subscriptions_period_end"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_verification_at"), table_name="subscriptions")
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_scam_warnings_suspended_id"), table_name="scam_warnings")
     op.drop_table("scam_warnings")
@@ -797,6 +880,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_reported_id_created_at"), table_name="reports")
     op.drop_index("ix_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("reports")
+    op.drop_index(op.f("ix_promotions_user_id_starts_at"), table_name="promotions")
+    op.drop_table("promotions")
     op.drop_index("ix_profiles_under_review", table_name="profiles", postgresql_where=sa.text("is_under_review"))
     op.drop_index(
         "ix_profiles_rank",
@@ -813,6 +898,7 @@ def downgrade() -> None:
     )
     op.drop_index("ix_profiles_hobbies", table_name="profiles", postgresql_using="gin")
     op.drop_table("profiles")
+    op.drop_table("notification_preferences")
     op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'"))
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
@@ -821,6 +907,9 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_likes_to_id_verdict_created_at_from_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_index(op.f("ix_gifts_to_id_at_id"), table_name="gifts")
+    op.drop_index(op.f("ix_gifts_from_id_at"), table_name="gifts")
+    op.drop_table("gifts")
     op.drop_index("ix_game_scores_rank", table_name="game_scores")
     op.drop_table("game_scores")
     op.drop_index(op.f("ix_game_runs_user_id"), table_name="game_runs")

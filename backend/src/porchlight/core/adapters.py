@@ -8,6 +8,8 @@ from limits.aio.storage import Storage
 
 from porchlight.core.broker import EventBroker
 from porchlight.core.call_transport import CallTransport
+from porchlight.core.push import PushSender
+from porchlight.core.receipts import ReceiptVerifier
 
 
 class Clock(Protocol):
@@ -20,4 +22,6 @@ class Adapters:
     clock: Clock
     broker: EventBroker
     rate_limit_storage: Storage
+    receipt_verifier: ReceiptVerifier
+    push_sender: PushSender
     call_transport: CallTransport | None

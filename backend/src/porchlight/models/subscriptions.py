@@ -13,5 +13,6 @@ class Subscription(Base):
     plan: Mapped[Plan]
     source: Mapped[SubscriptionSource]
     status: Mapped[SubscriptionStatus]
-    period_end: Mapped[datetime] = mapped_column(index=True)
+    period_end: Mapped[datetime]
     original_tx_id: Mapped[str] = mapped_column(unique=True)
+    next_verification_at: Mapped[datetime | None] = mapped_column(index=True)

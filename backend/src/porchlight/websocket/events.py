@@ -15,6 +15,7 @@ from porchlight.modules.conversations.schemas import ConversationClientEvent, Co
 from porchlight.modules.likes.schemas import LikeServerEvent
 from porchlight.modules.members.schemas import MeUpdatedEvent
 from porchlight.modules.moderation.schemas import ModerationServerEvent
+from porchlight.modules.notifications.schemas import NotificationEvent
 
 
 class AuthEvent(ApiModel):
@@ -58,6 +59,7 @@ AnyServerEvent = (
     | PongEvent
     | ErrorEvent
     | MeUpdatedEvent
+    | NotificationEvent
     | CityServerEvent
     | ConversationServerEvent
     | LikeServerEvent

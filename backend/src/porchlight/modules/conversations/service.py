@@ -27,8 +27,10 @@ from porchlight.modules.media.queries import attach_media
 from porchlight.modules.members.account import Member, require_upgrade
 from porchlight.modules.members.queries import get_account, lock_users
 from porchlight.modules.members.schemas import build_profile_card
+from porchlight.modules.notifications.events import notify_member
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import FREE_MESSAGE_QUOTA, MessageKind
+from porchlight.policies.notifications import NotificationKind
 
 
 async def list_conversations(
@@ -82,10 +84,13 @@ async def send_message(context: Context, viewer: Member, event: MessageSendEvent
     async with context.database.begin() as session:
         sender, recipient = await queries.lock_correspondents(session, viewer.id, event.recipient_id, now)
         message = await queries.find_sent_message(session, sender.id, recipient.id, event.client_id)
+        is_new = message is None
         if message is None:
             message = await _store_message(session, sender, event, now)
         delivery = await queries.build_delivery(session, message, sender, recipient, now)
     await publish_message(context, delivery)
+    if is_new:
+        await notify_member(context, NotificationKind.MESSAGE, recipient_id=recipient.id, actor_id=sender.id)
 
 
 async def _store_message(session: AsyncSession, sender: Member, event: MessageSendEvent, now: datetime) -> Message:

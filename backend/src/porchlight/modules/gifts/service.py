@@ -1,0 +1,69 @@
+from sqlalchemy import func, select
+
+from porchlight.core.context import Context
+from porchlight.core.errors import ApiError, ErrorCode
+from porchlight.core.quotas import enforce_quota
+from porchlight.models.gifts import Gift
+from porchlight.models.profiles import Profile
+from porchlight.modules.conversations import queries as conversation_queries
+from porchlight.modules.conversations.events import publish_message
+from porchlight.modules.conversations.responses import build_chat_message
+from porchlight.modules.gifts import queries
+from porchlight.modules.gifts.schemas import GiftAllowance, GiftRequest, ReceivedGift, ReceivedGiftPage, SentGift
+from porchlight.modules.members.account import Member
+from porchlight.modules.members.schemas import build_profile_card
+from porchlight.modules.notifications.events import notify_member
+from porchlight.modules.visibility.queries import is_visible
+from porchlight.policies.gifts import GIFT_QUOTA
+from porchlight.policies.messaging import MessageKind
+from porchlight.policies.notifications import NotificationKind
+
+
+async def get_allowance(context: Context, viewer: Member) -> GiftAllowance:
+    async with context.database.read() as session:
+        return await queries.get_allowance(session, viewer.id, context.now())
+
+
+async def send_gift(context: Context, viewer: Member, request: GiftRequest) -> SentGift:
+    """Store and deliver a gift. A repeat with the same `client_id` delivers the stored message again."""
+    now = context.now()
+    async with context.database.begin() as session:
+        sender, recipient = await conversation_queries.lock_correspondents(session, viewer.id, request.to_id, now)
+        message = await conversation_queries.find_sent_message(session, sender.id, recipient.id, request.client_id)
+        is_new = message is None
+        if message is None:
+            await conversation_queries.check_can_write(session, sender, recipient.id, now)
+            is_own_gift = Gift.from_id == sender.id
+            code = ErrorCode.GIFT_LIMIT_REACHED
+            await enforce_quota(session, GIFT_QUOTA, used_at=Gift.at, where=is_own_gift, code=code, now=now)
+            message = await queries.add_gift(session, sender.id, request, now)
+        elif message.kind is not MessageKind.GIFT:
+            raise ApiError(409, ErrorCode.CONFLICT, f"clientId={request.client_id} was used for a message")
+        delivery = await conversation_queries.build_delivery(session, message, sender, recipient, now)
+        allowance = await queries.get_allowance(session, sender.id, now)
+    await publish_message(context, delivery)
+    if is_new:
+        await notify_member(context, NotificationKind.GIFT, recipient_id=recipient.id, actor_id=sender.id)
+    return SentGift(message=build_chat_message(message, sender), allowance=allowance)
+
+
+async def list_received_gifts(context: Context, viewer: Member, cursor: str | None) -> ReceivedGiftPage:
+    statement = (
+        select(Gift, Profile)
+        .join(Profile, Profile.user_id == Gift.from_id)
+        .where(Gift.to_id == viewer.id, is_visible(viewer.id))
+    )
+    async with context.database.read() as session:
+        rows, next_cursor = await context.paginator.fetch_page(session, "gifts", statement, [Gift.at, Gift.id], cursor)
+        total_count = (await session.execute(statement.with_only_columns(func.count(Gift.id)))).scalar_one()
+    now = context.now()
+    items = [
+        ReceivedGift(
+            id=gift.id,
+            catalog_code=gift.catalog_code,
+            at=gift.at,
+            profile=build_profile_card(profile, viewer.profile.geohash5, now),
+        )
+        for gift, profile in rows
+    ]
+    return ReceivedGiftPage(items=items, next_cursor=next_cursor, total_count=total_count)

@@ -1,0 +1,302 @@
+import asyncio
+from dataclasses import replace
+from datetime import datetime, timedelta
+
+import pytest
+
+from dev.fake_store import PLAN_DAYS
+from porchlight.adapters.factory import create_adapters
+from porchlight.policies.subscriptions import VERIFICATION_QUOTA
+from tests.support.responses import get_error_code
+from tests.support.store import apply_store_action, buy_plan, submit_receipt
+
+
+@pytest.fixture
+async def free_member(create_member):
+    return await create_member()
+
+
+@pytest.fixture
+async def subscriber(create_member):
+    """A member on the first day of a 30-day period."""
+    return await create_member(is_upgraded=True)
+
+
+async def get_entitlement(member):
+    me = await member.get_me()
+    return me["isUpgraded"], me["subscription"] and me["subscription"]["status"]
+
+
+async def get_period_end(member):
+    return datetime.fromisoformat((await member.get_me())["subscription"]["periodEnd"])
+
+
+@pytest.mark.parametrize(("plan", "day_count"), PLAN_DAYS.items())
+async def test_receipt_activates_its_plan(free_member, context, plan, day_count):
+    me = (await submit_receipt(free_member, await buy_plan(free_member, plan))).json()
+
+    assert (me["isUpgraded"], me["subscription"]["status"], me["subscription"]["plan"]) == (True, "active", plan)
+    assert abs(await get_period_end(free_member) - context.now() - timedelta(days=day_count)) < timedelta(minutes=1)
+
+
+async def test_purchase_reaches_other_devices(free_member):
+    socket = await free_member.connect()
+
+    await submit_receipt(free_member, await buy_plan(free_member))
+
+    assert len(await socket.drain("me.updated")) == 1
+
+
+async def test_repeated_receipt_adds_no_time(free_member):
+    receipt = await buy_plan(free_member)
+    await submit_receipt(free_member, receipt)
+    expected_period_end = await get_period_end(free_member)
+
+    response = await submit_receipt(free_member, receipt)
+
+    assert response.status_code == 200
+    assert await get_period_end(free_member) == expected_period_end
+
+
+async def test_forged_receipt_is_refused(free_member):
+    response = await submit_receipt(free_member, await buy_plan(free_member) + "x")
+
+    assert (response.status_code, get_error_code(response)) == (422, "receipt_invalid")
+    assert await get_entitlement(free_member) == (False, None)
+
+
+@pytest.mark.parametrize("body", [{}, {"receipt": ""}, {"receipt": "a\x00"}, {"receipt": "a", "plan": "m12"}])
+async def test_malformed_submission_is_refused(free_member, body):
+    response = await free_member.client.post("/subscriptions", json=body)
+
+    assert get_error_code(response) == "invalid_request"
+
+
+async def test_production_verifier_accepts_no_receipt(free_member, context, settings):
+    context.adapters = replace(context.adapters, receipt_verifier=create_adapters(settings).receipt_verifier)
+
+    response = await submit_receipt(free_member, await buy_plan(free_member))
+
+    assert get_error_code(response) == "receipt_invalid"
+
+
+async def test_receipt_of_another_member_is_refused(free_member, create_member):
+    owner = await create_member()
+    receipt = await buy_plan(owner)
+    await submit_receipt(owner, receipt)
+
+    response = await submit_receipt(free_member, receipt)
+
+    assert (response.status_code, get_error_code(response)) == (409, "receipt_in_use")
+    assert await get_entitlement(free_member) == (False, None)
+    assert await get_entitlement(owner) == (True, "active")
+
+
+async def test_concurrent_submissions_of_one_receipt_upgrade_one_member(free_member, create_member):
+    members = [free_member, await create_member(), await create_member()]
+    receipt = await buy_plan(free_member)
+
+    responses = await asyncio.gather(*(submit_receipt(member, receipt) for member in members))
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
+async def test_receipt_of_refunded_purchase_is_refused(free_member):
+    receipt = await buy_plan(free_member)
+    await apply_store_action(free_member, "refund")
+
+    response = await submit_receipt(free_member, receipt)
+
+    assert get_error_code(response) == "receipt_expired"
+
+
+async def test_old_receipt_does_not_undo_a_refund(free_member):
+    receipt = await buy_plan(free_member)
+    await submit_receipt(free_member, receipt)
+    await apply_store_action(free_member, "refund")
+
+    await submit_receipt(free_member, receipt)
+
+    assert await get_entitlement(free_member) == (False, "expired")
+
+
+async def test_shorter_purchase_does_not_replace_a_longer_one(subscriber, free_member):
+    await submit_receipt(subscriber, await buy_plan(free_member, "d7"))
+
+    assert (await subscriber.get_me())["subscription"]["plan"] == "m1"
+
+
+async def test_longer_purchase_replaces_a_shorter_one(subscriber, free_member):
+    await submit_receipt(subscriber, await buy_plan(free_member, "m12"))
+
+    assert (await subscriber.get_me())["subscription"]["plan"] == "m12"
+
+
+async def test_unavailable_store_asks_for_a_retry(free_member, stand_ins):
+    receipt = await buy_plan(free_member)
+    stand_ins.store.is_available = False
+
+    response = await submit_receipt(free_member, receipt)
+
+    assert (response.status_code, get_error_code(response)) == (503, "service_unavailable")
+
+
+async def test_receipt_guessing_is_rate_limited(free_member):
+    for index in range(VERIFICATION_QUOTA.count):
+        await submit_receipt(free_member, f"guess-{index}")
+
+    assert get_error_code(await submit_receipt(free_member, "guess")) == "rate_limited"
+
+
+async def test_job_records_renewal_before_period_end(subscriber, advance_clock, run_jobs):
+    first_period_end = await get_period_end(subscriber)
+    advance_clock(days=29, hours=23, minutes=1)
+
+    await run_jobs()
+
+    assert await get_period_end(subscriber) == first_period_end + timedelta(days=30)
+
+
+async def test_late_job_does_not_extend_entitlement(subscriber, advance_clock):
+    advance_clock(days=30)
+
+    assert (await subscriber.get_me())["isUpgraded"] is False
+
+
+async def test_job_retries_after_store_outage(subscriber, stand_ins, advance_clock, run_jobs):
+    advance_clock(days=30)
+    stand_ins.store.is_available = False
+    await run_jobs()
+    stand_ins.store.is_available = True
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+async def test_job_expires_purchase_that_store_does_not_know(subscriber, stand_ins, advance_clock, run_jobs):
+    stand_ins.store.reset()
+    advance_clock(days=30)
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (False, "expired")
+
+
+async def test_failed_renewal_moves_period_end_three_days_once(subscriber, advance_clock, run_jobs):
+    paid_until = await get_period_end(subscriber)
+    await apply_store_action(subscriber, "fail_renewal", is_server_notified=False)
+
+    for day_count in (30, 1, 1):
+        advance_clock(days=day_count)
+        await run_jobs()
+
+    assert await get_entitlement(subscriber) == (True, "grace")
+    assert await get_period_end(subscriber) == paid_until + timedelta(days=3)
+
+
+async def test_grace_expires_after_three_days(subscriber, advance_clock, run_jobs):
+    await apply_store_action(subscriber, "fail_renewal")
+    advance_clock(days=33)
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (False, "expired")
+
+
+async def test_payment_during_grace_reactivates(subscriber, advance_clock):
+    await apply_store_action(subscriber, "fail_renewal")
+    advance_clock(days=31)
+
+    await apply_store_action(subscriber, "resume")
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+async def test_job_finds_payment_made_after_grace(subscriber, advance_clock, run_jobs):
+    await apply_store_action(subscriber, "fail_renewal")
+    advance_clock(days=34)
+    await run_jobs()
+    await apply_store_action(subscriber, "resume", is_server_notified=False)
+    advance_clock(days=1)
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+async def test_cancelling_during_grace_keeps_the_rest_of_it(subscriber, advance_clock):
+    await apply_store_action(subscriber, "fail_renewal")
+    advance_clock(days=31)
+
+    await apply_store_action(subscriber, "cancel")
+
+    assert await get_entitlement(subscriber) == (True, "cancelled")
+
+
+@pytest.mark.parametrize(
+    ("elapsed_time", "expected_entitlement"),
+    [(timedelta(days=5, minutes=-1), (True, "cancelled")), (timedelta(days=5), (False, "expired"))],
+)
+async def test_cancelled_plan_lasts_until_period_end(
+    subscriber, advance_clock, run_jobs, elapsed_time, expected_entitlement
+):
+    advance_clock(days=25)
+    await apply_store_action(subscriber, "cancel")
+    advance_clock(seconds=elapsed_time.total_seconds())
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == expected_entitlement
+
+
+async def test_resuming_a_cancelled_plan_reactivates(subscriber):
+    await apply_store_action(subscriber, "cancel")
+
+    await apply_store_action(subscriber, "resume")
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+@pytest.mark.parametrize("action", ["refund", "expire"])
+async def test_job_finds_ended_purchase_within_a_day(subscriber, advance_clock, run_jobs, action):
+    await apply_store_action(subscriber, action, is_server_notified=False)
+    socket = await subscriber.connect()
+    advance_clock(days=1)
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (False, "expired")
+    assert len(await socket.drain("me.updated")) == 1
+
+
+async def test_new_purchase_after_expiry_reactivates(subscriber):
+    await apply_store_action(subscriber, "expire")
+
+    await submit_receipt(subscriber, await buy_plan(subscriber, "d7"))
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+async def test_refresh_reads_cancellation_from_store(subscriber):
+    await apply_store_action(subscriber, "cancel", is_server_notified=False)
+
+    response = await subscriber.client.post("/subscriptions/refresh")
+
+    assert response.json()["subscription"]["status"] == "cancelled"
+
+
+async def test_refresh_without_subscription_changes_nothing(free_member):
+    response = await free_member.client.post("/subscriptions/refresh")
+
+    assert response.json()["subscription"] is None
+
+
+async def test_fake_store_renews_after_a_restart(subscriber, stand_ins, context, advance_clock, run_jobs):
+    stand_ins.store.reset()
+    await stand_ins.store.import_subscriptions(context.database)
+    advance_clock(days=30)
+
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (True, "active")
