@@ -1,0 +1,11 @@
+export type UpgradeFeature =
+  | 'likes'
+  | 'visitors'
+  | 'hideProfile'
+  | 'hideVisits'
+  | 'advancedSearch'
+  | 'calls'
+  | 'readReceipts'
+  | 'images'
+  | 'city'
+  | 'noAds';
