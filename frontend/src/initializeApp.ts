@@ -2,6 +2,7 @@ import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
 import { subscribeToChatroomEvents } from './store/chatroomStore';
 import { subscribeToCityEvents } from './store/cityStore';
+import { subscribeToCallEvents } from './store/calls/callEvents';
 import { subscribeToConnectivity } from './store/connectivityStore';
 import { subscribeToGameEvents } from './store/gameStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
@@ -19,6 +20,7 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
   subscribeToAccountEvents();
+  subscribeToCallEvents();
   subscribeToCityEvents();
   subscribeToSafetyEvents();
   subscribeToScamWarnings();

@@ -153,6 +153,8 @@ def upgrade() -> None:
         ),
         sa.Column("is_silenced", sa.Boolean(), nullable=False),
         sa.Column("deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("caller_session_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_session_id", sa.Uuid(), nullable=True),
         sa.Column("caller_connection_id", sa.Uuid(), nullable=False),
         sa.Column("callee_connection_id", sa.Uuid(), nullable=True),
         sa.Column("caller_seen_at", sa.DateTime(timezone=True), nullable=False),

@@ -4,6 +4,7 @@ import { openWebSocket } from '../../src/services/device/openWebSocket';
 import type { KeyValueStorage, LocalFile, Services } from '../../src/services/services';
 import { showToast } from '../../src/utils/toast';
 import { PreviewSafeAreaProvider } from '../preview/PreviewSafeAreaProvider';
+import { browserCallDevice } from './browserCallDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createTokenStorage } from './createTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
@@ -33,6 +34,7 @@ export function createBrowserServices(): Services {
     openSocket: openWebSocket,
     createUploadBody,
     openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
+    callDevice: browserCallDevice,
     DatePicker: BrowserDatePicker,
     SafeAreaProvider: PreviewSafeAreaProvider,
     SceneHost: IframeSceneHost,

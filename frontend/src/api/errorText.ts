@@ -38,6 +38,10 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   report_limit_reached: 'You’ve reached today’s report limit.',
   room_message_limit_reached: 'That’s a lot of messages at once.',
 
+  calls_unavailable: 'Calls are unavailable right now.',
+  call_in_progress: 'You’re already on a call.',
+  call_limit_reached: 'Your last few calls weren’t answered. A message may work better.',
+
   impossible_score: 'We couldn’t verify that score.',
 
   gift_limit_reached: 'You’ve sent all of today’s gifts.',

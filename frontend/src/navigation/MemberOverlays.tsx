@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CallPresenter } from '../screens/calls/CallPresenter';
 import { ReportSheet } from '../screens/safety/ReportSheet';
 import { ScamWarningSheet } from '../screens/safety/ScamWarningSheet';
 
@@ -7,6 +8,7 @@ import { ScamWarningSheet } from '../screens/safety/ScamWarningSheet';
 export function MemberOverlays(): ReactElement {
   return (
     <>
+      <CallPresenter />
       <ReportSheet />
       <ScamWarningSheet />
     </>

@@ -15,6 +15,7 @@ import { MyProfileScreen } from '../screens/profile/MyProfileScreen';
 import { HelpArticleScreen } from '../screens/settings/HelpArticleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SupportScreen } from '../screens/settings/SupportScreen';
+import { CallScreen } from '../screens/calls/CallScreen';
 import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
             <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
+            <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade', gestureEnabled: false }} />
             <Stack.Screen name="Conversation" component={UnregisteredScreen} getId={getMemberRouteId} />
             <Stack.Screen name="Chatroom" component={ChatroomScreen} />
             <Stack.Screen name="RoomMembers" component={RoomMembersScreen} />

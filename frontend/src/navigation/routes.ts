@@ -23,6 +23,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProfileDetail: { userId: string };
   Conversation: { userId: string };
+  Call: undefined;
   GiftCatalog: { userId: string };
   MyProfile: undefined;
   EditProfile: undefined;

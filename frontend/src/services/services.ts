@@ -2,6 +2,7 @@ import type { SceneName } from '@porchlight/scenes/protocol';
 import type { ComponentType, PropsWithChildren, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import type { CallDevice } from './callDevice';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -68,6 +69,7 @@ export interface Services {
   /** Returns a multipart body whose `file` field holds `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;
   openSettings(): Promise<void>;
+  callDevice: CallDevice;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   SceneHost: ComponentType<SceneHostProps>;

@@ -5,6 +5,7 @@ import { createTokenStorage } from '../../dev/services/createTokenStorage';
 import { DatePicker } from '../services/device/DatePicker';
 import type { KeyValueStorage, Services } from '../services/services';
 import { FakeSceneHost } from './fakeScene';
+import { fakeCallDevice } from './fakeCallDevice';
 import { socketServer } from './mockServer';
 
 /** What the device has on disk. */
@@ -25,6 +26,7 @@ export const testServices: Services = {
   openSocket: socketServer.openSocket,
   createUploadBody: async () => new FormData(),
   openSettings: jest.fn(async () => undefined),
+  callDevice: fakeCallDevice,
   DatePicker,
   SafeAreaProvider,
   SceneHost: FakeSceneHost,

@@ -30,6 +30,9 @@ class CallLog(Base):
 
     # Set while the call is active; a job ends the call when it passes.
     deadline: Mapped[datetime | None]
+    # The sessions identify the two devices, and the connections their current sockets.
+    caller_session_id: Mapped[UUID]
+    callee_session_id: Mapped[UUID | None]
     caller_connection_id: Mapped[UUID]
     callee_connection_id: Mapped[UUID | None]
     caller_seen_at: Mapped[datetime]

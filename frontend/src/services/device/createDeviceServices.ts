@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { LocalFile, Services } from '../services';
+import { callDevice } from './callDevice';
 import { DatePicker } from './DatePicker';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSocket: openWebSocket,
     createUploadBody,
     openSettings: () => Linking.openSettings(),
+    callDevice,
     DatePicker,
     SafeAreaProvider,
     SceneHost: WebViewSceneHost,

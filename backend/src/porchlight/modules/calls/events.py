@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from porchlight.core.context import Context
 from porchlight.models.calls import CallLog
@@ -7,11 +7,10 @@ from porchlight.modules.calls.schemas import CallStartedEvent, CallSummary, Call
 from porchlight.modules.conversations.events import publish_message
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.policies.calls import ACTIVE_STATES, CallState
+from porchlight.policies.calls import ACTIVE_STATES
 
 
 def build_updated_event(call: CallLog, viewer: Member, other: Member, now: datetime) -> CallUpdatedEvent:
-    ring_timeout = call.deadline - now if call.deadline and call.state is CallState.RINGING else timedelta()
     is_active = call.state in ACTIVE_STATES
     summary = CallSummary(
         id=call.id,
@@ -20,7 +19,6 @@ def build_updated_event(call: CallLog, viewer: Member, other: Member, now: datet
         is_incoming=viewer.id == call.callee_id,
         end_reason=call.end_reason,
         seconds=call.seconds,
-        ring_timeout_ms=max(0, ring_timeout // timedelta(milliseconds=1)),
         profile=build_profile_card(other.profile, viewer.profile.geohash5, now) if is_active else None,
     )
     return CallUpdatedEvent(call=summary)

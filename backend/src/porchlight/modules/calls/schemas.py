@@ -90,7 +90,6 @@ class CallSummary(ApiModel):
     is_incoming: bool
     end_reason: EndReason | None
     seconds: int
-    ring_timeout_ms: int = Field(description="The remaining ringing time; 0 in other states.")
     profile: ProfileCard | None = Field(description="The other member, while the call is active.")
 
 

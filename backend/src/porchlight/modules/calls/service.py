@@ -58,6 +58,7 @@ async def start_call(context: Context, viewer: Member, connection: Connection, e
             seconds=0,
             is_silenced=is_silenced,
             deadline=now + RING_TIMEOUT,
+            caller_session_id=connection.session_id,
             caller_connection_id=connection.id,
             caller_seen_at=now,
             callee_seen_at=now,
@@ -89,13 +90,14 @@ async def accept_call(context: Context, viewer: Member, connection: Connection, 
         change = await _lock_own_call(session, viewer, call_id, now)
         call = change.call
         _require_callee(call, viewer)
+        if call.state is CallState.CONNECTED:
+            raise ApiError(409, ErrorCode.CONFLICT, "call is already accepted")
         is_accepted = call.state is CallState.RINGING
         if is_accepted:
             call.state = CallState.CONNECTED
             call.connected_at = call.caller_seen_at = call.callee_seen_at = now
-            call.callee_connection_id = connection.id
+            call.callee_session_id, call.callee_connection_id = connection.session_id, connection.id
             call.deadline = get_connected_deadline(now, now, now)
-    # A device that learns of `connected` without `call.started` knows that another device has accepted.
     if is_accepted:
         await publish_start(context, call)
     await publish_call(context, change)
@@ -127,10 +129,12 @@ async def keep_call_alive(context: Context, viewer: Member, connection: Connecti
         change = await _lock_own_call(session, viewer, call_id, now)
         call = change.call
         has_reconnected = connection.id not in (call.caller_connection_id, call.callee_connection_id)
-        if viewer.id == call.caller_id:
+        if connection.session_id == call.caller_session_id:
             call.caller_connection_id, call.caller_seen_at = connection.id, now
-        else:
+        elif connection.session_id == call.callee_session_id:
             call.callee_connection_id, call.callee_seen_at = connection.id, now
+        elif call.state is CallState.CONNECTED:
+            raise NotFoundError("call on this device")
         if call.state is CallState.CONNECTED and call.connected_at is not None:
             call.deadline = get_connected_deadline(call.connected_at, call.caller_seen_at, call.callee_seen_at)
     if call.state is not CallState.CONNECTED:

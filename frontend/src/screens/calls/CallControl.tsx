@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { colors, iconSizes, opacities, radii, spacing } from '../../theme';
+
+const DIAMETERS = { regular: 60, large: 72 } as const;
+
+interface CallControlProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  /** Makes the control a switch, which is cream while on. */
+  isOn?: boolean;
+  tone?: 'danger' | 'success';
+  size?: keyof typeof DIAMETERS;
+}
+
+export function CallControl({ label, icon, onPress, isOn, tone, size = 'regular' }: CallControlProps): ReactElement {
+  const diameter = DIAMETERS[size];
+  const backgroundColor = colors[tone ?? (isOn ? 'surface' : 'fillOnDark')];
+  return (
+    <Pressable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.control, pressed && styles.pressed]}
+    >
+      <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
+        {/* Ionicons has no hang-up icon, so the handset is turned face down. */}
+        <View style={tone === 'danger' && styles.faceDown}>
+          <Icon
+            name={icon}
+            size={size === 'large' ? iconSizes.xxl : iconSizes.xl}
+            color={isOn ? 'heading' : 'surface'}
+          />
+        </View>
+      </View>
+      <AppText variant="smallStrong" color="surface" numberOfLines={1}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', gap: spacing.sm },
+  pressed: { opacity: opacities.pressed },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  faceDown: { transform: [{ rotate: '135deg' }] },
+});

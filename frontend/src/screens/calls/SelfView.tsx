@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { getServices } from '../../services/services';
+import { flipCamera } from '../../store/calls/callActions';
+import { borderWidths, colors, iconSizes, opacities, radii, sizes, spacing } from '../../theme';
+
+const WIDTH = 100;
+const HEIGHT = 132;
+
+export function SelfView({ streamId, isFrontCamera }: { streamId: string; isFrontCamera: boolean }): ReactElement {
+  const { VideoView } = getServices().callDevice;
+  return (
+    <Pressable
+      role="button"
+      aria-label="Flip camera"
+      onPress={() => void flipCamera()}
+      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+    >
+      <VideoView streamId={streamId} isMirrored={isFrontCamera} isOverlay style={StyleSheet.absoluteFill} />
+      <View style={styles.badge}>
+        <Icon name="camera-reverse-outline" size={iconSizes.sm} color="surface" />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    right: sizes.gutter,
+    bottom: sizes.gutter,
+    width: WIDTH,
+    height: HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: borderWidths.thick,
+    borderColor: colors.white,
+    backgroundColor: colors.heading,
+  },
+  pressed: { opacity: opacities.pressed },
+  badge: { margin: spacing.xs, padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,77 @@
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { Vibration } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+
+import type { CallMode } from '../../api/generated/schema';
+import type { CallDevice, CallPermission, LocalMedia, VideoViewProps } from '../callDevice';
+
+const VIBRATION_PATTERN_MS = [0, 800, 1200];
+/** The manager vibrates once for an array, and not at all for a number. */
+const NO_MANAGER_VIBRATION = 0;
+const LOOP_UNTIL_STOPPED = -1;
+
+async function requestPermission(permission: CallPermission): Promise<boolean> {
+  const request = permission === 'camera' ? Camera.requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
+  return (await request()).granted;
+}
+
+async function openMedia(mode: CallMode): Promise<LocalMedia> {
+  const stream = await mediaDevices.getUserMedia({ audio: true, video: mode === 'video' && { facingMode: 'user' } });
+  // This takes the audio focus and keeps the screen awake, without which Android would mute the microphone.
+  InCallManager.start({ media: mode });
+
+  return {
+    streamId: stream.toURL(),
+    setTrackEnabled(kind, isEnabled) {
+      for (const track of stream.getTracks()) {
+        if (track.kind === kind) track.enabled = isEnabled;
+      }
+    },
+    async setFacingMode(facingMode) {
+      await stream.getVideoTracks()[0]?.applyConstraints({ facingMode });
+    },
+    createPeerConnection(configuration, handlers) {
+      const connection = new RTCPeerConnection(configuration);
+      stream.getTracks().forEach((track) => connection.addTrack(track, stream));
+      connection.addEventListener('icecandidate', ({ candidate }) => candidate && handlers.onCandidate(candidate));
+      connection.addEventListener('connectionstatechange', handlers.onConnectionStateChange);
+      connection.addEventListener('track', ({ streams: [remoteStream] }) => {
+        if (remoteStream) handlers.onRemoteStream(remoteStream.toURL());
+      });
+      return connection;
+    },
+    release() {
+      stream.getTracks().forEach((track) => track.stop());
+      stream.release();
+      InCallManager.stop();
+    },
+  };
+}
+
+function setRinging(direction: 'incoming' | 'outgoing' | null): void {
+  InCallManager.stopRingtone();
+  InCallManager.stopRingback();
+  Vibration.cancel();
+  if (direction === 'outgoing') InCallManager.startRingback('_DTMF_');
+  if (direction === 'incoming') {
+    InCallManager.startRingtone('_DEFAULT_', NO_MANAGER_VIBRATION, 'default', LOOP_UNTIL_STOPPED);
+    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+  }
+}
+
+function VideoView({ streamId, isMirrored, isOverlay, style }: VideoViewProps): ReactElement {
+  return (
+    <RTCView streamURL={streamId} objectFit="cover" mirror={isMirrored} zOrder={isOverlay ? 1 : 0} style={style} />
+  );
+}
+
+export const callDevice: CallDevice = {
+  requestPermission,
+  openMedia,
+  setRinging,
+  setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+  VideoView,
+};
