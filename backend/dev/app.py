@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.routes import clock, members, pushes, store
+from dev.routes import clock, members, openid, pushes, sign_in, store
 from dev.stand_ins import StandIns
 from porchlight.adapters.factory import create_adapters
 from porchlight.app import create_app
@@ -10,6 +10,8 @@ from porchlight.core.config import Settings
 DEV_ROUTERS = [
     clock.router,
     members.router,
+    openid.router,
+    sign_in.router,
     pushes.router,
     store.router,
 ]

@@ -12,6 +12,7 @@ from porchlight.core.context import Context
 from porchlight.core.schemas import ApiModel
 from porchlight.models.media import MediaUsage
 from porchlight.models.profiles import Profile
+from porchlight.models.sign_in import Identity
 from porchlight.models.users import User
 from porchlight.modules.me.schemas import DisplayName, Geohash5
 from porchlight.modules.sessions.queries import create_auth_session
@@ -19,6 +20,7 @@ from porchlight.modules.sessions.tokens import encode_token
 from porchlight.modules.subscriptions.queries import claim_purchase
 from porchlight.policies.entitlement import Plan
 from porchlight.policies.profile import Education, Gender, Hobby, Leaning, Religion
+from porchlight.policies.sign_in import Provider
 
 ImageName = Annotated[str, Field(pattern=r"^((man|woman)-(0[1-9]|1\d|20)|scene-0[1-8])$")]
 
@@ -63,6 +65,7 @@ async def create_member(context: Context, stand_ins: StandIns, template: MemberT
             User(id=user_id, auth_subject=f"email:{email}", created_at=created_at, is_moderator=template.is_moderator)
         )
         await session.flush()
+        session.add(Identity(provider=Provider.EMAIL, subject=email, user_id=user_id, created_at=created_at))
         if template.has_profile:
             image_names = template.photos or [f"{template.gender}-01"]
             photos = [build_photo(user_id, name, MediaUsage.PROFILE, now) for name in image_names]

@@ -6,6 +6,8 @@ from fastapi import Depends, Request
 from dev.call_transport import DirectTransport
 from dev.clock import AdjustableClock
 from dev.fake_store import FakeStore
+from dev.mail_inbox import MailInbox
+from dev.openid_provider import LocalOpenIdProvider
 from dev.recording_push_sender import RecordingPushSender
 from porchlight.core.adapters import Adapters
 
@@ -15,6 +17,8 @@ class StandIns:
     """The adapters that replace the production ones, with the controls that dev routes and tests use."""
 
     clock: AdjustableClock = field(default_factory=AdjustableClock)
+    mail_inbox: MailInbox = field(default_factory=MailInbox)
+    openid_provider: LocalOpenIdProvider = field(default_factory=LocalOpenIdProvider)
     push_sender: RecordingPushSender = field(default_factory=RecordingPushSender)
     store: FakeStore = field(init=False)
 
@@ -23,6 +27,8 @@ class StandIns:
 
     def reset(self) -> None:
         self.clock.reset()
+        self.mail_inbox.reset()
+        self.openid_provider.reset()
         self.push_sender.reset()
         self.store.reset()
 
@@ -30,6 +36,7 @@ class StandIns:
         return replace(
             adapters,
             clock=self.clock,
+            mail_sender=self.mail_inbox,
             push_sender=self.push_sender,
             receipt_verifier=self.store,
             call_transport=adapters.call_transport or DirectTransport(),

@@ -28,6 +28,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ads")),
     )
     op.create_table(
+        "authorization_codes",
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", "email", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("vouched_email", sa.Text(), nullable=True),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_authorization_codes")),
+    )
+    op.create_table(
         "chatrooms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -54,11 +69,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chatrooms")),
     )
     op.create_table(
+        "email_code_failures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_code_failures")),
+    )
+    op.create_index(
+        op.f("ix_email_code_failures_address_hash_failed_at"),
+        "email_code_failures",
+        ["address_hash", "failed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("is_replacement", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_challenge", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "snapshot_images",
         sa.Column("key", sa.Uuid(), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
         sa.Column("last_reported_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_snapshot_images")),
+    )
+    op.create_table(
+        "social_attempts",
+        sa.Column("provider_state", sa.Text(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", "email", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("provider_state", name=op.f("pk_social_attempts")),
+    )
+    op.create_table(
+        "token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", "email", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
     )
     op.create_table(
         "users",
@@ -298,6 +362,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_gifts_from_id_at"), "gifts", ["from_id", "at"], unique=False)
     op.create_index(op.f("ix_gifts_to_id_at_id"), "gifts", ["to_id", "at", "id"], unique=False)
+    op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", "email", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identities_user_id")),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
         "likes",
         sa.Column("from_id", sa.Uuid(), nullable=False),
@@ -909,6 +988,8 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_likes_to_id_verdict_created_at_from_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
+    op.drop_table("identities")
     op.drop_index(op.f("ix_gifts_to_id_at_id"), table_name="gifts")
     op.drop_index(op.f("ix_gifts_from_id_at"), table_name="gifts")
     op.drop_table("gifts")
@@ -936,6 +1017,12 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("status = 'suspended'"))
     op.drop_table("users")
+    op.drop_table("token_revocations")
+    op.drop_table("social_attempts")
     op.drop_table("snapshot_images")
+    op.drop_table("email_codes")
+    op.drop_index(op.f("ix_email_code_failures_address_hash_failed_at"), table_name="email_code_failures")
+    op.drop_table("email_code_failures")
     op.drop_table("chatrooms")
+    op.drop_table("authorization_codes")
     op.drop_table("ads")

@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from porchlight.core.adapters import Adapters
@@ -10,6 +11,7 @@ from porchlight.core.context import Context
 from porchlight.core.error_handlers import add_error_handlers
 from porchlight.core.errors import ErrorResponse
 from porchlight.core.logging import RequestLogMiddleware
+from porchlight.core.pages import STATIC_DIRECTORY
 from porchlight.core.response_headers import DefaultHeadersMiddleware
 from porchlight.jobs.scheduler import create_scheduler
 from porchlight.modules.routers import list_routers
@@ -48,4 +50,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     for router in list_routers():
         app.include_router(router)
     app.include_router(endpoint.router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

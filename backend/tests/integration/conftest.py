@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from functools import partial
+from urllib.parse import urlsplit
 from uuid import UUID, uuid4
 
 import pytest
@@ -18,6 +19,7 @@ from porchlight.models.blocks import Block
 from porchlight.models.profiles import Profile
 from tests.support.members import MemberClient, create_client
 from tests.support.server import SharedServer
+from tests.support.sign_in import SignInAttempt
 
 
 @pytest.fixture(scope="session")
@@ -44,9 +46,9 @@ async def shared_server():
 
 
 @pytest.fixture
-def settings(database_url):
+def settings(database_url, shared_server):
     """Override this fixture in a test file to change a setting."""
-    return DevSettings(database_url=database_url, redis_url=None)
+    return DevSettings(database_url=database_url, redis_url=None, port=urlsplit(shared_server.url).port)
 
 
 @pytest.fixture
@@ -92,6 +94,33 @@ async def create_member(server_url, anonymous_client):
         return member
 
     yield create
+    for member in members:
+        await member.close()
+
+
+@pytest.fixture
+def create_attempt(anonymous_client, stand_ins):
+    return partial(SignInAttempt, anonymous_client, stand_ins)
+
+
+@pytest.fixture
+def attempt(create_attempt):
+    return create_attempt()
+
+
+@pytest.fixture
+async def sign_in(server_url, create_attempt):
+    """A function that completes a real sign-in with a provider and an address, and returns a `MemberClient`."""
+    members = []
+
+    async def complete(provider, address):
+        token = (await create_attempt().sign_in(provider, address))["token"]
+        client = create_client(server_url, token)
+        member = MemberClient((await client.get("/me")).json()["userId"], token, server_url, client)
+        members.append(member)
+        return member
+
+    yield complete
     for member in members:
         await member.close()
 

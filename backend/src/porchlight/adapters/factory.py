@@ -4,6 +4,7 @@ from porchlight.adapters.local_broker import LocalBroker
 from porchlight.adapters.null_push_sender import NullPushSender
 from porchlight.adapters.null_receipt_verifier import NullReceiptVerifier
 from porchlight.adapters.redis_broker import REDIS_TIMEOUT_SECONDS, RedisBroker
+from porchlight.adapters.smtp_mail_sender import SmtpMailSender
 from porchlight.adapters.system_clock import SystemClock
 from porchlight.adapters.turn_transport import TurnTransport
 from porchlight.core.adapters import Adapters
@@ -24,6 +25,13 @@ def create_adapters(settings: Settings) -> Adapters:
         clock=SystemClock(),
         broker=RedisBroker(str(settings.redis_url)) if settings.redis_url else LocalBroker(),
         rate_limit_storage=create_rate_limit_storage(settings),
+        mail_sender=SmtpMailSender(
+            settings.smtp_host,
+            settings.smtp_port,
+            settings.smtp_security,
+            settings.smtp_username,
+            settings.smtp_password,
+        ),
         receipt_verifier=NullReceiptVerifier(),
         push_sender=NullPushSender(),
         call_transport=TurnTransport(settings.turn_urls, settings.turn_secret) if settings.turn_secret else None,

@@ -8,6 +8,7 @@ from limits.aio.storage import Storage
 
 from porchlight.core.broker import EventBroker
 from porchlight.core.call_transport import CallTransport
+from porchlight.core.mail import MailSender
 from porchlight.core.push import PushSender
 from porchlight.core.receipts import ReceiptVerifier
 
@@ -22,6 +23,7 @@ class Adapters:
     clock: Clock
     broker: EventBroker
     rate_limit_storage: Storage
+    mail_sender: MailSender
     receipt_verifier: ReceiptVerifier
     push_sender: PushSender
     call_transport: CallTransport | None

@@ -1,7 +1,9 @@
-from typing import Self
+from typing import Literal, Self
 
-from pydantic import Field, PostgresDsn, RedisDsn, SecretStr, model_validator
+from pydantic import DirectoryPath, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,6 +26,35 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn | None = None
     turn_urls: list[str] = []
     turn_secret: SecretStr | None = None
+    public_url: HttpUrl | None = None
+    font_directory: DirectoryPath | None = None
+    app_redirect_uris: list[str] = ["porchlight://sign-in"]
+
+    mail_from: str = Field(pattern="@")
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+
+    google_issuer: str = "https://accounts.google.com"
+    google_client_id: str | None = None
+    google_client_secret: SecretStr | None = None
+    apple_issuer: str = "https://appleid.apple.com"
+    apple_client_id: str | None = None
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def check_provider_settings(self) -> Self:
+        google_names = ["google_client_id", "google_client_secret"]
+        apple_names = ["apple_client_id", "apple_team_id", "apple_key_id", "apple_private_key"]
+        for names in (google_names, apple_names):
+            missing_names = [name for name in names if getattr(self, name) is None]
+            if missing_names and missing_names != names:
+                raise ValueError(f"provider is partly configured: set {', '.join(missing_names).upper()}")
+        return self
 
     @model_validator(mode="after")
     def check_turn_settings(self) -> Self:
