@@ -33,6 +33,8 @@ export function createBrowserServices(): Services {
     tokenStorage: createTokenStorage(tabStorage),
     openSocket: openWebSocket,
     createUploadBody,
+    // A browser holds picked photos in memory only.
+    deletePhotoFiles: () => undefined,
     openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
     callDevice: browserCallDevice,
     DatePicker: BrowserDatePicker,

@@ -68,6 +68,8 @@ export interface Services {
   openSocket(url: string, handlers: SocketHandlers): SocketConnection;
   /** Returns a multipart body whose `file` field holds `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;
+  /** Deletes the app's copies of the photos that the member picked or took. */
+  deletePhotoFiles(): void;
   openSettings(): Promise<void>;
   callDevice: CallDevice;
   DatePicker: ComponentType<DatePickerProps>;

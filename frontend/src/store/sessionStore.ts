@@ -79,6 +79,7 @@ export async function pauseSession(): Promise<void> {
 
 /** Ends the session on this device and removes everything stored about the member. */
 export async function clearSession(): Promise<void> {
+  getServices().deletePhotoFiles();
   await Promise.all([pauseSession(), clearMemberStores(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 

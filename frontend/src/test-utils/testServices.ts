@@ -25,6 +25,7 @@ export const testServices: Services = {
   tokenStorage: createTokenStorage(storage),
   openSocket: socketServer.openSocket,
   createUploadBody: async () => new FormData(),
+  deletePhotoFiles: jest.fn(),
   openSettings: jest.fn(async () => undefined),
   callDevice: fakeCallDevice,
   DatePicker,

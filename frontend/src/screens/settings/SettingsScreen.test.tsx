@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getToken } from '../../store/sessionStore';
+import { getToken, signOut } from '../../store/sessionStore';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { setUpTestApp, signIn } from '../../test-utils/testApp';
+import { runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { testServices } from '../../test-utils/testServices';
 import { SettingsScreen } from './SettingsScreen';
 import { SupportScreen } from './SupportScreen';
 
@@ -18,6 +19,15 @@ test('a cancelled sign-out keeps the session', async () => {
   await press('Cancel');
 
   expect(getToken()).not.toBeNull();
+});
+
+test('signing out deletes the local copies of picked photos', async () => {
+  await signIn();
+  jest.mocked(testServices.deletePhotoFiles).mockClear();
+
+  await runAndSettle(signOut);
+
+  expect(testServices.deletePhotoFiles).toHaveBeenCalledTimes(1);
 });
 
 test('Support writes to the address that the server configures', async () => {

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { LocalFile, Services } from '../services';
 import { callDevice } from './callDevice';
 import { DatePicker } from './DatePicker';
+import { deletePhotoFiles } from './deletePhotoFiles';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
 import { WebViewSceneHost } from './WebViewSceneHost';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStorage,
     openSocket: openWebSocket,
     createUploadBody,
+    deletePhotoFiles,
     openSettings: () => Linking.openSettings(),
     callDevice,
     DatePicker,
