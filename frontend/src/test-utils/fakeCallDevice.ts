@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import type { CallDevice, LocalMedia, PeerConnection, PeerHandlers, SessionDescription } from '../services/callDevice';
 
 export class FakePeerConnection implements PeerConnection {
@@ -38,11 +36,11 @@ export const fakeMedia = {
 } satisfies LocalMedia;
 
 export const fakeCallDevice = {
-  requestPermission: jest.fn(async (_permission: string) => true),
+  requestPermission: jest.fn(async (_permission: string): Promise<boolean> => true),
   openMedia: jest.fn(async () => fakeMedia),
   setRinging: jest.fn(),
   setSpeakerOn: jest.fn(),
-  VideoView: View,
+  VideoView: () => null,
 } satisfies CallDevice;
 
 export function getPeerConnection(): FakePeerConnection {
