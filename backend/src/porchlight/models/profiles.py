@@ -17,7 +17,13 @@ _INCLUDED_COLUMNS = ["seeking", "promotion_ends_at", "hide_profile", "is_under_r
 class Profile(Base):
     __tablename__ = "profiles"
     __table_args__ = (
-        Index("ix_profiles_rank", *_RANK_COLUMNS, *_FILTER_COLUMNS, postgresql_include=_INCLUDED_COLUMNS),
+        Index(
+            "ix_profiles_rank",
+            *_RANK_COLUMNS,
+            *_FILTER_COLUMNS,
+            postgresql_include=_INCLUDED_COLUMNS,
+            postgresql_where=text("NOT hide_profile"),
+        ),
         Index(
             "ix_profiles_nearby_rank",
             "geohash3",

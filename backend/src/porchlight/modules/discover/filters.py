@@ -13,14 +13,16 @@ from porchlight.policies.distance import BAND_RADIUS_KM
 from porchlight.policies.messaging import NEW_ACCOUNT_DURATION
 from porchlight.policies.search_area import get_cell_groups
 
+# As literals, so that the planner sees a rare hobby and reads `ix_profiles_hobbies` instead of every rank.
+_HOBBIES = bindparam("hobbies", type_=Profile.hobbies.type, literal_execute=True)
+
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "born_until": Profile.birth_date <= bindparam("born_until"),
     "born_after": Profile.birth_date > bindparam("born_after"),
     "leanings": Profile.leaning.in_(bindparam("leanings")),
     "religions": Profile.religion.in_(bindparam("religions")),
     "educations": Profile.education.in_(bindparam("educations")),
-    # As literals, so that the planner sees a rare hobby and reads `ix_profiles_hobbies` instead of every rank.
-    "hobbies": Profile.hobbies.overlap(cast(bindparam("hobbies", literal_execute=True), Profile.hobbies.type)),
+    "hobbies": Profile.hobbies.overlap(cast(_HOBBIES, Profile.hobbies.type)),
     "active_after": Profile.last_active_at > bindparam("active_after"),
     "created_after": Profile.created_at > bindparam("created_after"),
 }

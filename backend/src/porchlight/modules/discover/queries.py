@@ -114,6 +114,9 @@ def _select_by_stored_tier(parameter_names: frozenset[str], excludes_rated: bool
             Profile.geohash5.between(func.left(groups.c.cells, 5), func.right(groups.c.cells, 5)),
             func.strpos(groups.c.cells, Profile.geohash5) != 0,
         )
+    else:
+        # Only this scan states the predicate of `ix_profiles_rank`, so the planner cannot use it for a nearby scan.
+        scan = scan.where(~Profile.hide_profile)
     scans = _limit_to_page(scan).correlate_except(Profile).lateral("scans")
     return select(scans).select_from(sources.join(scans, true()))
 
