@@ -631,6 +631,7 @@ def upgrade() -> None:
         ],
         unique=False,
         postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+        postgresql_where=sa.text("NOT hide_profile"),
     )
     op.create_index(
         "ix_profiles_under_review", "profiles", ["user_id"], unique=False, postgresql_where=sa.text("is_under_review")
@@ -968,6 +969,7 @@ def downgrade() -> None:
         "ix_profiles_rank",
         table_name="profiles",
         postgresql_include=["seeking", "promotion_ends_at", "hide_profile", "is_under_review"],
+        postgresql_where=sa.text("NOT hide_profile"),
     )
     op.drop_index(
         "ix_profiles_promoted", table_name="profiles", postgresql_where=sa.text("promotion_ends_at IS NOT NULL")

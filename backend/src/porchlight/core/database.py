@@ -21,7 +21,11 @@ class Database:
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_async_engine(
-            get_driver_url(settings), pool_size=settings.database_pool_size, hide_parameters=True
+            get_driver_url(settings),
+            pool_size=settings.database_pool_size,
+            hide_parameters=True,
+            # A search has a high estimated cost and a short run, so compiling it takes longer than running it.
+            connect_args={"server_settings": {"jit": "off"}},
         )
         autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._transaction_factory = async_sessionmaker(self.engine, expire_on_commit=False)
