@@ -1,13 +1,14 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.routes import clock, members, openid, pushes, sign_in, store
+from dev.routes import backoffice, clock, members, openid, pushes, sign_in, store
 from dev.stand_ins import StandIns
 from porchlight.adapters.factory import create_adapters
 from porchlight.app import create_app
 from porchlight.core.config import Settings
 
 DEV_ROUTERS = [
+    backoffice.router,
     clock.router,
     members.router,
     openid.router,

@@ -9,6 +9,7 @@ from dev.seed.gifts import seed_gifts
 from dev.seed.likes import seed_likes
 from dev.seed.members import seed_members
 from dev.seed.promotions import seed_promotions
+from dev.seed.reports import seed_reports
 from dev.stand_ins import StandIns
 from porchlight.core.context import Context
 from porchlight.models.users import User
@@ -26,3 +27,4 @@ async def seed_database(context: Context, stand_ins: StandIns) -> None:
     await seed_room_messages(context, user_ids)
     await seed_game_scores(context, user_ids)
     await seed_likes(context, user_ids)
+    await seed_reports(context, user_ids)

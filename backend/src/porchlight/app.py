@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from porchlight.backoffice.routers import BACKOFFICE_ROUTERS
 from porchlight.core.adapters import Adapters
 from porchlight.core.config import Settings
 from porchlight.core.context import Context
@@ -49,6 +50,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
     for router in list_routers():
         app.include_router(router)
+    for router in BACKOFFICE_ROUTERS:
+        app.include_router(router, include_in_schema=False)
     app.include_router(endpoint.router)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

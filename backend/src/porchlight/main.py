@@ -1,14 +1,17 @@
 """The production entry point: the `porchlight` command."""
 
 import argparse
+import asyncio
 import sys
 
 import uvicorn
+from email_validator import validate_email
 from fastapi import FastAPI
 from pydantic import ValidationError
 
 from porchlight.adapters.factory import create_adapters
 from porchlight.app import create_app
+from porchlight.backoffice.roles import UnknownAddressError, set_moderator_role
 from porchlight.core.config import DatabaseSettings, Settings
 from porchlight.core.database import run_migrations
 from porchlight.core.logging import configure_logging
@@ -37,16 +40,28 @@ def format_settings_errors(error: ValidationError) -> str:
     return "\n".join(lines)
 
 
+def parse_address(text: str) -> str:
+    return validate_email(text.strip(), check_deliverability=False).normalized.lower()
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(prog="porchlight")
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("serve", help="run the server")
     commands.add_parser("migrate", help="upgrade the database to the newest revision")
+    role_parser = commands.add_parser("moderator", help="grant or revoke the moderator role")
+    role_parser.add_argument("change", choices=["grant", "revoke"])
+    role_parser.add_argument("address", type=parse_address, help="the e-mail address that the moderator signs in with")
     arguments = parser.parse_args()
     try:
         if arguments.command == "serve":
             run_server(Settings())
         elif arguments.command == "migrate":
             run_migrations(DatabaseSettings())
+        elif arguments.command == "moderator":
+            is_moderator = arguments.change == "grant"
+            asyncio.run(set_moderator_role(DatabaseSettings(), arguments.address, is_moderator=is_moderator))
+    except UnknownAddressError as error:
+        sys.exit(str(error))
     except ValidationError as error:
         sys.exit(format_settings_errors(error))

@@ -17,6 +17,7 @@ from porchlight.core.database import Database
 from porchlight.jobs.scheduler import list_jobs
 from porchlight.models.blocks import Block
 from porchlight.models.profiles import Profile
+from tests.support.backoffice import ModeratorClient
 from tests.support.members import MemberClient, create_client
 from tests.support.server import SharedServer
 from tests.support.sign_in import SignInAttempt
@@ -123,6 +124,28 @@ async def sign_in(server_url, create_attempt):
     yield complete
     for member in members:
         await member.close()
+
+
+@pytest.fixture
+async def create_moderator(server_url, create_member):
+    """A function like `create_member` that returns a `ModeratorClient`, signed in to the back office."""
+    browsers = []
+
+    async def create(**fields):
+        member = await create_member(is_moderator=True, **fields)
+        browser = create_client(server_url)
+        browsers.append(browser)
+        await browser.get("/dev/backoffice", params={"user_id": member.user_id})
+        return ModeratorClient(member, browser)
+
+    yield create
+    for browser in browsers:
+        await browser.aclose()
+
+
+@pytest.fixture
+async def moderator(create_moderator):
+    return await create_moderator(email="margaret@example.com")
 
 
 @pytest.fixture

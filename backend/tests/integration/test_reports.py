@@ -55,7 +55,7 @@ async def test_room_message_snapshot_holds_three_neighbors_on_each_side(context,
 async def test_city_bubble_is_reportable(context, reporter, author):
     event = await send_bubble(await join_city(author), "Rude words")
 
-    report_id = await create_report(reporter, "cityBubble", event["id"])
+    report_id = await create_report(reporter, "cityBubble", event["bubbleId"])
 
     assert await get_snapshot_bodies(context, report_id) == ["Rude words"]
 

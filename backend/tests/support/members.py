@@ -32,6 +32,13 @@ class MemberClient:
     async def get_socket(self):
         return self.sockets[-1] if self.sockets else await self.connect()
 
+    async def sign_in_again(self):
+        """Replace a revoked token with a new one, and forget the closed sockets."""
+        response = await self.client.post("/dev/sessions", json={"userId": self.user_id})
+        self.token = response.raise_for_status().json()["token"]
+        self.client.headers["Authorization"] = f"Bearer {self.token}"
+        self.sockets.clear()
+
     async def get_me(self):
         return (await self.client.get("/me")).raise_for_status().json()
 

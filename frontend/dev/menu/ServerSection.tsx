@@ -30,7 +30,10 @@ export function ServerSection(): ReactElement {
       {serverTime !== null && (
         <DevNote>{`Server clock: ${formatLongDate(serverTime)}, ${formatTime(serverTime)}`}</DevNote>
       )}
-      <DevButton label="Open the back office" action={() => Linking.openURL(`${getServices().apiUrl}/backoffice`)} />
+      <DevButton
+        label="Open the back office"
+        action={() => Linking.openURL(`${getServices().apiUrl}/dev/backoffice`)}
+      />
     </DevSection>
   );
 }

@@ -37,6 +37,7 @@ class ErrorCode(StrEnum):
 
     ALREADY_REPORTED = auto()
     REPORT_LIMIT_REACHED = auto()
+    MODERATOR_REQUIRED = auto()
     CALLS_UNAVAILABLE = auto()
     CALL_IN_PROGRESS = auto()
     CALL_LIMIT_REACHED = auto()
