@@ -4,6 +4,7 @@ import { subscribeToChatroomEvents } from './store/chatroomStore';
 import { subscribeToCityEvents } from './store/cityStore';
 import { subscribeToCallEvents } from './store/calls/callEvents';
 import { subscribeToConnectivity } from './store/connectivityStore';
+import { subscribeToConversationEvents } from './store/conversationEvents';
 import { subscribeToGameEvents } from './store/gameStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
 import { subscribeLocationToResync } from './store/locationStore';
@@ -20,6 +21,7 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
   subscribeToAccountEvents();
+  subscribeToConversationEvents();
   subscribeToCallEvents();
   subscribeToCityEvents();
   subscribeToSafetyEvents();

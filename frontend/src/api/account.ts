@@ -7,6 +7,5 @@ export function fetchMe(token?: string): Promise<Me> {
 }
 
 export function revokeSession(token: string): Promise<void> {
-  // @ts-ignore -- The sign-in module declares this route.
   return request('delete', '/auth/sessions/current', { token });
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
 import { RoomMembersScreen } from '../screens/chatrooms/RoomMembersScreen';
 import { CityScreen } from '../screens/city/CityScreen';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { GameScreen } from '../screens/games/GameScreen';
 import { LeaderboardScreen } from '../screens/games/LeaderboardScreen';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
@@ -60,7 +61,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
             <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
             <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade', gestureEnabled: false }} />
-            <Stack.Screen name="Conversation" component={UnregisteredScreen} getId={getMemberRouteId} />
+            <Stack.Screen name="Conversation" component={ConversationScreen} getId={getMemberRouteId} />
             <Stack.Screen name="Chatroom" component={ChatroomScreen} />
             <Stack.Screen name="RoomMembers" component={RoomMembersScreen} />
             {/* A swipe to the right is a move in the game, not Back. */}

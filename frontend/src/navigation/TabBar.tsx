@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     ...shadows.tabBar,
   },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
+  tab: { flexGrow: 1, minWidth: 54, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
   pressed: { opacity: opacities.pressed },
   badge: { position: 'absolute', top: -spacing.xs, left: iconSizes.xl - spacing.sm },
   underline: { width: 36, height: 2.5, borderRadius: radii.full, transform: [{ rotate: '-3deg' }] },

@@ -53,6 +53,7 @@ interface QueueState {
 const useOutboxStore = createMemberStore<{ entries: OutboxEntry[] }>({ entries: [] }, { name: 'outbox' });
 const optionsByKind = new Map<string, OutboxKindOptions<unknown>>();
 const queueStates = new Map<string, QueueState>();
+let resyncCount = 0;
 
 function updateEntries(update: (entries: OutboxEntry[]) => OutboxEntry[]): void {
   useOutboxStore.setState(({ entries }) => ({ entries: update(entries) }));
@@ -85,6 +86,7 @@ async function sendEntry(entry: OutboxEntry, options: OutboxKindOptions<unknown>
   queueStates.set(entry.queueKey, queue);
   // The end of a session drops the queue state, and with it the outcome of this attempt.
   const isCurrent = () => queueStates.get(entry.queueKey) === queue;
+  const initialResyncCount = resyncCount;
 
   try {
     await waitForPersistence();
@@ -96,7 +98,8 @@ async function sendEntry(entry: OutboxEntry, options: OutboxKindOptions<unknown>
     if (!isCurrent()) return;
     queue.isSending = false;
     if (error instanceof ApiError && error.isRetryable) {
-      scheduleRetry(queue);
+      // A failure that predates the current connection is no reason to wait.
+      if (resyncCount === initialResyncCount) scheduleRetry(queue);
     } else {
       const refusal = { code: error instanceof ApiError ? error.code : null, text: getErrorText(error) };
       queueStates.delete(entry.queueKey);
@@ -135,6 +138,7 @@ function cancelRetryTimers(): void {
 
 export function subscribeOutboxToConnectivity(): void {
   onResync(() => {
+    resyncCount += 1;
     cancelRetryTimers();
     flushOutbox();
   });

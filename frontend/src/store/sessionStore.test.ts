@@ -58,7 +58,6 @@ test('socket close code 4401 signs out', async () => {
 
 test('sign-out revokes the token and leaves nothing on disk', async () => {
   const me = await signIn();
-  // @ts-ignore -- The sign-in module declares this route.
   const requests = mockRoute('delete', '/auth/sessions/current', () => undefined);
 
   await signOut();

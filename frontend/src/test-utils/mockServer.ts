@@ -76,7 +76,10 @@ export function resetMockServer(): void {
   socketServer.reset();
   httpClient.defaults.adapter = (config) =>
     new Promise((resolve, reject) => {
-      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
-      respond(config).then(resolve, reject);
+      const handleAbort = () => reject(new CanceledError());
+      config.signal?.addEventListener?.('abort', handleAbort);
+      void respond(config)
+        .then(resolve, reject)
+        .then(() => config.signal?.removeEventListener?.('abort', handleAbort));
     });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,7 +26,6 @@ interface ComposerProps {
   accessory?: ReactNode;
   /** Rendered below the input, where the keyboard would be. */
   panel?: ReactNode;
-  inputRef?: Ref<TextInput>;
   onFocus?: () => void;
 }
 
@@ -56,7 +55,6 @@ export function Composer({
   leading,
   accessory,
   panel,
-  inputRef,
   onFocus,
 }: ComposerProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -71,7 +69,6 @@ export function Composer({
         {leading}
         <View style={[styles.inputBox, remainingCount < 0 && styles.invalidInputBox]}>
           <TextInput
-            ref={inputRef}
             aria-label="Message"
             multiline
             value={value}

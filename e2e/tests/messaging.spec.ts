@@ -1,0 +1,121 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { ChatMessage } from '../../frontend/src/api/generated/schema';
+import { getBubble, openConversation, sendText, test } from '../support/chat';
+import type { Member } from '../support/member';
+
+const FIVE_MEGABYTES = 5_000_000;
+
+async function listMessages(viewer: Member, other: Member): Promise<ChatMessage[]> {
+  const { conversation } = await (await viewer.api.get(`/conversations/with/${other.userId}`)).json();
+  const { items } = await (await viewer.api.get(`/conversations/${conversation.id}/messages`)).json();
+  return items.reverse();
+}
+
+/** Noise does not compress, so 6 megapixels of it make a JPEG of over 5 MB. */
+async function createLargeJpeg(page: Page): Promise<Buffer> {
+  const dataUrl = await page.evaluate(() => {
+    const image = new ImageData(3000, 2000);
+    for (let index = 0; index < image.data.length; index += 1) {
+      image.data[index] = index % 4 === 3 ? 255 : Math.random() * 256;
+    }
+    const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+    canvas.getContext('2d')?.putImageData(image, 0, 0);
+    return canvas.toDataURL('image/jpeg', 0.9);
+  });
+  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+}
+
+test('acceptance check 6: only an upgraded sender sees read ticks', async ({ createMember, openApp, sendMessages }) => {
+  const hannah = await createMember({ displayName: 'Hannah', isUpgraded: true });
+  const daniel = await createMember({ displayName: 'Daniel', gender: 'man' });
+  await sendMessages(hannah, daniel, ['Any plans for the weekend?']);
+  const [hannahPage, danielPage] = await Promise.all([openApp(hannah), openApp(daniel)]);
+  await openConversation(hannahPage, 'Daniel');
+  await expect(hannahPage.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
+
+  await expect(danielPage.getByRole('tab', { name: 'Inbox, 1 new' })).toBeVisible();
+  await openConversation(danielPage, 'Hannah');
+  await expect(hannahPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
+
+  await sendText(danielPage, 'A long hike');
+  await expect(getBubble(hannahPage, 'A long hike')).toBeVisible();
+  await expect.poll(async () => (await listMessages(hannah, daniel)).at(-1)?.readAt).not.toBeNull();
+  await expect(danielPage.getByRole('img', { name: /^(Sent|Read|Not sent yet)$/ })).toHaveCount(0);
+});
+
+test('acceptance check 7: image sharing needs the upgrade', async ({ createMember, openApp, sendMessages }) => {
+  const hannah = await createMember({ displayName: 'Hannah', isUpgraded: true });
+  const daniel = await createMember({ displayName: 'Daniel', gender: 'man' });
+  await sendMessages(daniel, hannah, ['Show me the garden']);
+  const [hannahPage, danielPage] = await Promise.all([openApp(hannah), openApp(daniel)]);
+
+  await openConversation(danielPage, 'Hannah');
+  await danielPage.getByRole('button', { name: 'Send a photo' }).click();
+  await expect(danielPage.getByText('Porchlight Gold').first()).toBeVisible();
+  await danielPage.getByRole('button', { name: /^(Close|Back)$/ }).click();
+
+  await openConversation(hannahPage, 'Daniel');
+  const buffer = await createLargeJpeg(hannahPage);
+  expect(buffer.length).toBeGreaterThan(FIVE_MEGABYTES);
+  await hannahPage.getByRole('button', { name: 'Send a photo' }).click();
+  const fileChooser = hannahPage.waitForEvent('filechooser');
+  await hannahPage.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles({ name: 'garden.jpg', mimeType: 'image/jpeg', buffer });
+
+  const receivedImage = danielPage.getByRole('button', { name: 'Open photo' }).locator('img');
+  await expect(receivedImage).toHaveJSProperty('naturalWidth', 1600, { timeout: 40_000 });
+});
+
+test('acceptance check 12: a text sent offline is delivered later', async ({ createMember, openApp, sendMessages }) => {
+  const hannah = await createMember({ displayName: 'Hannah' });
+  const daniel = await createMember({ displayName: 'Daniel', gender: 'man' });
+  await sendMessages(hannah, daniel, ['Safe travels']);
+  const page = await openApp(daniel);
+  await openConversation(page, 'Hannah');
+  await page.context().setOffline(true);
+  await expect(page.getByText('Messages send when you reconnect.')).toBeVisible();
+
+  await sendText(page, 'Landing soon');
+  await expect(page.getByRole('img', { name: 'Not sent yet' })).toBeVisible();
+  expect(await listMessages(hannah, daniel)).toHaveLength(1);
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('img', { name: 'Not sent yet' })).toHaveCount(0);
+  expect(await listMessages(hannah, daniel)).toMatchObject([{ body: 'Safe travels' }, { body: 'Landing soon' }]);
+});
+
+test('messages queued before a restart arrive once and in order', async ({ createMember, openApp, sendMessages }) => {
+  const hannah = await createMember({ displayName: 'Hannah' });
+  const daniel = await createMember({ displayName: 'Daniel', gender: 'man' });
+  await sendMessages(hannah, daniel, ['Count to three']);
+  const page = await openApp(daniel);
+  await openConversation(page, 'Hannah');
+  await page.context().setOffline(true);
+  for (const text of ['1', '2', '3']) await sendText(page, text);
+  await expect(page.getByRole('img', { name: 'Not sent yet' })).toHaveCount(3);
+
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
+
+  const getBodies = async () => (await listMessages(hannah, daniel)).map(({ body }) => body);
+  await expect.poll(getBodies).toEqual(['Count to three', '1', '2', '3']);
+});
+
+test('history loads while scrolling back to the first message', async ({ createMember, openApp, sendMessages }) => {
+  const hannah = await createMember({ displayName: 'Hannah' });
+  const daniel = await createMember({ displayName: 'Daniel', gender: 'man' });
+  const texts = Array.from({ length: 45 }, (_, index) => `Line ${index + 1}`);
+  await sendMessages(hannah, daniel, texts);
+  const page = await openApp(daniel);
+  await openConversation(page, 'Hannah');
+  await expect(getBubble(page, 'Line 45')).toBeInViewport();
+
+  await expect(async () => {
+    await getBubble(page, /^Line \d+$/).evaluateAll((bubbles) => {
+      bubbles.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)[0]?.scrollIntoView();
+    });
+    await expect(getBubble(page, 'Line 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});

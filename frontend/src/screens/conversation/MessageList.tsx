@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ChatMessage, ConversationSummary } from '../../api/generated/schema';
+import { getPagingProps } from '../../components/listProps';
+import type { ListState } from '../../store/cachedList';
+import { getMessageList } from '../../store/conversationStore';
+import { useMe } from '../../store/sessionStore';
+import { sizes, spacing } from '../../theme';
+import { ImageViewer } from './ImageViewer';
+import { MessageMenu, type MenuTarget } from './MessageMenu';
+import type { Row } from './messageRows';
+import { QueuedMessageRow } from './QueuedMessageRow';
+import { StoredMessageRow } from './StoredMessageRow';
+import { TypingIndicator } from './TypingIndicator';
+
+/** Within this distance of the newest message, the list follows new ones. Further back it keeps the reader's position. */
+const FOLLOW_THRESHOLD = 120;
+
+interface MessageListProps {
+  userId: string;
+  conversation: ConversationSummary | null;
+  messages: ListState<ChatMessage>;
+  rows: Row[];
+}
+
+export function MessageList({ userId, conversation, messages, rows }: MessageListProps): ReactElement {
+  const { isUpgraded } = useMe();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [viewedMediaKey, setViewedMediaKey] = useState<string | null>(null);
+  const [menu, setMenu] = useState<{ target: MenuTarget; isOpen: boolean } | null>(null);
+  const openMenu = useCallback((target: MenuTarget) => setMenu({ target, isOpen: true }), []);
+
+  const newestKey = rows[0]?.key;
+  const isNewestQueued = rows[0]?.type === 'queued';
+  useEffect(() => {
+    if (isNewestQueued || scrollOffsetRef.current < FOLLOW_THRESHOLD) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestKey, isNewestQueued]);
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    if (row.type === 'queued') {
+      return <QueuedMessageRow message={row.message} isFirstOfDay={row.isFirstOfDay} onOpenMenu={openMenu} />;
+    }
+    const isOwn = row.message.senderId !== userId;
+    return (
+      <StoredMessageRow
+        message={row.message}
+        isOwn={isOwn}
+        isFirstOfDay={row.isFirstOfDay}
+        hasFooter={row.hasFooter}
+        hasReceipt={isOwn && isUpgraded}
+        isFromStranger={row.message.kind === 'image' && !isOwn && !conversation?.hasWritten}
+        onOpenImage={setViewedMediaKey}
+        onOpenMenu={openMenu}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        inverted
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ message }) => message.kind}
+        renderItem={renderRow}
+        ListHeaderComponent={<TypingIndicator conversationId={conversation?.id} />}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        {...getPagingProps({ ...messages, loadMore: getMessageList(userId).loadMore })}
+      />
+      {menu && (
+        <MessageMenu target={menu.target} isOpen={menu.isOpen} onClose={() => setMenu({ ...menu, isOpen: false })} />
+      )}
+      {viewedMediaKey !== null && <ImageViewer mediaKey={viewedMediaKey} onClose={() => setViewedMediaKey(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+});

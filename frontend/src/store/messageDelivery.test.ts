@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+
+import type { ConversationPage } from '../api/generated/schema';
+import { RESPONSE_TIMEOUT_MS } from '../api/socket';
+import { ChatServer, type Peer } from '../test-utils/chatServer';
+import { createDeferred } from '../test-utils/createDeferred';
+import { mockRoute, resetMockServer, socketServer } from '../test-utils/mockServer';
+import {
+  advanceTime,
+  goOffline,
+  goOnline,
+  resetTestApp,
+  restartApp,
+  runAndSettle,
+  setUpTestApp,
+  signIn,
+} from '../test-utils/testApp';
+import { storedItems } from '../test-utils/testServices';
+import { getMessageList, openConversation, syncConversation } from './conversationStore';
+import { getInboxList } from './inboxStore';
+import { messageOutbox } from './messageOutbox';
+import { signOut } from './sessionStore';
+
+const PROPERTY_SEED = 20270110;
+const MAX_RETRY_CYCLE_MS = 40_000;
+const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg', width: 1600, height: 1200 };
+
+let server: ChatServer;
+let grace: Peer;
+
+async function startChat(): Promise<void> {
+  server = new ChatServer('viewer');
+  grace = server.addPeer('Grace');
+  await signIn({ userId: 'viewer' });
+}
+
+function sendText(peer: Peer, body: string): Promise<void> {
+  return runAndSettle(() => messageOutbox.enqueue({ recipientId: peer.userId, kind: 'text', body }));
+}
+
+const getServerBodies = (peer: Peer) => peer.messages.map(({ body }) => body);
+
+function getDeviceBodies(peer: Peer): string[] {
+  const { items } = getMessageList(peer.userId).getState();
+  return items.map(({ body }) => body).reverse();
+}
+
+setUpTestApp();
+beforeEach(startChat);
+
+test('a message whose acknowledgement is lost before a server restart is stored once', async () => {
+  server.faults = ['loseAcknowledgement'];
+  await sendText(grace, 'Hello');
+
+  socketServer.disconnect();
+  await advanceTime(2_000);
+
+  expect(socketServer.getReceivedEvents('message.send')).toHaveLength(2);
+  expect(getServerBodies(grace)).toEqual(['Hello']);
+  expect(messageOutbox.getEntries()).toEqual([]);
+});
+
+test('a send without a response is repeated after the timeout', async () => {
+  server.faults = ['loseEvent'];
+  await sendText(grace, 'Hello');
+
+  await advanceTime(RESPONSE_TIMEOUT_MS + 1_000);
+
+  expect(getServerBodies(grace)).toEqual(['Hello']);
+});
+
+test('messages queued offline arrive in order after a restart', async () => {
+  await goOffline();
+  for (const body of ['1', '2', '3']) await sendText(grace, body);
+  await restartApp();
+
+  await goOnline();
+  await openConversation(grace.userId);
+
+  expect(getServerBodies(grace)).toEqual(['1', '2', '3']);
+  expect(getDeviceBodies(grace)).toEqual(['1', '2', '3']);
+});
+
+test('a refused message to a blocker does not hold back a message to somebody else', async () => {
+  const hannah = server.addPeer('Hannah');
+  grace.refusal = { status: 404, code: 'not_found' };
+  await goOffline();
+  await sendText(grace, 'To Grace');
+  await sendText(hannah, 'To Hannah');
+
+  await goOnline();
+
+  expect(messageOutbox.getEntries()).toMatchObject([{ payload: { body: 'To Grace' }, refusal: { code: 'not_found' } }]);
+  expect(getServerBodies(hannah)).toEqual(['To Hannah']);
+});
+
+test('a resent image is not uploaded again', async () => {
+  const uploads = mockRoute('post', '/media', () => ({ key: 'media-key', width: 1600, height: 1200 }));
+  server.faults = ['loseEvent'];
+
+  messageOutbox.enqueue({ recipientId: grace.userId, kind: 'image', body: '', photo: PHOTO });
+  await advanceTime(RESPONSE_TIMEOUT_MS + 1_000);
+
+  expect(uploads).toHaveLength(1);
+  expect(grace.messages).toMatchObject([{ kind: 'image', mediaKey: 'media-key' }]);
+});
+
+test('catching up fills a gap behind a live message', async () => {
+  server.addMessage(grace, 'Before');
+  await openConversation(grace.userId);
+  await goOffline();
+  const missedBodies = Array.from({ length: 60 }, (_, index) => `Missed ${index}`);
+  missedBodies.forEach((body) => server.addMessage(grace, body));
+  await goOnline();
+  server.addMessage(grace, 'Live');
+
+  await syncConversation(grace.userId);
+
+  expect(getDeviceBodies(grace)).toEqual(['Before', ...missedBodies, 'Live']);
+});
+
+test('nothing of a member who signed out is kept or sent for the next one', async () => {
+  server.addMessage(grace, 'Private reply');
+  const inboxPage = { items: getInboxList('all').getState().items, nextCursor: null, totalUnreadCount: 1 };
+  const slowResponse = createDeferred<ConversationPage>();
+  mockRoute('get', '/conversations', () => slowResponse.promise);
+  server.faults = ['loseEvent'];
+  await sendText(grace, 'Private message');
+  void getInboxList('all').refresh();
+
+  await runAndSettle(signOut);
+  resetMockServer();
+  await signIn({ userId: 'next-member' });
+  slowResponse.resolve(inboxPage);
+  await advanceTime(MAX_RETRY_CYCLE_MS);
+
+  expect(getInboxList('all').getState().items).toEqual([]);
+  expect(socketServer.getReceivedEvents('message.send')).toEqual([]);
+  expect([...storedItems.values()].join()).not.toMatch(/Private|Grace|viewer/);
+});
+
+test('random sends, disconnects, lost frames and restarts deliver each message once and in order', async () => {
+  const step = fc.record({
+    peerIndex: fc.nat(1),
+    action: fc.oneof(
+      { weight: 3, arbitrary: fc.constant('send') },
+      {
+        weight: 6,
+        arbitrary: fc.constantFrom(
+          ...(['receive', 'loseEvent', 'loseAcknowledgement', 'disconnect'] as const),
+          ...(['goOffline', 'goOnline', 'restart', 'wait', 'sync'] as const),
+        ),
+      },
+    ),
+  });
+
+  const property = fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 40, size: 'max' }), async (steps) => {
+    await resetTestApp();
+    await startChat();
+    const hannah = server.addPeer('Hannah');
+    const sent: { peer: Peer; body: string }[] = [];
+
+    for (const [index, { action, peerIndex }] of steps.entries()) {
+      const peer = peerIndex === 0 ? grace : hannah;
+      const actions: Record<typeof action, () => unknown> = {
+        send() {
+          sent.push({ peer, body: `sent ${index}` });
+          return sendText(peer, `sent ${index}`);
+        },
+        receive: () => server.addMessage(peer, `received ${index}`),
+        loseEvent: () => server.faults.push('loseEvent'),
+        loseAcknowledgement: () => server.faults.push('loseAcknowledgement'),
+        disconnect: () => socketServer.disconnect(),
+        goOffline,
+        goOnline,
+        restart: restartApp,
+        wait: () => advanceTime(RESPONSE_TIMEOUT_MS + 1_000),
+        sync: () => syncConversation(peer.userId),
+      };
+      await actions[action]();
+    }
+    await goOnline();
+    await advanceTime((server.faults.length + 2) * MAX_RETRY_CYCLE_MS);
+
+    expect(messageOutbox.getEntries()).toEqual([]);
+    for (const peer of [grace, hannah]) {
+      await syncConversation(peer.userId);
+      await getMessageList(peer.userId).loadMore();
+      const expectedBodies = sent.filter((message) => message.peer === peer).map(({ body }) => body);
+      expect(getServerBodies(peer).filter((body) => body.startsWith('sent'))).toEqual(expectedBodies);
+      expect(getDeviceBodies(peer)).toEqual(getServerBodies(peer));
+    }
+  });
+
+  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 100 });
+}, 120_000);
