@@ -1,0 +1,3 @@
+from porchlight.policies.quotas import HOUR, Quota
+
+EXPORT_QUOTA = Quota(count=20, window=HOUR)
