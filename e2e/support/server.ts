@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { createDatabaseUrl, getApiPort, ROOT_DIRECTORY } from './environment';
+import { createDatabaseUrl, getApiPort, ROOT_DIRECTORY, WEB_URL } from './environment';
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -27,7 +27,13 @@ export async function startServer(workerIndex: number): Promise<Server> {
     ['-C', 'backend', 'run', 'python', '-m', 'dev', '--no-seed', '--drop-database'],
     {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), DATABASE_URL: createDatabaseUrl() },
+      env: {
+        ...process.env,
+        HOST: '127.0.0.1',
+        APP_REDIRECT_URIS: JSON.stringify([WEB_URL]),
+        PORT: String(port),
+        DATABASE_URL: createDatabaseUrl(),
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

@@ -4,9 +4,11 @@ import { Modal } from 'react-native';
 
 import { App } from '../src/App';
 import { initializeApp } from '../src/initializeApp';
+import { startCrashReports } from '../src/services/device/crashReports';
 import { DevMenu } from './menu/DevMenu';
 import { createPhoneServices } from './services/createPhoneServices';
 
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 void initializeApp(createPhoneServices());
 
 /** The menu opens from Expo's developer menu, so that it covers no control of the app. */

@@ -6,6 +6,7 @@ import { showToast } from '../../src/utils/toast';
 import { PreviewSafeAreaProvider } from '../preview/PreviewSafeAreaProvider';
 import { browserCallDevice } from './browserCallDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { createTokenStorage } from './createTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
 import { IframeSceneHost } from './IframeSceneHost';
@@ -36,6 +37,8 @@ export function createBrowserServices(): Services {
     // A browser holds picked photos in memory only.
     deletePhotoFiles: () => undefined,
     openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
+    reportError: (error) => console.error(error),
+    fileSharing: browserFileSharing,
     callDevice: browserCallDevice,
     DatePicker: BrowserDatePicker,
     SafeAreaProvider: PreviewSafeAreaProvider,

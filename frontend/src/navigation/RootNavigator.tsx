@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
 import { RoomMembersScreen } from '../screens/chatrooms/RoomMembersScreen';
 import { CityScreen } from '../screens/city/CityScreen';
@@ -18,11 +19,11 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SupportScreen } from '../screens/settings/SupportScreen';
 import { CallScreen } from '../screens/calls/CallScreen';
 import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { UnregisteredScreen } from './UnregisteredScreen';
 
 type Stage = 'unreachable' | 'signedOut' | 'suspended' | 'onboarding' | 'member';
 
@@ -49,7 +50,7 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {stage === 'signedOut' && <Stack.Screen name="Welcome" component={UnregisteredScreen} />}
+        {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
 
         {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
 
@@ -74,6 +75,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Group>
+        )}
+
+        {stage !== 'signedOut' && (
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} navigationKey={stage} />
         )}
       </Stack.Navigator>
       {stage === 'member' && <MemberOverlays />}

@@ -35,6 +35,19 @@ export interface LocalFile {
   type: string;
 }
 
+export interface Download extends Omit<LocalFile, 'uri'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface FileSharing {
+  /** Saves a response in the app's private storage. Rejects unless its status is a success. */
+  downloadFile(download: Download): Promise<LocalFile>;
+  /** Opens the share sheet. */
+  shareFile(file: LocalFile): Promise<void>;
+  deleteDownloads(): Promise<void>;
+}
+
 /** The picker is open for as long as it is mounted. */
 export interface DatePickerProps {
   accessibilityLabel: string;
@@ -71,6 +84,8 @@ export interface Services {
   /** Deletes the app's copies of the photos that the member picked or took. */
   deletePhotoFiles(): void;
   openSettings(): Promise<void>;
+  reportError(error: unknown): void;
+  fileSharing: FileSharing;
   callDevice: CallDevice;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -80,7 +80,13 @@ export async function pauseSession(): Promise<void> {
 /** Ends the session on this device and removes everything stored about the member. */
 export async function clearSession(): Promise<void> {
   getServices().deletePhotoFiles();
-  await Promise.all([pauseSession(), clearMemberStores(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.all([
+    pauseSession(),
+    clearMemberStores(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    getServices().fileSharing.deleteDownloads(),
+  ]);
 }
 
 /** Starts the session of `token`. Rejects with an `ApiError`, and changes nothing, if its account cannot be fetched. */

@@ -27,6 +27,12 @@ export const testServices: Services = {
   createUploadBody: async () => new FormData(),
   deletePhotoFiles: jest.fn(),
   openSettings: jest.fn(async () => undefined),
+  reportError: jest.fn(),
+  fileSharing: {
+    downloadFile: jest.fn(async ({ name, type }) => ({ uri: `file:///downloads/${name}`, name, type })),
+    shareFile: jest.fn(async () => undefined),
+    deleteDownloads: jest.fn(async () => undefined),
+  },
   callDevice: fakeCallDevice,
   DatePicker,
   SafeAreaProvider,

@@ -2,6 +2,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { getServices } from '../../services/services';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    getServices().reportError(error);
   }
 
   override render(): ReactNode {

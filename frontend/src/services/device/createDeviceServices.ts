@@ -5,7 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { LocalFile, Services } from '../services';
 import { callDevice } from './callDevice';
+import { reportError } from './crashReports';
 import { DatePicker } from './DatePicker';
+import { fileSharing } from './fileSharing';
 import { deletePhotoFiles } from './deletePhotoFiles';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
@@ -33,6 +35,8 @@ export function createDeviceServices(apiUrl: string): Services {
     createUploadBody,
     deletePhotoFiles,
     openSettings: () => Linking.openSettings(),
+    reportError,
+    fileSharing,
     callDevice,
     DatePicker,
     SafeAreaProvider,
