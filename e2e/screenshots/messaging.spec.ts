@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import { getBubble, openConversation, sendText, test } from '../support/chat';
 import { openTab } from '../support/navigation';
@@ -59,6 +59,7 @@ test('a conversation of an upgraded member', async ({ createMember, openApp, sen
   await sendText(page, 'Saturday at ten, then?');
   await expect(page.getByRole('img', { name: 'Read', exact: true })).toHaveCount(2);
   await hannahPage.getByRole('textbox', { name: 'Message' }).pressSequentially('Saturday is perfect', { delay: 200 });
+  await expect(page.getByRole('status', { name: 'Typing' })).toBeInViewport();
   await captureScreenshot(page, 'conversation');
 
   await getBubble(page, 'That’s a yes to the trail.').click({ delay: 700 });

@@ -4,8 +4,6 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { getServices } from '../services/services';
 
 const STORAGE_KEY_PREFIX = 'member:';
-/** Increment when a persisted shape changes incompatibly. Stored state of another version is dropped. */
-const STORAGE_VERSION = 1;
 
 interface PersistenceOptions<State> {
   /** The storage key, unique among stores. */
@@ -50,10 +48,8 @@ function createPersistentStore<State extends object>(
   const store = create<State>()(
     persist(() => initialState, {
       name: STORAGE_KEY_PREFIX + name,
-      version: STORAGE_VERSION,
       storage: createJSONStorage(() => memberStorage),
       partialize,
-      migrate: () => ({}),
       skipHydration: true,
     }),
   );

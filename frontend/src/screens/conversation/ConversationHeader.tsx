@@ -12,6 +12,7 @@ import { LightStatusBar } from '../../components/LightStatusBar';
 import { colors, opacities, sizes, spacing } from '../../theme';
 import { getDisplayName } from '../../utils/memberName';
 import { DISTANCE_BAND_LABELS } from '../../utils/profileLabels';
+import { CallButtons } from '../calls/CallButtons';
 
 const HEADER_HEIGHT = 60;
 const AVATAR_SIZE = 40;
@@ -59,6 +60,7 @@ export function ConversationHeader({ userId, lookup }: ConversationHeaderProps):
       {lookup && (
         <>
           <MemberButton profile={lookup.profile} />
+          {lookup.profile && !lookup.conversation?.isReadOnly && <CallButtons profile={lookup.profile} />}
           <IconButton
             icon="ellipsis-horizontal"
             label="Conversation options"

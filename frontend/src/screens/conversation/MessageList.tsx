@@ -7,6 +7,7 @@ import { getPagingProps } from '../../components/listProps';
 import type { ListState } from '../../store/cachedList';
 import { getMessageList } from '../../store/conversationStore';
 import { useMe } from '../../store/sessionStore';
+import { useIsTyping } from '../../store/typingStore';
 import { sizes, spacing } from '../../theme';
 import { ImageViewer } from './ImageViewer';
 import { MessageMenu, type MenuTarget } from './MessageMenu';
@@ -27,8 +28,9 @@ interface MessageListProps {
 
 export function MessageList({ userId, conversation, messages, rows }: MessageListProps): ReactElement {
   const { isUpgraded } = useMe();
+  const isTyping = useIsTyping(conversation?.id);
   const listRef = useRef<FlashListRef<Row>>(null);
-  const scrollOffsetRef = useRef(0);
+  const [isFollowing, setIsFollowing] = useState(true);
   const [viewedMediaKey, setViewedMediaKey] = useState<string | null>(null);
   const [menu, setMenu] = useState<{ target: MenuTarget; isOpen: boolean } | null>(null);
   const openMenu = useCallback((target: MenuTarget) => setMenu({ target, isOpen: true }), []);
@@ -36,7 +38,7 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
   const newestKey = rows[0]?.key;
   const isNewestQueued = rows[0]?.type === 'queued';
   useEffect(() => {
-    if (isNewestQueued || scrollOffsetRef.current < FOLLOW_THRESHOLD) listRef.current?.scrollToOffset({ offset: 0 });
+    if (isNewestQueued) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestKey, isNewestQueued]);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -67,8 +69,9 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message.kind}
         renderItem={renderRow}
-        ListHeaderComponent={<TypingIndicator conversationId={conversation?.id} />}
-        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        ListHeaderComponent={isTyping ? <TypingIndicator /> : null}
+        onScroll={({ nativeEvent }) => setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_THRESHOLD)}
+        maintainVisibleContentPosition={{ disabled: isFollowing }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

@@ -10,7 +10,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { bubbleStyles } from '../../components/chat/TextBubble';
-import { useIsTyping } from '../../store/typingStore';
 import { colors, radii, spacing } from '../../theme';
 
 const DOT_DELAYS_MS = [0, 160, 320];
@@ -29,8 +28,7 @@ function Dot({ delayMs }: { delayMs: number }): ReactElement {
   return <Animated.View style={[styles.dot, pulseStyle]} />;
 }
 
-export function TypingIndicator({ conversationId }: { conversationId: string | undefined }): ReactElement | null {
-  if (!useIsTyping(conversationId)) return null;
+export function TypingIndicator(): ReactElement {
   return (
     <View accessible role="status" aria-label="Typing" style={[bubbleStyles.bubble, bubbleStyles.other, styles.bubble]}>
       {DOT_DELAYS_MS.map((delayMs) => (
