@@ -3,6 +3,9 @@ import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
 
+// Reduced motion skips the camera's opening move, which takes long in software rendering.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 const LOCATIONS = [
   ['endless_city', 'Endless City'],
   ['toy_forest', 'Toy Forest'],
@@ -18,14 +21,15 @@ for (const [location, name] of LOCATIONS) {
   test(name, async ({ createMember, openApp }) => {
     test.slow();
     const page = await openApp(await createMember({ gender: 'man', isUpgraded: true }));
-    await enterCity(page, name);
     const visitors = [];
     for (const { position, photos, ...fields } of VISITORS) {
       const member = await createMember({ ...fields, photos: [...photos], isUpgraded: true });
       visitors.push(await joinCityBySocket(page, member, location, position));
     }
-    await expect(page.getByRole('button', { name: 'Nearby · 3' })).toBeVisible();
+    const scene = await enterCity(page, name);
+    await expect(scene.getByRole('button', { name: 'Wyatt' })).toBeVisible();
     await visitors[0]?.sendBubble('Evening! First time here?');
+    await expect(scene.getByText('Evening! First time here?')).toBeVisible();
     await captureScreenshot(page, `city-${location}`, { isAnimated: true });
   });
 }
@@ -40,7 +44,8 @@ test('sheets and notices', async ({ createMember, openApp, advanceClock }) => {
   await expect(page.getByRole('button', { name: 'Superyacht in Storm, 1 here' })).toBeVisible();
   await captureScreenshot(page, 'city-picker');
 
-  await enterCity(page, 'Superyacht');
+  const scene = await enterCity(page, 'Superyacht');
+  await expect(scene.getByRole('button', { name: 'Caroline' })).toBeVisible();
   await page.getByRole('button', { name: 'Nearby · 1' }).click();
   await visitor.sendBubble('Some weather for a first date!');
   await expect(page.getByRole('button', { name: /^Caroline said/ })).toBeVisible();

@@ -106,7 +106,11 @@ export class CityScene {
     const figures = [this.viewerFigure, ...this.crowd.figures.values()];
     this.avatarRenderer.update(figures.map(({ avatar }) => avatar));
     layOutLabels(
-      figures.map(({ avatar, label }) => ({ label, point: projectPoint(avatar.position, AVATAR_HEIGHT, camera) })),
+      figures.map(({ avatar, label }) => ({
+        label,
+        point: projectPoint(avatar.position, AVATAR_HEIGHT, camera),
+        isPinned: label.hasBubble || label === this.viewerFigure.label,
+      })),
     );
     for (const { position, label } of this.getKioskPrompts()) {
       const isNear = getDistance(position, viewerPosition) < KIOSK_PROMPT_DISTANCE;

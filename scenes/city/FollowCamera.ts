@@ -1,7 +1,7 @@
 import { MathUtils, PerspectiveCamera } from 'three';
 
 import { isReducedMotionEnabled } from '../engine/motion';
-import { getSeparation } from './collision';
+import { getClearFraction, getClearYaw, listObstructions } from './cameraBoom';
 import { rotatePoint } from './coordinates';
 import type { Terrain } from './movement';
 import type { GroundPoint } from './protocol';
@@ -10,15 +10,13 @@ const FIELD_OF_VIEW_DEGREES = 68;
 const DISTANCE = 12.5;
 const HEIGHT = 6.8;
 const TARGET_HEIGHT = 3.4;
-const COLLISION_RADIUS = 0.6;
-const COLLISION_SAMPLE_COUNT = 16;
-const MIN_BOOM_FRACTION = 0.2;
+const MIN_BOOM_FRACTION = 0.1;
 const MIN_ZOOM = 0.6;
 const MAX_ZOOM = 1.9;
 const RADIANS_PER_PIXEL = 0.008;
 const ZOOM_PER_PIXEL = 0.004;
 
-/** A third-person camera that orbits the viewer's avatar and moves closer when a tall obstacle is in between. */
+/** A third-person camera that orbits the viewer's avatar and avoids tall obstacles by moving closer or turning. */
 export class FollowCamera {
   readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES, 1, 0.5, 420);
   yaw = 0;
@@ -39,34 +37,21 @@ export class FollowCamera {
 
   update(target: GroundPoint, terrain: Terrain, roll: number, frameSeconds: number): void {
     this.zoom = MathUtils.damp(this.zoom, this.targetZoom, 2.5, frameSeconds);
-    const boom = rotatePoint({ x: 0, z: DISTANCE * this.zoom }, this.yaw);
-    const height = HEIGHT * this.zoom ** 1.2;
+    const boom = { target, yaw: this.yaw, length: DISTANCE * this.zoom, height: HEIGHT * this.zoom ** 1.2 };
+    const obstructions = listObstructions(boom, terrain.obstacles, terrain.period);
+    this.yaw = MathUtils.damp(this.yaw, getClearYaw(boom, obstructions, terrain.period), 8, frameSeconds);
 
-    const clearFraction = this.getClearFraction(target, boom, height, terrain);
+    const clearFraction = Math.max(
+      getClearFraction({ ...boom, yaw: this.yaw }, obstructions, terrain.period),
+      MIN_BOOM_FRACTION,
+    );
     const dampingRate = clearFraction < this.boomFraction ? 14 : 2.5;
     this.boomFraction = MathUtils.damp(this.boomFraction, clearFraction, dampingRate, frameSeconds);
 
-    this.camera.position.set(target.x + boom.x * this.boomFraction, height, target.z + boom.z * this.boomFraction);
+    const offset = rotatePoint({ x: 0, z: boom.length * this.boomFraction }, this.yaw);
+    this.camera.position.set(target.x + offset.x, boom.height, target.z + offset.z);
     this.camera.lookAt(target.x, TARGET_HEIGHT * this.boomFraction * Math.min(this.zoom, 1), target.z);
     this.camera.rotateZ(roll * Math.cos(this.yaw));
     this.camera.updateMatrixWorld();
-  }
-
-  /** Returns the fraction of `boom`, measured from `target`, that no obstacle intersects. */
-  private getClearFraction(target: GroundPoint, boom: GroundPoint, height: number, terrain: Terrain): number {
-    const tallObstacles = terrain.obstacles.filter((obstacle) => obstacle.height > TARGET_HEIGHT);
-    for (let index = 2; index <= COLLISION_SAMPLE_COUNT; index += 1) {
-      const fraction = index / COLLISION_SAMPLE_COUNT;
-      const point = { x: target.x + boom.x * fraction, z: target.z + boom.z * fraction };
-      const isObstructed = tallObstacles.some(
-        (obstacle) =>
-          obstacle.height > height * fraction &&
-          getSeparation(point, COLLISION_RADIUS, obstacle, terrain.period) !== null,
-      );
-      if (isObstructed) {
-        return Math.max((index - 1) / COLLISION_SAMPLE_COUNT, MIN_BOOM_FRACTION);
-      }
-    }
-    return 1;
   }
 }

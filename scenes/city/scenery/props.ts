@@ -1,4 +1,4 @@
-import { CircleGeometry, Quaternion, Euler, RingGeometry, Vector3 } from 'three';
+import { CircleGeometry, Euler, PlaneGeometry, Quaternion, RingGeometry, Vector3 } from 'three';
 
 import type { GeometryBuilder, Triple } from '../../engine/GeometryBuilder';
 import { LAMP_COLOR, type SceneryBuilder } from './SceneryBuilder';
@@ -18,6 +18,10 @@ export function getAngles(count: number, offset = 0): number[] {
 /** Returns the numbers from `start` to `end` inclusive, `step` apart. */
 export function getRange(start: number, end: number, step: number): number[] {
   return Array.from({ length: Math.floor((end - start) / step + 1e-6) + 1 }, (_, index) => start + index * step);
+}
+
+export function addTile(builder: GeometryBuilder, width: number, depth: number, position: Triple, color: string): void {
+  builder.addGeometry(new PlaneGeometry(width, depth), { position, rotation: FLAT_ROTATION, color });
 }
 
 export function addDisc(builder: GeometryBuilder, radius: number, position: Triple, color: string): void {

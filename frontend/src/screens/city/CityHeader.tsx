@@ -8,12 +8,11 @@ import type { CityLocation } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { Pill } from '../../components/Pill';
 import { useCityStore } from '../../store/cityStore';
-import { colors, sizes, spacing, withOpacity } from '../../theme';
+import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
 import { CITY_LOCATIONS } from './cityLocations';
 
-const SHADE_COLORS = [colors.scrim, colors.backdrop, withOpacity(colors.heading, 0)] as const;
+const STATUS_BAR_SHADE_COLORS = [colors.backdrop, withOpacity(colors.heading, 0)] as const;
 
 export function CityHeader({ location }: { location: CityLocation }): ReactElement {
   const navigation = useNavigation();
@@ -22,37 +21,36 @@ export function CityHeader({ location }: { location: CityLocation }): ReactEleme
   const otherCount = useCityStore((state) => state.members.length);
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+    <View style={styles.header}>
       <LightStatusBar />
-      <LinearGradient colors={SHADE_COLORS} locations={[0, 0.55, 1]} style={[StyleSheet.absoluteFill, styles.shade]} />
-      <IconButton icon="chevron-back" label="Back" variant="onDark" onPress={() => navigation.goBack()} />
-      <AppText variant="name" role="heading" color="surface" numberOfLines={2} style={styles.title}>
-        {CITY_LOCATIONS[location].name}
-      </AppText>
-      <View aria-live="polite">
-        {isJoined ? (
-          <Pill label={`${otherCount + 1} here`} tone="dark" dotColor="accentOnDark" />
-        ) : (
-          <Pill label="Connecting…" tone="light" icon="sync-outline" />
-        )}
+      <LinearGradient colors={STATUS_BAR_SHADE_COLORS} style={{ height: insets.top + spacing.sm }} />
+      <View style={styles.capsule}>
+        <IconButton icon="chevron-back" label="Back" variant="onDark" onPress={() => navigation.goBack()} />
+        <View style={styles.text}>
+          <AppText variant="nameSmall" role="heading" color="surface" numberOfLines={1}>
+            {CITY_LOCATIONS[location].name}
+          </AppText>
+          <AppText variant="captionStrong" color="accentOnDark">
+            {isJoined ? `${otherCount + 1} here` : 'Connecting…'}
+          </AppText>
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
+  header: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
+  capsule: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.xxxl,
-    pointerEvents: 'box-none',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    marginHorizontal: sizes.gutter,
+    padding: spacing.xs,
+    paddingRight: spacing.xl,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
   },
-  shade: { pointerEvents: 'none' },
-  title: { flex: 1 },
+  text: { flexShrink: 1 },
 });

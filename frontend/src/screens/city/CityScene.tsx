@@ -55,7 +55,7 @@ export function CityScene({ location }: { location: CityLocation }): ReactElemen
 
   function handleEvent(event: CityEvent): void {
     // A touch inside the WebView does not blur the composer by itself.
-    Keyboard.dismiss();
+    if (event.type !== 'entered') Keyboard.dismiss();
     switch (event.type) {
       case 'entered':
         return setIsAwaitingFirstFrame(false);

@@ -16,12 +16,12 @@ import { CityScene } from './CityScene';
 const OFFLINE_NOTICE: EmptyStateProps = {
   art: 'offline',
   title: 'You’re offline',
-  body: 'The city needs a connection. We’ll bring you back to the same spot as soon as you have one.',
+  body: 'The city needs a connection. We’ll save your spot until you’re back.',
 };
 const JOINED_ELSEWHERE_NOTICE: EmptyStateProps = {
   art: 'location',
   title: 'You’re here on another device',
-  body: 'You can be in the city on one device at a time.',
+  body: 'The city lets you in on one phone at a time.',
   action: { label: 'Continue here', onPress: rejoinCity },
 };
 

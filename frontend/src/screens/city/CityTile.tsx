@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet } from 'react-native';
 
 import type { CityLocation } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,8 @@ import { colors, opacities, radii, spacing, withOpacity } from '../../theme';
 import { CITY_LOCATIONS } from './cityLocations';
 
 const MIN_HEIGHT = 72;
+/** Wraps the name, which keeps it clear of the banner's subject. */
+const SMALL_NAME_WIDTH = 96;
 const SHADE_COLORS = [withOpacity(colors.heading, 0), withOpacity(colors.heading, 0.6)] as const;
 
 interface CityTileProps {
@@ -38,8 +40,8 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
     >
       <Image source={banner} contentPosition={bannerPosition} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={SHADE_COLORS} locations={[0.4, 1]} style={StyleSheet.absoluteFill} />
-      {memberCount > 0 && <Pill label={countLabel} tone="onDark" dotColor="accentOnDark" style={styles.count} />}
-      <AppText variant={isLarge ? 'name' : 'nameSmall'} color="surface">
+      {memberCount > 0 && <Pill label={countLabel} tone="dark" dotColor="accentOnDark" style={styles.count} />}
+      <AppText variant={isLarge ? 'name' : 'nameSmall'} color="surface" style={!isLarge && styles.smallName}>
         {name}
       </AppText>
     </Pressable>
@@ -51,7 +53,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: MIN_HEIGHT,
     justifyContent: 'flex-end',
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     overflow: 'hidden',
@@ -59,7 +60,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.heading,
   },
   largeTile: { paddingVertical: spacing.md },
-  count: { marginBottom: 'auto' },
+  count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  smallName: { maxWidth: SMALL_NAME_WIDTH * PixelRatio.getFontScale() },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 });

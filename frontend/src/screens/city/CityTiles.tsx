@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { CityLocation } from '../../api/generated/schema';
 import { GoldPill } from '../../components/GoldPill';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { refreshCityCounts, useCityCountStore } from '../../store/cityStore';
 import { confirmBeingSeen } from '../../store/confirmBeingSeen';
 import { useIsOnline } from '../../store/connectivityStore';
-import { useMe } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import { CityTile } from './CityTile';
 
@@ -19,7 +19,7 @@ export function CityTiles(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const memberCounts = useCityCountStore();
-  const { isUpgraded } = useMe();
+  const { isUpgraded, requireUpgrade } = useUpgradeGate();
 
   useFocusEffect(
     useCallback(() => {
@@ -31,7 +31,7 @@ export function CityTiles(): ReactElement {
   );
 
   async function enterLocation(location: CityLocation): Promise<void> {
-    if (await confirmBeingSeen('the city')) navigation.navigate('City', { location });
+    if (await confirmBeingSeen('the city', 'your name')) navigation.navigate('City', { location });
   }
 
   function renderTile(location: CityLocation, isLarge = false): ReactElement {
@@ -41,9 +41,7 @@ export function CityTiles(): ReactElement {
         memberCount={isOnline ? (memberCounts[location] ?? 0) : 0}
         isLarge={isLarge}
         isDisabled={!isOnline}
-        onPress={() =>
-          isUpgraded ? void enterLocation(location) : navigation.navigate('Upgrade', { feature: 'city' })
-        }
+        onPress={() => requireUpgrade('city', () => void enterLocation(location))}
       />
     );
   }

@@ -1,18 +1,13 @@
-import { IcosahedronGeometry, PlaneGeometry } from 'three';
+import { IcosahedronGeometry } from 'three';
 
-import type { GeometryBuilder, Triple } from '../../../engine/GeometryBuilder';
 import { getRandomItem, type Random } from '../../../engine/random';
-import { FLAT_ROTATION, getAngles, getRange, IRON, SIDES } from '../../scenery/props';
+import { addTile, getAngles, getRange, IRON, SIDES } from '../../scenery/props';
 import { LAMP_COLOR, type SceneryBuilder } from '../../scenery/SceneryBuilder';
 import { BLOCK_HALF_WIDTH, BLOCK_PITCH } from './grid';
 
 export const STREET_LAMP_HEIGHT = 4.6;
 const FOLIAGE_COLORS = ['#4f8a5b', '#d98a3d', '#c9643f', '#6c9a55'];
 const ROAD_LEVEL = -0.1;
-
-export function addTile(builder: GeometryBuilder, width: number, depth: number, position: Triple, color: string): void {
-  builder.addGeometry(new PlaneGeometry(width, depth), { position, rotation: FLAT_ROTATION, color });
-}
 
 export function addStreetLamp(builder: SceneryBuilder): void {
   const top = STREET_LAMP_HEIGHT;

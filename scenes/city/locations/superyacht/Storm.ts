@@ -44,7 +44,7 @@ function createStormClouds(random: Random): Mesh {
       const position: Triple = [0, height + getRandomBetween(random, -7, 7), -distance - random() * 14];
       const cloud = builder
         .withTransform({ rotation: [0, yaw, 0] })
-        .withTransform({ position, scale: [size, size * 0.8, size * 0.3] });
+        .withTransform({ position, scale: [size, size * 0.8, 1] });
       addCloud(cloud, random, getRandomItem(random, colors));
     }
   }

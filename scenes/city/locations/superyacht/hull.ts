@@ -2,7 +2,7 @@ import { Color, ExtrudeGeometry, Shape, Vector2 } from 'three';
 
 import type { GeometryBuilder } from '../../../engine/GeometryBuilder';
 import { getRandomBetween, type Random } from '../../../engine/random';
-import { addRod, FLAT_ROTATION, getRange, SIDES } from '../../scenery/props';
+import { addRod, addTile, FLAT_ROTATION, getRange, SIDES } from '../../scenery/props';
 import { LAMP_COLOR, type SceneryBuilder } from '../../scenery/SceneryBuilder';
 import { BOW_Z, getHalfWidth, HALF_BEAM, STERN_Z } from './deckOutline';
 
@@ -34,7 +34,7 @@ function addPlanks(builder: GeometryBuilder, random: Random): void {
     while (start < STERN_Z) {
       const end = Math.min(start + PLANK_LENGTH * getRandomBetween(random, 0.6, 1.4), STERN_Z);
       const color = new Color('#b3835a').offsetHSL(0, 0, getRandomBetween(random, -0.025, 0.025));
-      builder.addBox([PLANK_WIDTH - 0.025, 0.04, end - start - 0.025], { position: [x, 0, (start + end) / 2], color });
+      addTile(builder, PLANK_WIDTH - 0.025, end - start - 0.025, [x, 0.01, (start + end) / 2], color.getStyle());
       start = end;
     }
   }

@@ -52,7 +52,7 @@ export function createSea(horizonColor: string, time: IUniform<number>, flash: I
       horizonColor: { value: new Color(horizonColor) },
     },
   });
-  const sea = new Mesh(new PlaneGeometry(2, 2, 120, 120).rotateX(-Math.PI / 2), material);
+  const sea = new Mesh(new PlaneGeometry(2, 2, 100, 100).rotateX(-Math.PI / 2), material);
   sea.position.y = SEA_LEVEL;
   sea.frustumCulled = false;
   return sea;

@@ -72,7 +72,7 @@ export function addVegetation(builder: SceneryBuilder, random: Random): void {
       addMushroom(builder.withOrigin(point.x, point.z, random()), getRandomBetween(random, 0.4, 1));
     }
   }
-  for (let index = 0; index < 620; index += 1) {
+  for (let index = 0; index < 440; index += 1) {
     const point = getRandomPoint(random, CLEARING_RADIUS + 0.5, index % 3 === 0 ? 9 : MEADOW_RADIUS);
     if (isFree(builder, point, 0.2)) {
       const addPlant = index % 2 === 0 ? addFlower : addGrassTuft;
