@@ -5,8 +5,10 @@ import { IconButton } from '../../src/components/IconButton';
 import { SectionHeader } from '../../src/components/SectionHeader';
 import { colors, spacing } from '../../src/theme';
 import { LoginSection } from './LoginSection';
+import { PushSection } from './PushSection';
 import { ServerSection } from './ServerSection';
 import { SignInCodeSection } from './SignInCodeSection';
+import { StoreSection } from './StoreSection';
 
 export function DevMenu({ onClose }: { onClose?: () => void }): ReactElement {
   return (
@@ -18,6 +20,8 @@ export function DevMenu({ onClose }: { onClose?: () => void }): ReactElement {
       <LoginSection />
       <SignInCodeSection />
       <ServerSection />
+      <StoreSection />
+      <PushSection />
     </ScrollView>
   );
 }

@@ -9,6 +9,8 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { createTokenStorage } from './createTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
+import { fakeBilling } from './fakeBilling';
+import { fakePush } from './fakePush';
 import { IframeSceneHost } from './IframeSceneHost';
 
 // Each tab has its own sessionStorage, which makes it a device of its own.
@@ -32,6 +34,8 @@ export function createBrowserServices(): Services {
     apiUrl: localStorage.getItem('apiUrl') ?? getDevApiUrl(location.hostname),
     storage: tabStorage,
     tokenStorage: createTokenStorage(tabStorage),
+    billing: fakeBilling,
+    push: fakePush,
     openSocket: openWebSocket,
     createUploadBody,
     // A browser holds picked photos in memory only.

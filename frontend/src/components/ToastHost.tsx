@@ -14,7 +14,7 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
   info: 'information-circle',
 };
 
-function renderToast(tone: ToastTone, params: ToastConfigParams<unknown>): ReactElement | null {
+function renderToast(tone: ToastTone, params: ToastConfigParams<{ icon?: IconName }>): ReactElement | null {
   // The library keeps a hidden toast mounted off screen, where screen readers would still reach its text.
   if (!params.isVisible) {
     return null;
@@ -22,7 +22,11 @@ function renderToast(tone: ToastTone, params: ToastConfigParams<unknown>): React
   const isError = tone === 'error';
   return (
     <Pressable role="alert" onPress={params.onPress} style={[styles.toast, isError && styles.error]}>
-      <Icon name={TONE_ICONS[tone]} size={iconSizes.xl} color={isError ? 'surface' : 'accentOnDark'} />
+      <Icon
+        name={params.props.icon ?? TONE_ICONS[tone]}
+        size={iconSizes.xl}
+        color={isError ? 'surface' : 'accentOnDark'}
+      />
       <View style={styles.text}>
         <AppText variant="label" color="surface">
           {params.text1}

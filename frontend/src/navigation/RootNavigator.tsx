@@ -8,6 +8,8 @@ import { CityScreen } from '../screens/city/CityScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { GameScreen } from '../screens/games/GameScreen';
 import { LeaderboardScreen } from '../screens/games/LeaderboardScreen';
+import { GiftCatalogScreen } from '../screens/gifts/GiftCatalogScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
 import { RecentSendersScreen } from '../screens/safety/RecentSendersScreen';
 import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
@@ -19,6 +21,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SupportScreen } from '../screens/settings/SupportScreen';
 import { CallScreen } from '../screens/calls/CallScreen';
 import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
@@ -72,6 +75,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="GiftCatalog" component={GiftCatalogScreen} />
+            {/* Not a native modal, which would cover dialogs and toasts on iOS. */}
+            <Stack.Screen name="Upgrade" component={UpgradeScreen} options={{ animation: 'slide_from_bottom' }} />
             <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Group>

@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Game } from '../api/generated/schema';
 
 import type { HelpTopic } from '../screens/settings/helpArticles';
+import type { UpgradeFeature } from '../utils/upgradeFeatures';
 
 export type LikesSegment = 'matches' | 'likesYou' | 'visitors';
 
@@ -29,12 +30,13 @@ export type RootStackParamList = {
   EditProfile: undefined;
   ProfilePreview: undefined;
   Settings: undefined;
+  Notifications: undefined;
   HelpArticle: { topic: HelpTopic };
   Support: undefined;
   BlockedMembers: undefined;
   RecentSenders: undefined;
   DeleteAccount: undefined;
-  Upgrade: { feature?: string } | undefined;
+  Upgrade: { feature?: UpgradeFeature } | undefined;
   Chatroom: { roomId: string };
   RoomMembers: undefined;
   City: { location: 'endless_city' | 'toy_forest' | 'superyacht' };

@@ -3,6 +3,8 @@ import type { ComponentType, PropsWithChildren, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { CallDevice } from './callDevice';
+import type { Billing } from './billing';
+import type { Push } from './push';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -78,6 +80,8 @@ export interface Services {
   apiUrl: string;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  billing: Billing;
+  push: Push;
   openSocket(url: string, handlers: SocketHandlers): SocketConnection;
   /** Returns a multipart body whose `file` field holds `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;

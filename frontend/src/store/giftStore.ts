@@ -5,6 +5,7 @@ import { GIFTS } from '../utils/giftCatalog';
 import { showToast } from '../utils/toast';
 import { createCachedList } from './cachedList';
 import { createCachedValue } from './cachedValue';
+import { getConversationQueueKey } from './messageOutbox';
 import { defineOutboxKind, type OutboxEntry } from './outbox';
 import { onMemberRemoved } from './safetyStore';
 import { getMe } from './sessionStore';
@@ -39,7 +40,7 @@ function handleRefusal({ id, refusal }: OutboxEntry<OutgoingGift>): void {
 /** It shares each conversation's queue, so that gifts and messages arrive in the order they were sent. */
 export const giftOutbox = defineOutboxKind<OutgoingGift>({
   kind: 'gift',
-  getQueueKey: ({ toId }) => `conversation:${toId}`,
+  getQueueKey: ({ toId }) => getConversationQueueKey(toId),
   send: sendGift,
   onRefused: handleRefusal,
 });

@@ -2,7 +2,9 @@ import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createTokenStorage } from '../../dev/services/createTokenStorage';
+import { fakePush } from '../../dev/services/fakePush';
 import { DatePicker } from '../services/device/DatePicker';
+import { nullBilling } from '../services/device/nullBilling';
 import type { KeyValueStorage, Services } from '../services/services';
 import { FakeSceneHost } from './fakeScene';
 import { fakeCallDevice } from './fakeCallDevice';
@@ -23,6 +25,8 @@ export const testServices: Services = {
   apiUrl: 'http://localhost',
   storage,
   tokenStorage: createTokenStorage(storage),
+  billing: { ...nullBilling },
+  push: { ...fakePush },
   openSocket: socketServer.openSocket,
   createUploadBody: async () => new FormData(),
   deletePhotoFiles: jest.fn(),

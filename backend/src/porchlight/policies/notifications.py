@@ -12,6 +12,7 @@ class NotificationKind(StrEnum):
     MATCH = auto()
     LIKE = auto()
     GIFT = auto()
+    INCOMING_CALL = auto()
     MISSED_CALL = auto()
 
 
@@ -21,10 +22,16 @@ PUSH_TEXTS = {
     NotificationKind.MATCH: "You have a new match.",
     NotificationKind.LIKE: "Someone likes you.",
     NotificationKind.GIFT: "You have a new gift.",
+    NotificationKind.INCOMING_CALL: "Someone is calling you.",
     NotificationKind.MISSED_CALL: "You missed a call.",
 }
 
-_CONVERSATION_KINDS = {NotificationKind.MESSAGE, NotificationKind.GIFT, NotificationKind.MISSED_CALL}
+_CONVERSATION_KINDS = {
+    NotificationKind.MESSAGE,
+    NotificationKind.GIFT,
+    NotificationKind.INCOMING_CALL,
+    NotificationKind.MISSED_CALL,
+}
 
 
 def should_notify(

@@ -9,6 +9,8 @@ import { reportError } from './crashReports';
 import { DatePicker } from './DatePicker';
 import { fileSharing } from './fileSharing';
 import { deletePhotoFiles } from './deletePhotoFiles';
+import { nullBilling } from './nullBilling';
+import { nullPush } from './nullPush';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
 import { WebViewSceneHost } from './WebViewSceneHost';
@@ -31,6 +33,8 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     storage: AsyncStorage,
     tokenStorage,
+    billing: nullBilling,
+    push: nullPush,
     openSocket: openWebSocket,
     createUploadBody,
     deletePhotoFiles,

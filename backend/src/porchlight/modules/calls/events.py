@@ -7,7 +7,9 @@ from porchlight.modules.calls.schemas import CallStartedEvent, CallSummary, Call
 from porchlight.modules.conversations.events import publish_message
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.policies.calls import ACTIVE_STATES
+from porchlight.modules.notifications.events import notify_member
+from porchlight.policies.calls import ACTIVE_STATES, CallState
+from porchlight.policies.notifications import NotificationKind
 
 
 def build_updated_event(call: CallLog, viewer: Member, other: Member, now: datetime) -> CallUpdatedEvent:
@@ -32,6 +34,8 @@ async def publish_call(context: Context, change: CallChange) -> None:
         await context.publish_to_member(callee.id, build_updated_event(call, callee, caller, context.now()))
     if change.delivery is not None:
         await publish_message(context, change.delivery)
+        if call.state is CallState.MISSED and not call.is_silenced:
+            await notify_member(context, NotificationKind.MISSED_CALL, recipient_id=callee.id, actor_id=caller.id)
 
 
 async def publish_start(context: Context, call: CallLog) -> None:

@@ -15,8 +15,10 @@ from porchlight.modules.calls.schemas import CallInviteEvent, CallPreferences, C
 from porchlight.modules.conversations.queries import check_can_write, get_or_create_conversation, lock_correspondents
 from porchlight.modules.members.account import Member, require_member, require_upgrade
 from porchlight.modules.members.queries import get_account, lock_account
+from porchlight.modules.notifications.events import notify_member
 from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.calls import RING_TIMEOUT, CallState, EndReason, get_connected_deadline
+from porchlight.policies.notifications import NotificationKind
 
 
 async def get_preferences(context: Context, viewer: Member) -> CallPreferences:
@@ -68,6 +70,8 @@ async def start_call(context: Context, viewer: Member, connection: Connection, e
         if is_busy:
             change = await queries.finish_call(session, change, EndReason.BUSY, now)
     await publish_call(context, change)
+    if not is_silenced and not is_busy:
+        await notify_member(context, NotificationKind.INCOMING_CALL, recipient_id=callee.id, actor_id=caller.id)
 
 
 async def _lock_own_call(session: AsyncSession, viewer: Member, call_id: UUID, now: datetime) -> CallChange:

@@ -6,7 +6,9 @@ from porchlight.modules.likes.queries import find_match_summary
 from porchlight.modules.likes.schemas import LikeReceivedEvent, LikeWithdrawnEvent, MatchNewEvent, MatchRemovedEvent
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
+from porchlight.modules.notifications.events import notify_member
 from porchlight.modules.visibility.queries import is_visible_contact
+from porchlight.policies.notifications import NotificationKind
 
 
 async def publish_like(context: Context, sender: Member, recipient: Member) -> None:
@@ -15,6 +17,7 @@ async def publish_like(context: Context, sender: Member, recipient: Member) -> N
             return
     card = build_profile_card(sender.profile, recipient.profile.geohash5, context.now())
     await context.publish_to_member(recipient.id, LikeReceivedEvent(profile=card if recipient.is_upgraded else None))
+    await notify_member(context, NotificationKind.LIKE, recipient_id=recipient.id, actor_id=sender.id)
 
 
 async def publish_withdrawal(context: Context, recipient: Member) -> None:

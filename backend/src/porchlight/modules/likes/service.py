@@ -25,6 +25,8 @@ from porchlight.modules.likes.schemas import MatchPage, ReceivedLike, ReceivedLi
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.queries import lock_pair, lock_users
 from porchlight.modules.members.schemas import build_profile_card
+from porchlight.modules.notifications.events import notify_member
+from porchlight.policies.notifications import NotificationKind
 
 
 async def save_verdict(context: Context, viewer: Member, member_id: UUID, verdict: Verdict) -> VerdictResult:
@@ -44,6 +46,7 @@ async def save_verdict(context: Context, viewer: Member, member_id: UUID, verdic
         match = await find_match_summary(session, actor, target.id, now)
     if match is not None:
         await publish_match(context, actor, target)
+        await notify_member(context, NotificationKind.MATCH, recipient_id=target.id, actor_id=actor.id)
         await publish_conversation_update(context, actor, target)
     elif verdict is Verdict.HOT:
         await publish_like(context, actor, target)

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { RadioIndicator } from '../../components/RadioIndicator';
+import type { PlanOffer } from '../../services/billing';
+import { borderWidths, colors, opacities, radii, sizes, spacing } from '../../theme';
+import { formatMonthlyPrice, formatPrice, PLANS } from '../../utils/plans';
+
+interface PlanRowProps {
+  offer: PlanOffer;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps): ReactElement {
+  const { name } = PLANS[offer.plan];
+  const monthlyPrice = formatMonthlyPrice(offer);
+  return (
+    <Pressable
+      role="radio"
+      aria-label={[name, formatPrice(offer), monthlyPrice].filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
+    >
+      <RadioIndicator isSelected={isSelected} />
+      <View style={styles.description}>
+        <AppText variant="label">{name}</AppText>
+        {monthlyPrice !== null && (
+          <AppText variant="caption" color="textMuted">
+            {monthlyPrice}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="button" align="right" style={styles.price}>
+        {formatPrice(offer)}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    paddingHorizontal: spacing.lg - (borderWidths.thick - borderWidths.thin),
+    borderWidth: borderWidths.thick,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  pressed: { opacity: opacities.pressed },
+  description: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xl,
+  },
+  price: { minWidth: 64 },
+});

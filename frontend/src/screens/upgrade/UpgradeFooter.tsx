@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import type { PlanOffer } from '../../services/billing';
+import { useHasUnfinishedPurchase } from '../../store/billingStore';
+import { useIsOnline } from '../../store/connectivityStore';
+import { useMe } from '../../store/sessionStore';
+import { formatPrice, PLANS } from '../../utils/plans';
+import { StoreLinks } from './StoreLinks';
+import type { BillingActions } from './useBillingActions';
+
+interface UpgradeFooterProps {
+  selectedOffer: PlanOffer | undefined;
+  actions: BillingActions;
+}
+
+export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): ReactElement {
+  const { isUpgraded } = useMe();
+  const isOnline = useIsOnline();
+  const hasUnfinishedPurchase = useHasUnfinishedPurchase();
+  const isDisabled = !isOnline || actions.activeAction !== null;
+
+  function renderPurchase(offer: PlanOffer): ReactElement {
+    const { name, period } = PLANS[offer.plan];
+    const price = formatPrice(offer);
+    return (
+      <>
+        <AppText variant="caption" color="textMuted" align="center" aria-live="polite">
+          {hasUnfinishedPurchase
+            ? 'Gold starts as soon as this is confirmed. You won’t pay twice.'
+            : `Renews at ${price} every ${period}. Cancel any time.`}
+        </AppText>
+        <Button
+          label={hasUnfinishedPurchase ? 'Finishing your purchase' : `Get ${name} for ${price}`}
+          isBusy={hasUnfinishedPurchase}
+          isDisabled={isDisabled && !hasUnfinishedPurchase}
+          onPress={() => actions.purchase(offer.plan)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ScreenFooter>
+      <FieldError message={actions.errorText} />
+      {!isUpgraded && selectedOffer && renderPurchase(selectedOffer)}
+      {isUpgraded && (
+        <Button
+          label="Manage or cancel"
+          variant="secondary"
+          isBusy={actions.activeAction === 'manage'}
+          isDisabled={isDisabled}
+          onPress={actions.manage}
+        />
+      )}
+      <StoreLinks actions={actions} hasManageLink={!isUpgraded} isDisabled={isDisabled} />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Plan } from '../../api/generated/schema';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { useCachedValue } from '../../hooks/useCachedValue';
+import type { StackScreenProps } from '../../navigation/routes';
+import { planOffers } from '../../store/billingStore';
+import { useIsOnline } from '../../store/connectivityStore';
+import { settlePendingUpgradeAction } from '../../store/pendingUpgradeAction';
+import { useMe } from '../../store/sessionStore';
+import { colors, sizes, spacing } from '../../theme';
+import { CurrentPlan } from './CurrentPlan';
+import { PlanList } from './PlanList';
+import { UpgradeFooter } from './UpgradeFooter';
+import { UpgradeHero } from './UpgradeHero';
+import { useBillingActions } from './useBillingActions';
+
+const DEFAULT_PLAN: Plan = 'm3';
+
+export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>): ReactElement {
+  const feature = route.params?.feature;
+  const insets = useSafeAreaInsets();
+  const { isUpgraded, subscription } = useMe();
+  const isOnline = useIsOnline();
+  const offers = useCachedValue(planOffers).value;
+  const actions = useBillingActions();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>(DEFAULT_PLAN);
+  const selectedOffer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
+
+  useEffect(() => {
+    if (isUpgraded && feature !== undefined && navigation.isFocused()) navigation.goBack();
+  }, [isUpgraded, feature, navigation]);
+
+  useEffect(() => settlePendingUpgradeAction, []);
+
+  return (
+    <Screen edges={[]}>
+      <LightStatusBar />
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      <ScrollView bounces={false}>
+        <UpgradeHero isUpgraded={isUpgraded} highlightedFeature={feature} onClose={() => navigation.goBack()} />
+        <View style={styles.body}>
+          {isUpgraded && subscription ? (
+            <CurrentPlan subscription={subscription} />
+          ) : (
+            <PlanList
+              selectedPlan={selectedOffer?.plan}
+              isDisabled={actions.activeAction !== null}
+              onSelect={setSelectedPlan}
+            />
+          )}
+        </View>
+      </ScrollView>
+      {!isOnline && <OfflineBanner detail="Purchases need a connection." />}
+      {offers?.length !== 0 && <UpgradeFooter selectedOffer={selectedOffer} actions={actions} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusBarBackground: { backgroundColor: colors.primaryPressed },
+  body: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+});
