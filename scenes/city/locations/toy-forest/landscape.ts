@@ -57,7 +57,7 @@ export function addGround(builder: SceneryBuilder, random: Random): void {
 
 /** Fills the ground that the landmarks left free, so it is called after them. */
 export function addVegetation(builder: SceneryBuilder, random: Random): void {
-  for (let index = 0; index < 520; index += 1) {
+  for (let index = 0; index < 640; index += 1) {
     const point = getRandomPoint(random, 15, 56);
     const size = getRandomBetween(random, 1, 1.9);
     // The avenues along the z axis keep the sunrise visible and the default camera clear.

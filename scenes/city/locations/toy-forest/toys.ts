@@ -35,7 +35,7 @@ export function addToyTree(builder: SceneryBuilder, random: Random, size: number
       });
     }
   }
-  builder.addObstacle({ radius: 0.85 * size, height: 4.5 * size });
+  builder.addObstacle({ radius: 1.15 * size, height: 4.5 * size });
 }
 
 export function addMushroom(builder: SceneryBuilder, size: number): void {
