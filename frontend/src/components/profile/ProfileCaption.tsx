@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProfileCard } from '../../api/generated/schema';
+import { iconSizes, spacing } from '../../theme';
+import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+interface ProfileCaptionProps {
+  profile: Pick<ProfileCard, 'displayName' | 'age' | 'leaning' | 'distanceBand'>;
+  nameLineCount?: number;
+}
+
+/** The text below the photo in a large PhotoFrame. */
+export function ProfileCaption({ profile, nameLineCount }: ProfileCaptionProps): ReactElement {
+  return (
+    <View style={styles.caption}>
+      <AppText variant="title" role="heading" numberOfLines={nameLineCount} ellipsizeMode="middle">
+        {formatNameAndAge(profile)}
+      </AppText>
+      <View style={styles.details}>
+        <AppText variant="label">{LEANING_LABELS[profile.leaning]}</AppText>
+        {profile.distanceBand !== null && (
+          <View style={styles.distance}>
+            <Icon name="location-outline" size={iconSizes.sm} color="textMuted" />
+            <AppText color="textMuted">{DISTANCE_BAND_LABELS[profile.distanceBand]}</AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  distance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
