@@ -16,6 +16,7 @@ import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { MyProfileScreen } from '../screens/profile/MyProfileScreen';
+import { ProfilePreviewScreen } from '../screens/profile/ProfilePreviewScreen';
 import { HelpArticleScreen } from '../screens/settings/HelpArticleScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SupportScreen } from '../screens/settings/SupportScreen';
@@ -74,6 +75,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="GiftCatalog" component={GiftCatalogScreen} />

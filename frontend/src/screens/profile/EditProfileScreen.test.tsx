@@ -9,6 +9,7 @@ import { renderScreen } from '../../test-utils/renderScreen';
 import { goOffline, goOnline, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { EditProfileScreen } from './EditProfileScreen';
 import { MyProfileScreen } from './MyProfileScreen';
+import { ProfilePreviewScreen } from './ProfilePreviewScreen';
 
 jest.mock('../../services/photoFiles');
 
@@ -66,6 +67,16 @@ test.each([
   await press('Save');
 
   expect(requests[0]?.body.photoKeys).toEqual(expectedKeys);
+});
+
+test('the preview shows an unsaved change', async () => {
+  await renderEditor();
+  typeName('Dan');
+  screen.unmount();
+
+  await renderScreen(ProfilePreviewScreen);
+
+  expect(screen.getByText('Dan, 34')).toBeOnTheScreen();
 });
 
 test('an invalid field is not sent', async () => {
