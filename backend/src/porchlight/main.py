@@ -41,7 +41,8 @@ def format_settings_errors(error: ValidationError) -> str:
 
 
 def parse_address(text: str) -> str:
-    return validate_email(text.strip(), check_deliverability=False).normalized.lower()
+    email = validate_email(text.strip().lower(), check_deliverability=False, allow_smtputf8=False)
+    return email.ascii_email or email.normalized
 
 
 def main() -> None:

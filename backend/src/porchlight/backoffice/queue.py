@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import Query, Request, Response
 from pydantic import BaseModel
 from sqlalchemy import Select, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.backoffice.pages import create_moderator_router, render_backoffice_page
@@ -46,9 +46,9 @@ def _select_groups(moderator_id: UUID, filters: QueueFilters) -> Select[*tuple[A
             decided_at,
             func.count().label("report_count"),
             func.count(Report.reporter_id.distinct()).label("reporter_count"),
-            array_agg(Report.reason.distinct()).label("reasons"),
-            array_agg(Report.target_type.distinct()).label("target_types"),
-            array_agg(aggregate_order_by(Report.id, *_URGENCY_ORDER))[1].label("first_report_id"),
+            func.array_agg(Report.reason.distinct()).label("reasons"),
+            func.array_agg(Report.target_type.distinct()).label("target_types"),
+            func.array_agg(aggregate_order_by(Report.id, *_URGENCY_ORDER))[1].label("first_report_id"),
         )
         .select_from(Report)
         .join(User, User.id == Report.reported_id)

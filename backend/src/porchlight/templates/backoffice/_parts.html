@@ -6,7 +6,7 @@
       <p class="overline">{{ overline }}</p>
       <h1><bdi>{{ title }}</bdi></h1>
     </div>
-    {% if caller %}<div class="row">{{ caller() }}</div>{% endif %}
+    {% if caller is defined %}<div class="row">{{ caller() }}</div>{% endif %}
   </header>
 {% endmacro %}
 

@@ -16,7 +16,7 @@
       {{ csrf_field() }}
       <input type="hidden" name="photo_key" value="{{ photo_key }}">
       {{ reason_field(state) }}
-      {% if caller %}
+      {% if caller is defined %}
         {{ caller(state) }}
       {% else %}
         <button class="button" name="action" value="{{ action }}">{{ title }}</button>
