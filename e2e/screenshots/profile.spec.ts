@@ -13,6 +13,9 @@ import { captureScreenshot } from '../support/screenshot';
 
 test('onboarding', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember({ hasProfile: false }));
+  await clickButton(page, 'Back');
+  await captureScreenshot(page, 'onboarding-1-leave');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Continue');
   await captureScreenshot(page, 'onboarding-1-incomplete');
   await page.reload();

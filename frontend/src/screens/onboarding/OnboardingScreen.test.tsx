@@ -69,6 +69,16 @@ describe('the form', () => {
     expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
   });
 
+  test('offers account deletion to a member who leaves the first step', async () => {
+    await signIn({ profile: null });
+    const { onNavigate } = await renderScreen(OnboardingScreen);
+    await press('Back');
+
+    await press('Delete account');
+
+    expect(onNavigate).toHaveBeenCalledWith('DeleteAccount', undefined);
+  });
+
   test('disables further hobbies at the limit', async () => {
     await renderStep(2, {
       hobbies: ['baking', 'cars', 'coffee', 'dogs', 'golf', 'hiking', 'horses', 'movies', 'travel'],

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -7,34 +7,23 @@ import { useProfileForm } from '../../hooks/useProfileForm';
 import { useIsOnline } from '../../store/connectivityStore';
 import { completeOnboarding } from '../../store/onboarding';
 import { setOnboardingStepIndex, useProfileDraftStore } from '../../store/profileDraftStore';
-import { signOut } from '../../store/sessionStore';
-import { confirmAction } from '../../utils/dialog';
 import { toProfileUpdate } from '../../utils/profileDraft';
 import { FormStep } from './FormStep';
+import { LeaveSheet } from './LeaveSheet';
 import { LocationStep } from './LocationStep';
 import { ONBOARDING_STEPS } from './onboardingSteps';
 import { ProgressHeader } from './ProgressHeader';
-
-async function confirmSignOut(): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: 'Leave sign-up?',
-    body: 'You’ll be signed out, and your answers will be cleared from this phone.',
-    confirmLabel: 'Sign out',
-    cancelLabel: 'Keep going',
-    isDestructive: true,
-  });
-  if (isConfirmed) await signOut();
-}
 
 export function OnboardingScreen(): ReactElement {
   const form = useProfileForm();
   const isOnline = useIsOnline();
   const stepIndex = useProfileDraftStore((state) => state.onboardingStepIndex);
+  const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const step = ONBOARDING_STEPS[stepIndex];
 
   function goBack(): void {
     if (stepIndex === 0) {
-      void confirmSignOut();
+      setIsLeaveSheetOpen(true);
     } else {
       setOnboardingStepIndex(stepIndex - 1);
     }
@@ -69,6 +58,7 @@ export function OnboardingScreen(): ReactElement {
       ) : (
         <LocationStep onFinish={finish} />
       )}
+      <LeaveSheet isOpen={isLeaveSheetOpen} onClose={() => setIsLeaveSheetOpen(false)} />
     </Screen>
   );
 }

@@ -8,6 +8,9 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { UnderReviewNotice } from '../../components/UnderReviewNotice';
 import { useIsOnline } from '../../store/connectivityStore';
+import { GiftsReceived } from '../gifts/GiftsReceived';
+import { PromotionCards } from '../promotions/PromotionCards';
+import { UpgradeBanner } from '../upgrade/UpgradeBanner';
 import { ProfileSummary } from './ProfileSummary';
 import { UnsentEditNotice } from './UnsentEditNotice';
 
@@ -27,6 +30,9 @@ export function MyProfileScreen(): ReactElement {
         <ProfileSummary />
         <UnderReviewNotice onReplacePhoto={() => navigation.navigate('EditProfile')} />
         <UnsentEditNotice />
+        <PromotionCards />
+        <GiftsReceived />
+        <UpgradeBanner />
       </ScreenScrollView>
     </Screen>
   );

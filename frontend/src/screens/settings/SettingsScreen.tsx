@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ExportDataRow } from '../../components/ExportDataRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -15,7 +16,10 @@ import { useIsOnline } from '../../store/connectivityStore';
 import { signOut } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import { confirmAction } from '../../utils/dialog';
+import { CallPreferenceRow } from '../calls/CallPreferenceRow';
+import { SubscriptionRow } from '../upgrade/SubscriptionRow';
 import type { HelpTopic } from './helpArticles';
+import { PrivacyRows } from './PrivacyRows';
 
 async function confirmSignOut(): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -38,9 +42,17 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <SettingsCard title="Account">
           <SettingsRow icon="person-outline" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+          <SubscriptionRow />
+          <SettingsRow
+            icon="notifications-outline"
+            label="Notifications"
+            onPress={() => navigation.navigate('Notifications')}
+          />
         </SettingsCard>
 
         <SettingsCard title="Privacy">
+          <PrivacyRows />
+          <CallPreferenceRow />
           <SettingsRow
             icon="ban-outline"
             label="Blocked members"
@@ -55,6 +67,7 @@ export function SettingsScreen(): ReactElement {
         </SettingsCard>
 
         <SettingsCard title="Your data">
+          <ExportDataRow />
           <SettingsRow
             icon="trash-outline"
             label="Delete account"
