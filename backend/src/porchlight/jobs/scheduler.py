@@ -1,5 +1,6 @@
 """Runs the jobs. Every other file of this package is one: it defines `INTERVAL` and an idempotent `run_job`."""
 
+import asyncio
 import importlib
 import pkgutil
 import zlib
@@ -12,6 +13,9 @@ from sqlalchemy import func, select
 
 from porchlight import jobs
 from porchlight.core.context import Context
+
+# A running job holds one pooled connection for its lock and needs a second for its work.
+MAX_CONCURRENT_JOB_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -27,9 +31,13 @@ def list_jobs() -> list[Job]:
     return [Job(module.__name__, module.INTERVAL, module.run_job) for module in modules]
 
 
+def create_job_slots() -> asyncio.Semaphore:
+    return asyncio.Semaphore(MAX_CONCURRENT_JOB_COUNT)
+
+
 async def run_exclusively(context: Context, job: Job) -> None:
     """Run `job` unless another worker is running it."""
-    async with context.database.begin() as session:
+    async with context.get_worker_state(create_job_slots), context.database.begin() as session:
         if await session.scalar(select(func.pg_try_advisory_xact_lock(zlib.crc32(job.name.encode())))):
             await job.run(context)
 

@@ -26,6 +26,7 @@ class Transport:
         self._websocket = websocket
         self._payloads: asyncio.Queue[str] = asyncio.Queue()
         self._close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
+        self._receive_timeout: asyncio.Timeout | None = None
         self._window_start = 0.0
         self._window_frame_count = 0
 
@@ -34,8 +35,12 @@ class Transport:
         return self._close_code.done()
 
     def request_close(self, code: CloseCode) -> None:
-        if not self.is_closing:
-            self._close_code.set_result(code)
+        if self.is_closing:
+            return
+        self._close_code.set_result(code)
+        # A client that has stopped reading never answers the close frame, so the pending receive is ended here.
+        if self._receive_timeout is not None and not self._receive_timeout.expired():
+            self._receive_timeout.reschedule(0)
 
     def send_payload(self, payload: str) -> None:
         """Queue `payload`. A client that has stopped reading is disconnected, and catches up when it returns."""
@@ -46,12 +51,16 @@ class Transport:
 
     async def receive_frame(self, timeout_seconds: float) -> str | bytes | None:
         """Return the next frame, or None once the socket is closing."""
+        if self.is_closing:
+            return None
         try:
-            async with asyncio.timeout(timeout_seconds):
+            async with asyncio.timeout(timeout_seconds) as self._receive_timeout:
                 message = await self._websocket.receive()
         except TimeoutError:
             self.request_close(CloseCode.TIMEOUT)
             return None
+        finally:
+            self._receive_timeout = None
         if message["type"] == "websocket.disconnect":
             self.request_close(CloseCode.NORMAL)
         if self.is_closing:
