@@ -18,12 +18,19 @@ interface TestFixtures {
   connectMember(credentials: Credentials): Promise<Member>;
 }
 
+interface WorkerFixtures {
+  /** Environment variables for the server. A file that sets them gets a worker of its own. */
+  serverSettings: Record<string, string>;
+  server: Server;
+}
+
 /** Each worker has its own server, and each test starts with no members and the system time. */
-export const test = baseTest.extend<TestFixtures, { server: Server }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  serverSettings: [{}, { option: true, scope: 'worker' }],
+
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
-    async ({}, use, { parallelIndex }) => {
-      const server = await startServer(parallelIndex);
+    async ({ serverSettings }, use, { parallelIndex }) => {
+      const server = await startServer(parallelIndex, serverSettings);
       await use(server);
       await server.stop();
     },

@@ -17,7 +17,7 @@ async function isHealthy(url: string): Promise<boolean> {
 }
 
 /** Starts a dev server on a database of its own, which it drops when it stops. */
-export async function startServer(workerIndex: number): Promise<Server> {
+export async function startServer(workerIndex: number, settings: Record<string, string>): Promise<Server> {
   const port = getApiPort(workerIndex);
   const url = `http://localhost:${port}`;
   if (await isHealthy(url)) throw new Error(`port=${port} is in use: set E2E_PORT to the start of a free range`);
@@ -29,6 +29,7 @@ export async function startServer(workerIndex: number): Promise<Server> {
       cwd: ROOT_DIRECTORY,
       env: {
         ...process.env,
+        ...settings,
         HOST: '127.0.0.1',
         APP_REDIRECT_URIS: JSON.stringify([WEB_URL]),
         PORT: String(port),
