@@ -47,7 +47,7 @@ export function LocationCard(): ReactElement {
       <SwitchRow
         icon="location-outline"
         label="Share my area"
-        subtitle="Members see only a distance range"
+        subtitle="Others see only a range"
         value={isShared}
         isBusy={isLocating && !isShared}
         isDisabled={isLocating && isShared}

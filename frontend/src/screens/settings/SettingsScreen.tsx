@@ -18,13 +18,14 @@ import { spacing } from '../../theme';
 import { confirmAction } from '../../utils/dialog';
 import { CallPreferenceRow } from '../calls/CallPreferenceRow';
 import { SubscriptionRow } from '../upgrade/SubscriptionRow';
+import { BlockedMembersRow } from './BlockedMembersRow';
 import type { HelpTopic } from './helpArticles';
 import { PrivacyRows } from './PrivacyRows';
 
 async function confirmSignOut(): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Sign out?',
-    body: 'We’ll clear your chats and photos from this phone, along with anything still waiting to send. Your account stays as it is.',
+    body: 'We’ll clear this phone, including anything still waiting to send. Your profile and chats will be here when you’re back.',
     confirmLabel: 'Sign out',
   });
   if (isConfirmed) await signOut();
@@ -53,11 +54,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsCard title="Privacy">
           <PrivacyRows />
           <CallPreferenceRow />
-          <SettingsRow
-            icon="ban-outline"
-            label="Blocked members"
-            onPress={() => navigation.navigate('BlockedMembers')}
-          />
+          <BlockedMembersRow />
           <SettingsRow
             icon="flag-outline"
             label="Recent senders"
