@@ -6,7 +6,10 @@ import { rotatePoint } from './coordinates';
 import type { Terrain } from './movement';
 import type { GroundPoint } from './protocol';
 
-const FIELD_OF_VIEW_DEGREES = 68;
+/** The vertical field of view follows from the horizontal one, within limits, so avatars keep their size. */
+const HORIZONTAL_FIELD_OF_VIEW = MathUtils.degToRad(38);
+const MIN_FIELD_OF_VIEW_DEGREES = 46;
+const MAX_FIELD_OF_VIEW_DEGREES = 70;
 const DISTANCE = 12.5;
 const HEIGHT = 6.8;
 const TARGET_HEIGHT = 3.4;
@@ -18,7 +21,7 @@ const ZOOM_PER_PIXEL = 0.004;
 
 /** A third-person camera that orbits the viewer's avatar and avoids tall obstacles by moving closer or turning. */
 export class FollowCamera {
-  readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES, 1, 0.5, 420);
+  readonly camera = new PerspectiveCamera(MAX_FIELD_OF_VIEW_DEGREES, 1, 0.5, 420);
   yaw = 0;
   private targetZoom = 1;
   /** Starts zoomed out, which shows the location before the camera settles behind the avatar. */
@@ -27,6 +30,12 @@ export class FollowCamera {
 
   resize(width: number, height: number): void {
     this.camera.aspect = width / height;
+    const fieldOfView = 2 * Math.atan(Math.tan(HORIZONTAL_FIELD_OF_VIEW / 2) / this.camera.aspect);
+    this.camera.fov = MathUtils.clamp(
+      MathUtils.radToDeg(fieldOfView),
+      MIN_FIELD_OF_VIEW_DEGREES,
+      MAX_FIELD_OF_VIEW_DEGREES,
+    );
     this.camera.updateProjectionMatrix();
   }
 

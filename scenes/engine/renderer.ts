@@ -1,4 +1,4 @@
-import { WebGLRenderer } from 'three';
+import { Vector2, WebGLRenderer } from 'three';
 
 import { postEvent } from '../bridge/pageBridge';
 
@@ -18,10 +18,15 @@ export function createRenderer(onResize: (width: number, height: number) => void
   function handleResize(): void {
     const width = Math.max(window.innerWidth, 1);
     const height = Math.max(window.innerHeight, 1);
+    if (renderer.getSize(new Vector2()).equals(new Vector2(width, height))) {
+      return;
+    }
     renderer.setSize(width, height);
     onResize(width, height);
   }
   window.addEventListener('resize', handleResize);
+  // A change of size before the first frame fires no `resize` event.
+  new ResizeObserver(handleResize).observe(document.body);
   handleResize();
   return renderer;
 }

@@ -9,6 +9,7 @@ const SCREEN_MARGIN_PIXELS = 8;
 
 /** A tag that follows a point of the scene, with an optional speech bubble above it. */
 export class Label {
+  readonly tagWidth: number;
   private readonly element = createElement('div', 'city-label');
   private bubble: { element: HTMLElement; width: number; timeoutId: number } | null = null;
 
@@ -16,6 +17,7 @@ export class Label {
     this.element.append(tag);
     this.element.style.visibility = 'hidden';
     document.body.append(this.element);
+    this.tagWidth = tag.offsetWidth;
   }
 
   get hasBubble(): boolean {
