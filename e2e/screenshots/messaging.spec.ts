@@ -58,9 +58,12 @@ test('a conversation of an upgraded member', async ({ createMember, openApp, sen
   await sendText(hannahPage, 'That’s a yes to the trail.');
   await sendText(page, 'Saturday at ten, then?');
   await expect(page.getByRole('img', { name: 'Read', exact: true })).toHaveCount(2);
-  await hannahPage.getByRole('textbox', { name: 'Message' }).pressSequentially('Saturday is perfect', { delay: 200 });
+  const typing = hannahPage
+    .getByRole('textbox', { name: 'Message' })
+    .pressSequentially('Saturday is perfect', { delay: 400 });
   await expect(page.getByRole('status', { name: 'Typing' })).toBeInViewport();
   await captureScreenshot(page, 'conversation');
+  await typing;
 
   await getBubble(page, 'That’s a yes to the trail.').click({ delay: 700 });
   await captureScreenshot(page, 'conversation-message-menu');

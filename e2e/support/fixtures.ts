@@ -92,11 +92,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       page.on('pageerror', (error) => pageErrors.push(error));
       if (member) {
         // Only on the first load, so that a sign-out outlasts a reload.
-        await page.addInitScript((token) => {
-          if (window !== window.top || sessionStorage.getItem('isTokenSupplied')) return;
-          sessionStorage.setItem('isTokenSupplied', 'true');
-          sessionStorage.setItem('sessionToken', token);
-        }, member.token);
+        await page.addInitScript(
+          ({ origin, token }) => {
+            if (window !== window.top || location.origin !== origin || sessionStorage.getItem('isTokenSupplied'))
+              return;
+            sessionStorage.setItem('isTokenSupplied', 'true');
+            sessionStorage.setItem('sessionToken', token);
+          },
+          { origin: WEB_URL, token: member.token },
+        );
       }
       await page.goto('/');
       return page;

@@ -30,7 +30,7 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
   const { isUpgraded } = useMe();
   const isTyping = useIsTyping(conversation?.id);
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [isFollowing, setIsFollowing] = useState(true);
+  const scrollOffsetRef = useRef(0);
   const [viewedMediaKey, setViewedMediaKey] = useState<string | null>(null);
   const [menu, setMenu] = useState<{ target: MenuTarget; isOpen: boolean } | null>(null);
   const openMenu = useCallback((target: MenuTarget) => setMenu({ target, isOpen: true }), []);
@@ -38,7 +38,7 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
   const newestKey = rows[0]?.key;
   const isNewestQueued = rows[0]?.type === 'queued';
   useEffect(() => {
-    if (isNewestQueued) listRef.current?.scrollToOffset({ offset: 0 });
+    if (isNewestQueued || scrollOffsetRef.current < FOLLOW_THRESHOLD) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestKey, isNewestQueued]);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -70,8 +70,8 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
         getItemType={({ message }) => message.kind}
         renderItem={renderRow}
         ListHeaderComponent={isTyping ? <TypingIndicator /> : null}
-        onScroll={({ nativeEvent }) => setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_THRESHOLD)}
-        maintainVisibleContentPosition={{ disabled: isFollowing }}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_THRESHOLD }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
