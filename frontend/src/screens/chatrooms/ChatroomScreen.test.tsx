@@ -1,0 +1,190 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { ErrorCode, ProfileCard, RoomChatMessage, ServerEvent } from '../../api/generated/schema';
+import { useReportStore } from '../../store/safetyStore';
+import { createProfileCard } from '../../test-utils/factories';
+import { mockRoute, socketServer } from '../../test-utils/mockServer';
+import { press } from '../../test-utils/press';
+import { renderScreen } from '../../test-utils/renderScreen';
+import { createRoomMessage, frontPorch } from '../../test-utils/roomFactories';
+import { advanceTime, goOffline, goOnline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { ChatroomScreen } from './ChatroomScreen';
+
+setUpTestApp();
+
+const roomId = frontPorch.id;
+let wyatt: ProfileCard;
+let storedMessages: RoomChatMessage[];
+
+function emitEvent(event: ServerEvent): Promise<void> {
+  return runAndSettle(() => socketServer.emit(event));
+}
+
+function emitError(eventType: string, code: ErrorCode, clientId: string | null = null): void {
+  const error = { code, message: code, details: { availableAt: null, fields: [] } };
+  socketServer.emit({ type: 'error', status: 400, eventType, clientId, error });
+}
+
+async function sendText(text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await press('Send');
+}
+
+function renderRoom(): ReturnType<typeof renderScreen> {
+  return renderScreen(ChatroomScreen, { roomId });
+}
+
+beforeEach(async () => {
+  const viewer = createProfileCard({ userId: (await signIn()).userId });
+  wyatt = createProfileCard({ displayName: 'Wyatt' });
+  storedMessages = [createRoomMessage(wyatt, { body: 'Sunday supper.' })];
+  mockRoute('get', '/chatrooms/{id}/messages', () => ({ items: [...storedMessages], nextCursor: null }));
+  socketServer.on('room.join', () => {
+    socketServer.emit({ type: 'room.joined', room: frontPorch, members: [wyatt, viewer] });
+  });
+  socketServer.on('room.send', ({ clientId, body }) => {
+    const message = createRoomMessage(viewer, { clientId, body });
+    storedMessages.unshift(message);
+    socketServer.emit({ type: 'room.message', message });
+  });
+});
+
+test('shows the history with each sender', async () => {
+  await renderRoom();
+
+  expect(screen.getByLabelText('Wyatt: Sunday supper.')).toBeOnTheScreen();
+});
+
+test('shows a streamed message once, even if it is delivered twice', async () => {
+  await renderRoom();
+  const message = createRoomMessage(wyatt, { body: 'Pie after.' });
+
+  await emitEvent({ type: 'room.message', message });
+  await emitEvent({ type: 'room.message', message });
+
+  expect(screen.getAllByText('Pie after.')).toHaveLength(1);
+});
+
+test('updates the count when a member leaves', async () => {
+  await renderRoom();
+
+  await emitEvent({ type: 'room.member_left', roomId, userId: wyatt.userId });
+
+  expect(screen.getByRole('button', { name: 'Members, 1 here' })).toBeOnTheScreen();
+});
+
+test('queues a message offline and sends it after rejoining', async () => {
+  await renderRoom();
+  await goOffline();
+  await sendText('Save me a seat');
+  expect(screen.getByLabelText('Waiting to send')).toBeOnTheScreen();
+
+  await goOnline();
+
+  expect(screen.getAllByText('Save me a seat')).toHaveLength(1);
+  expect(screen.queryByLabelText('Waiting to send')).toBeNull();
+});
+
+test('fetches the messages that it missed while disconnected', async () => {
+  await renderRoom();
+  await goOffline();
+  storedMessages.unshift(createRoomMessage(wyatt, { body: 'You missed this.' }));
+
+  await goOnline();
+
+  expect(screen.getByText('You missed this.')).toBeOnTheScreen();
+});
+
+test('keeps a refused message and resends it with the same client id', async () => {
+  socketServer.on('room.send', ({ clientId }) => emitError('room.send', 'room_message_limit_reached', clientId));
+  await renderRoom();
+  await sendText('One too many');
+  expect(screen.getByText(/a lot of messages at once/)).toBeOnTheScreen();
+
+  await press('Send again');
+
+  const [firstEvent, secondEvent] = socketServer.getReceivedEvents('room.send');
+  expect(secondEvent).toEqual(firstEvent);
+});
+
+test('keeps the draft after leaving the room', async () => {
+  await renderRoom();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+  screen.unmount();
+
+  await renderRoom();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+});
+
+test('leaves the room when the screen closes', async () => {
+  await renderRoom();
+
+  screen.unmount();
+  await advanceTime();
+
+  expect(socketServer.getReceivedEvents('room.leave')).toHaveLength(1);
+});
+
+test('opens the profile of a sender', async () => {
+  const { onNavigate } = await renderRoom();
+
+  await press('View Wyatt’s profile');
+
+  expect(onNavigate).toHaveBeenCalledWith('ProfileDetail', { userId: wyatt.userId });
+});
+
+test('reports a message from its menu', async () => {
+  await renderRoom();
+
+  await press('Wyatt: Sunday supper.');
+  await press('Report message');
+
+  expect(useReportStore.getState().draft?.target).toMatchObject({
+    targetType: 'roomMessage',
+    targetId: storedMessages[0]?.id,
+  });
+});
+
+test('removes the messages of a member who is blocked from the menu', async () => {
+  await renderRoom();
+
+  await press('Wyatt: Sunday supper.');
+  await press('Block Wyatt');
+  await press('Block');
+
+  expect(screen.queryByText('Sunday supper.')).toBeNull();
+});
+
+test('removes a message that a moderator hid', async () => {
+  await renderRoom();
+
+  await emitEvent({ type: 'room.message_removed', roomId, messageId: storedMessages[0]?.id ?? '' });
+
+  expect(screen.queryByText('Sunday supper.')).toBeNull();
+});
+
+test('names a deleted sender "Deleted member"', async () => {
+  storedMessages = [createRoomMessage(wyatt, { profile: null })];
+
+  await renderRoom();
+
+  expect(screen.getByText('Deleted member')).toBeOnTheScreen();
+});
+
+test('says that a missing room has closed', async () => {
+  socketServer.on('room.join', () => emitError('room.join', 'not_found'));
+
+  await renderRoom();
+
+  expect(screen.getByText('This room has closed')).toBeOnTheScreen();
+});
+
+test('retries a failed join on request', async () => {
+  socketServer.on('room.join', () => emitError('room.join', 'internal_error'));
+  await renderRoom();
+
+  await press('Try again');
+
+  expect(socketServer.getReceivedEvents('room.join')).toHaveLength(2);
+});
