@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { enterCity, SCENE_TIMEOUT_MS } from '../support/city';
 import { hopIntoTraffic, hopToScore, openBusyRoad, openRoom, sendRoomMessage } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import type { Member } from '../support/member';
@@ -101,4 +102,26 @@ test('Busy Road and its leaderboard', async ({ loadSeed, openApp }) => {
 
   await page.getByRole('button', { name: 'Leaderboard' }).click();
   await captureScreenshot(page, 'leaderboard');
+});
+
+test('Horseshoes', async ({ loadSeed, openApp }) => {
+  test.slow();
+  const page = await openApp((await loadSeed()).upgradedMember);
+  await enterCity(page, 'Toy Forest');
+  await page.getByRole('button', { name: /^Nearby/ }).click();
+  await page.getByRole('button', { name: 'Play Horseshoes' }).click();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible({ timeout: SCENE_TIMEOUT_MS });
+  await captureScreenshot(page, 'horseshoes-start');
+
+  await page.getByRole('button', { name: 'Start' }).click();
+  for (let tossNumber = 1; tossNumber <= 8; tossNumber += 1) {
+    await expect(page.getByText(`Toss ${tossNumber} of 8`)).toBeVisible({ timeout: SCENE_TIMEOUT_MS });
+    await page.mouse.move(160, 300);
+    await page.mouse.down();
+    await page.mouse.move(165, 405);
+    if (tossNumber === 3) await captureScreenshot(page, 'horseshoes-aiming');
+    await page.mouse.up();
+  }
+  await expect(page.getByText(/^Your best/)).toBeVisible({ timeout: SCENE_TIMEOUT_MS });
+  await captureScreenshot(page, 'horseshoes-game-over');
 });

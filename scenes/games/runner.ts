@@ -4,6 +4,8 @@ import type { GameSceneName } from './protocol';
 
 /** The seed of the playing field that is shown behind the start menu. */
 const PREVIEW_SEED = 12;
+/** The app's menu waits this long, so that a player who is still tapping does not press one of its buttons. */
+const GAME_OVER_DELAY_STEP_COUNT = 45;
 
 export type RunStatus = 'preview' | 'playing' | 'paused';
 
@@ -24,6 +26,7 @@ export function startGameRunner<State extends { score: number; isOver: boolean }
 ): GameRunner<State> {
   let state = game.createGame(PREVIEW_SEED);
   let status: RunStatus = 'preview';
+  let stepCountSinceEnd = 0;
 
   subscribeToCommands<GameSceneName>((command) => {
     if (command.type === 'start') {
@@ -45,7 +48,8 @@ export function startGameRunner<State extends { score: number; isOver: boolean }
     if (state.score !== previousState.score) {
       postEvent<GameSceneName>({ type: 'score_changed', score: state.score });
     }
-    if (state.isOver && !previousState.isOver) {
+    stepCountSinceEnd = state.isOver ? stepCountSinceEnd + 1 : 0;
+    if (stepCountSinceEnd === GAME_OVER_DELAY_STEP_COUNT) {
       postEvent<GameSceneName>({ type: 'game_over', score: state.score });
     }
   }

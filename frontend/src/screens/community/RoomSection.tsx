@@ -10,7 +10,7 @@ import { useCachedList } from '../../hooks/useCachedList';
 import { roomList } from '../../store/chatroomStore';
 import { confirmBeingSeen } from '../../store/confirmBeingSeen';
 import { useConnectivityStore } from '../../store/connectivityStore';
-import { radii, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { ROOM_CARD_HEIGHT, RoomCard } from './RoomCard';
 
 export const COUNT_REFRESH_INTERVAL_MS = 5000;
@@ -38,7 +38,7 @@ export function RoomSection(): ReactElement {
 
   return (
     <View style={styles.section}>
-      <SectionHeader title="Chatrooms" detail="Free for everyone" />
+      <SectionHeader title="Chatrooms" detail="Free for everyone" style={styles.header} />
       <ListStateView
         list={list}
         hasTabBar={false}
@@ -63,6 +63,8 @@ export function RoomSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs, marginTop: spacing.md },
-  cards: { gap: spacing.sm, paddingTop: spacing.sm },
+  // The offline banner spans the screen, so the section cancels the gutter and its parts restore it.
+  section: { gap: spacing.xs, marginTop: spacing.md, marginHorizontal: -sizes.gutter },
+  header: { paddingHorizontal: sizes.gutter },
+  cards: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: sizes.gutter },
 });
