@@ -23,8 +23,8 @@ export const GAME_TEXTS: Record<Game, GameTexts> = {
     tagline: 'Close counts',
     endTitle: 'Good game',
     instructions: [
-      { icon: 'arrow-down-outline', text: 'Pull back to aim, then let go.' },
-      { icon: 'flag-outline', text: 'Mind the wind. A ringer scores 3.' },
+      { icon: 'arrow-down-outline', text: 'Drag down anywhere, then let go.' },
+      { icon: 'flag-outline', text: 'Mind the wind. Ringers score 3.' },
     ],
   },
 };
