@@ -13,9 +13,13 @@ export function useActiveFilters(): SearchFilters {
   return getApplicableFilters(useSavedFilters(), useMe());
 }
 
+export function getSavedFilters(): SearchFilters {
+  return useFilterStore.getState().filters;
+}
+
 export function getActiveFilters(): SearchFilters {
   const me = getMe();
-  return me === null ? {} : getApplicableFilters(useFilterStore.getState().filters, me);
+  return me === null ? {} : getApplicableFilters(getSavedFilters(), me);
 }
 
 export function saveFilters(filters: SearchFilters): void {
@@ -23,7 +27,7 @@ export function saveFilters(filters: SearchFilters): void {
 }
 
 export function widenDistance(): void {
-  const { filters } = useFilterStore.getState();
+  const filters = getSavedFilters();
   saveFilters({ ...filters, distanceBand: getWiderBand(filters.distanceBand) });
 }
 

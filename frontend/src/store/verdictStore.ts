@@ -61,6 +61,15 @@ export function withdrawVerdict({ userId, displayName }: RatedMember): void {
   changeVerdict({ userId, displayName, verdict: null });
 }
 
+export async function requestWithdrawal(member: RatedMember): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Take back your like?',
+    body: `You can like ${member.displayName} again later.`,
+    confirmLabel: 'Take it back',
+  });
+  if (isConfirmed) withdrawVerdict(member);
+}
+
 export async function requestUnmatch({ id, profile: { userId, displayName } }: MatchSummary): Promise<void> {
   const isConfirmed = await confirmAction({
     title: `Unmatch with ${displayName}?`,

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ProfileCard } from '../../api/generated/schema';
+import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
+import { MemberPhoto } from '../MemberPhoto';
+import { GridCell, type GridCellProps } from './GridCell';
+
+interface MemberCellProps extends Partial<Pick<GridCellProps, 'subtitle' | 'pillLabel' | 'tape' | 'action'>> {
+  profile: ProfileCard;
+}
+
+/** Opens the member's profile. By default it shows their leaning and distance. */
+export function MemberCell({ profile, ...cellProps }: MemberCellProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <GridCell
+      title={formatNameAndAge(profile)}
+      subtitle={LEANING_LABELS[profile.leaning]}
+      pillLabel={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
+      onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+      {...cellProps}
+    >
+      <MemberPhoto photoKey={profile.photoKey} size="thumbnail" style={StyleSheet.absoluteFill} />
+    </GridCell>
+  );
+}

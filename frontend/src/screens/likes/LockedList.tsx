@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { getListProps } from '../../components/listProps';
+import type { CachedListResult } from '../../hooks/useCachedList';
+import { useUpgradeGate } from '../../hooks/useUpgradeGate';
+import { sizes, spacing } from '../../theme';
+import type { UpgradeFeature } from '../../utils/upgradeFeatures';
+
+interface LockedListProps {
+  list: CachedListResult<unknown>;
+  /** The words after the count, such as "people like you". */
+  countSuffix: string;
+  feature: UpgradeFeature;
+  /** The placeholders. */
+  children: ReactNode;
+}
+
+/** What a free member sees in place of a list: placeholders, the count and the way to upgrade. */
+export function LockedList({ list, countSuffix, feature, children }: LockedListProps): ReactElement {
+  const { requireUpgrade } = useUpgradeGate();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) + sizes.tabBar + spacing.sm }]}
+    >
+      <ScrollView refreshControl={getListProps(list).refreshControl} showsVerticalScrollIndicator={false}>
+        <View aria-hidden>{children}</View>
+      </ScrollView>
+      <Card tone="upgrade" style={styles.card}>
+        <View>
+          <AppText variant="title" role="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="title" color="primary">
+              {list.totalCount?.toLocaleString('en-US')}
+            </AppText>
+            {` ${countSuffix}`}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            See who with Porchlight Gold.
+          </AppText>
+        </View>
+        <Button label="Upgrade to Gold" onPress={() => requireUpgrade(feature)} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: spacing.sm },
+  card: { gap: spacing.md, marginHorizontal: sizes.gutter },
+});
