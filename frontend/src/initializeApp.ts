@@ -6,17 +6,22 @@ import { subscribeToCityEvents } from './store/cityStore';
 import { subscribeToCallEvents } from './store/calls/callEvents';
 import { subscribeToConnectivity } from './store/connectivityStore';
 import { subscribeToConversationEvents } from './store/conversationEvents';
+import { subscribeToDiscoverEvents } from './store/discoverStore';
 import { subscribeToEntitlementExpiry } from './store/entitlementExpiry';
 import { subscribeToGameEvents } from './store/gameStore';
 import { subscribeToGiftEvents } from './store/giftStore';
 import { subscribeToPhotoEvents } from './store/hiddenPhotoStore';
+import { subscribeToLikeEvents } from './store/likesStore';
 import { subscribeLocationToResync } from './store/locationStore';
+import { subscribeToMatchEvents } from './store/matchStore';
 import { subscribeToPushRegistration } from './store/notificationStore';
 import { subscribeOutboxToConnectivity } from './store/outbox';
+import { subscribeToProfileDetailEvents } from './store/profileDetailStore';
 import { subscribeToSafetyEvents } from './store/safetyStore';
 import { subscribeToScamWarnings } from './store/scamWarningStore';
 import { subscribeToServerClock } from './store/serverClock';
 import { getToken, pauseSession, refreshMe, restoreSession, subscribeToAccountEvents } from './store/sessionStore';
+import { subscribeToSwipeEvents } from './store/swipeStore';
 
 /** Wires the layers together and resumes the stored session. An entry point calls it once, before rendering `App`. */
 export function initializeApp(services: Services): Promise<void> {
@@ -26,6 +31,11 @@ export function initializeApp(services: Services): Promise<void> {
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
   subscribeToAccountEvents();
+  subscribeToDiscoverEvents();
+  subscribeToSwipeEvents();
+  subscribeToMatchEvents();
+  subscribeToLikeEvents();
+  subscribeToProfileDetailEvents();
   subscribeToConversationEvents();
   subscribeToCallEvents();
   subscribeToCityEvents();

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { FilterSheet } from '../components/filters/FilterSheet';
 import { CallPresenter } from '../screens/calls/CallPresenter';
+import { MatchSheet } from '../screens/likes/MatchSheet';
 import { useNotificationBanners } from '../screens/notifications/useNotificationBanners';
 import { ReportSheet } from '../screens/safety/ReportSheet';
 import { ScamWarningSheet } from '../screens/safety/ScamWarningSheet';
@@ -11,6 +13,8 @@ export function MemberOverlays(): ReactElement {
   return (
     <>
       <CallPresenter />
+      <FilterSheet />
+      <MatchSheet />
       <ReportSheet />
       <ScamWarningSheet />
     </>

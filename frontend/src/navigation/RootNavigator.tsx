@@ -10,6 +10,7 @@ import { GameScreen } from '../screens/games/GameScreen';
 import { LeaderboardScreen } from '../screens/games/LeaderboardScreen';
 import { GiftCatalogScreen } from '../screens/gifts/GiftCatalogScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { ProfileDetailScreen } from '../screens/profileDetail/ProfileDetailScreen';
 import { BlockedMembersScreen } from '../screens/safety/BlockedMembersScreen';
 import { RecentSendersScreen } from '../screens/safety/RecentSendersScreen';
 import { SuspendedScreen } from '../screens/safety/SuspendedScreen';
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
         {stage === 'member' && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} getId={getMemberRouteId} />
             <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
             <Stack.Screen name="RecentSenders" component={RecentSendersScreen} />
             <Stack.Screen name="Call" component={CallScreen} options={{ animation: 'fade', gestureEnabled: false }} />

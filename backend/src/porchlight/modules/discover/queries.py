@@ -32,6 +32,7 @@ from porchlight.models.likes import Like
 from porchlight.models.profiles import Profile
 from porchlight.modules.discover.filters import FILTER_CONDITIONS
 from porchlight.modules.visibility.queries import is_listed
+from porchlight.policies.promotions import NO_PROMOTION_TIER
 from porchlight.policies.search_area import PREFIX_LENGTH
 
 CURSOR_PARAMETERS = ("cursor_tier", "cursor_active_at", "cursor_user_id")
@@ -40,7 +41,7 @@ AnySelect = Select[*tuple[Any, ...]]
 
 # Literals let a prepared statement keep one plan.
 _ROW_LIMIT: ColumnElement[int] = literal_column(str(PAGE_SIZE + 1))
-_NO_PROMOTION: ColumnElement[int] = literal_column("0")
+_NO_PROMOTION: ColumnElement[int] = literal_column(str(NO_PROMOTION_TIER))
 
 _VIEWER_ID = bindparam("viewer_id", type_=Profile.user_id.type)
 _NOW = bindparam("now", type_=Profile.last_active_at.type)

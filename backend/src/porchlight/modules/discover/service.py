@@ -8,9 +8,10 @@ from porchlight.modules.discover.queries import CURSOR_PARAMETERS, build_search_
 from porchlight.modules.discover.schemas import SearchRequest, SearchResult, SearchResultPage
 from porchlight.modules.members.account import Member, require_upgrade
 from porchlight.modules.members.schemas import build_profile_card
+from porchlight.policies.promotions import PROMOTION_TIERS, PromotionKind
 
 LIST_NAME = "search"
-SPOTLIGHT_TIER = 2
+SPOTLIGHT_TIER = PROMOTION_TIERS[PromotionKind.SPOTLIGHT]
 
 
 async def search_members(
