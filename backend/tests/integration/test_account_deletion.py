@@ -1,0 +1,215 @@
+import asyncio
+from uuid import UUID
+
+import pytest
+from sqlalchemy import update
+
+from porchlight.models.users import User, UserStatus
+from porchlight.policies.moderation import SuspensionReason
+from tests.support.calls import connect_call, get_latest_call
+from tests.support.city import join_city, send_bubble, wait_for_members
+from tests.support.images import create_upload
+from tests.support.likes import create_match, visit_member
+from tests.support.reports import create_report, get_report
+from tests.support.responses import get_items
+from tests.support.rooms import join_room, list_room_ids, send_room_message
+from tests.support.store import buy_plan, submit_receipt
+from tests.support.tables import find_tables_containing
+
+ADDRESS = "zebulon@gmail.com"
+PROFILE_VALUES = {"display_name": "Zebulon", "bio": "Restores barns", "geohash5": "dn6m9", "birth_date": "1961-07-23"}
+
+
+@pytest.fixture
+async def member(create_member):
+    return await create_member(email=ADDRESS, is_upgraded=True, **PROFILE_VALUES)
+
+
+@pytest.fixture
+async def partner(create_member):
+    return await create_member(is_upgraded=True)
+
+
+@pytest.fixture
+async def used_account(member, partner, sign_in, attempt):
+    """Gives `member` rows in most features, and returns the keys of their images."""
+    await sign_in("apple", ADDRESS)
+    await attempt.request_code(ADDRESS)
+    await create_match(member, partner)
+    await visit_member(member, partner)
+    await visit_member(partner, member)
+    image_key = await create_upload(member)
+    await member.send_message(partner, "", kind="image", mediaKey=image_key)
+    await send_room_message_in_first_room(member)
+    await send_bubble(await join_city(member))
+    await connect_call(member, partner)
+    (await member.client.post("/promotions", json={"kind": "boost"})).raise_for_status()
+    return [image_key, await create_upload(member), *(await member.get_me())["profile"]["photoKeys"]]
+
+
+async def send_room_message_in_first_room(member):
+    room_id = (await list_room_ids(member))[0]
+    await join_room(member, room_id)
+    await send_room_message(member, room_id)
+
+
+async def delete_account(member):
+    assert (await member.client.delete("/me")).status_code == 204
+
+
+async def suspend_member(context, member):
+    values = {"status": UserStatus.SUSPENDED, "suspension_reason": SuspensionReason.SCAM}
+    async with context.database.begin() as session:
+        await session.execute(update(User).where(User.id == member.user_id).values(values))
+
+
+async def test_no_table_keeps_the_profile_photos_address_or_location(context, member, used_account):
+    values = [ADDRESS, *PROFILE_VALUES.values(), *used_account]
+    assert all([await find_tables_containing(context, value) for value in values])
+
+    await delete_account(member)
+
+    assert {value: await find_tables_containing(context, value) for value in values} == {
+        value: set() for value in values
+    }
+
+
+async def test_only_messages_still_refer_to_the_user(context, member, partner, used_account, shared_server):
+    await delete_account(member)
+    await partner.close()
+    await shared_server.wait_until_idle()
+
+    expected_tables = {"users", "conversations", "participants", "messages", "room_messages"}
+    assert await find_tables_containing(context, member.user_id) == expected_tables
+
+
+async def test_report_snapshot_remains(context, member, partner):
+    await create_report(partner, "profile", member.user_id)
+
+    await delete_account(member)
+
+    assert await find_tables_containing(context, PROFILE_VALUES["bio"]) == {"reports"}
+
+
+async def test_every_device_is_signed_out(member, sign_in):
+    tablet = await sign_in("email", ADDRESS)
+    socket = await tablet.connect()
+
+    await delete_account(member)
+
+    assert await socket.wait_for_close_code() == 4401
+    assert (await tablet.client.get("/me")).status_code == 401
+
+
+async def test_partner_keeps_the_conversation_without_a_profile(member, partner):
+    await member.send_message(partner, "Howdy")
+
+    await delete_account(member)
+
+    [conversation] = get_items(await partner.client.get("/conversations"))
+    assert (conversation["profile"], conversation["lastMessage"]["body"]) == (None, "Howdy")
+
+
+async def test_open_app_of_a_partner_is_told(member, partner):
+    await member.send_message(partner)
+    socket = await partner.connect()
+
+    await delete_account(member)
+
+    assert (await socket.receive("conversation.updated"))["conversation"]["profile"] is None
+
+
+async def test_open_app_of_a_match_is_told(member, partner):
+    await create_match(member, partner)
+    socket = await partner.connect()
+
+    await delete_account(member)
+
+    assert (await socket.receive("member.removed"))["userId"] == member.user_id
+
+
+async def test_call_ends(member, partner):
+    await connect_call(member, partner)
+
+    await delete_account(member)
+
+    assert (await get_latest_call(partner))["state"] == "ended"
+
+
+async def test_member_leaves_their_room(member, partner):
+    room_id = (await list_room_ids(member))[0]
+    await join_room(member, room_id)
+    await join_room(partner, room_id)
+
+    await delete_account(member)
+
+    assert (await (await partner.get_socket()).receive("room.member_left"))["userId"] == member.user_id
+
+
+async def test_member_leaves_the_city(member, partner):
+    await join_city(member)
+    socket = await join_city(partner)
+    await wait_for_members(socket, member)
+
+    await delete_account(member)
+
+    assert await wait_for_members(socket) == []
+
+
+async def test_conversation_is_deleted_with_its_second_member(context, member, partner):
+    await create_match(member, partner)
+    await member.send_message(partner, "Between the two of us")
+
+    await asyncio.gather(delete_account(member), delete_account(partner))
+
+    assert await find_tables_containing(context, "Between the two of us") == set()
+
+
+async def test_purchase_can_be_restored_on_another_account(create_member):
+    buyer = await create_member()
+    receipt = await buy_plan(buyer)
+    (await submit_receipt(buyer, receipt)).raise_for_status()
+
+    await delete_account(buyer)
+
+    assert (await submit_receipt(await create_member(), receipt)).is_success
+
+
+async def test_same_address_joins_again_as_a_new_user(member, sign_in):
+    await delete_account(member)
+
+    me = await (await sign_in("email", ADDRESS)).get_me()
+
+    assert me["userId"] != member.user_id
+    assert (me["status"], me["profile"]) == ("active", None)
+
+
+@pytest.mark.parametrize("provider", ["email", "google", "apple"])
+async def test_joining_again_does_not_escape_a_suspension(context, member, sign_in, provider):
+    await suspend_member(context, member)
+    await delete_account(member)
+
+    assert (await (await sign_in(provider, ADDRESS)).get_me())["status"] == "suspended"
+
+
+async def test_joining_again_does_not_escape_an_open_report(context, member, partner, sign_in):
+    report_id = await create_report(partner, "profile", member.user_id)
+    await delete_account(member)
+
+    new_user = await sign_in("email", ADDRESS)
+
+    assert (await get_report(context, report_id)).reported_id == UUID(new_user.user_id)
+
+
+async def test_apple_refresh_token_is_revoked_after_an_outage(sign_in, stand_ins, run_jobs):
+    provider = stand_ins.openid_provider
+    user = await sign_in("apple", ADDRESS)
+    provider.is_available = False
+    await delete_account(user)
+    await run_jobs()
+    assert len(provider.active_refresh_tokens) == 1
+
+    provider.is_available = True
+    await run_jobs()
+
+    assert provider.active_refresh_tokens == set()
