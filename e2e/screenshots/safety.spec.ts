@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { suspendReportedMember, test } from '../support/backoffice';
+import { openConversation } from '../support/chat';
+import { expect } from '../support/fixtures';
+import { clickButton } from '../support/profileForm';
+import { captureScreenshot } from '../support/screenshot';
+
+async function openSettingsPage(page: Page, name: string): Promise<void> {
+  await clickButton(page, name);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+test('reporting, blocking and suspension', async ({ api, connectMember, loadSeed, openApp, openBackoffice }) => {
+  const { freeMember, moderator } = await loadSeed();
+  const page = await openApp(freeMember);
+  await openConversation(page, 'Vanessa');
+  await clickButton(page, 'Conversation options');
+  await clickButton(page, 'Report');
+  await page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await page.getByRole('textbox', { name: 'Tell us more' }).fill('Asked me to wire her money.');
+  await captureScreenshot(page, 'safety-report-sheet');
+  await clickButton(page, 'Submit report');
+  await captureScreenshot(page, 'safety-block-offer');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+
+  await clickButton(page, 'My profile');
+  await clickButton(page, 'Settings');
+  await openSettingsPage(page, 'Recent senders');
+  await captureScreenshot(page, 'safety-recent-senders');
+  await clickButton(page, 'Back');
+  await openSettingsPage(page, 'Blocked members');
+  await captureScreenshot(page, 'safety-blocked-members');
+  const { items } = await (await freeMember.api.get('/blocks')).json();
+  await clickButton(page, 'Unblock Vanessa');
+  await clickButton(page, 'Unblock');
+  await captureScreenshot(page, 'safety-blocked-members-empty');
+
+  const signInBlockedMember = async () =>
+    connectMember(await (await api.post('/dev/sessions', { data: { userId: items[0].userId } })).json());
+  const ownerPage = await openApp(await signInBlockedMember());
+  await clickButton(ownerPage, 'My profile');
+  await captureScreenshot(ownerPage, 'safety-under-review');
+
+  const backoffice = await openBackoffice(moderator);
+  await backoffice.getByRole('link', { name: 'Vanessa' }).click();
+  await suspendReportedMember(backoffice, 'Scam');
+  await expect(page.getByText(/We suspended Vanessa/)).toBeVisible();
+  await captureScreenshot(page, 'safety-scam-warning');
+  const suspendedPage = await openApp(await signInBlockedMember());
+  await expect(suspendedPage.getByText('Your account is suspended')).toBeVisible();
+  await captureScreenshot(suspendedPage, 'safety-suspended');
+});
+
+test('back office', async ({ loadSeed, openBackoffice }) => {
+  const { moderator } = await loadSeed();
+  await captureScreenshot(await openBackoffice(), 'backoffice-sign-in');
+  const page = await openBackoffice(moderator);
+
+  async function captureLink(name: string | RegExp, screenshotName: string): Promise<void> {
+    await page.getByRole('link', { name, exact: true }).first().click();
+    await captureScreenshot(page, `backoffice-${screenshotName}`);
+  }
+
+  await captureLink('Reports', 'queue');
+  await captureLink('Start reviewing', 'profile-report');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('His bio and photos are those of an adult.');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await captureScreenshot(page, 'backoffice-photo-report');
+  await captureLink('Boone', 'member');
+  await page.getByRole('link', { name: 'Reports' }).click();
+  await page.getByRole('link', { name: 'Vanessa' }).click();
+  await page.getByText('Suspend the account').click();
+  await captureScreenshot(page, 'backoffice-message-report');
+  await captureLink('Members', 'members');
+  await captureLink('Audit log', 'audit');
+  await captureLink('Ads', 'ads');
+  await captureLink(/Running/, 'ad-editor');
+  await captureLink('Chatrooms', 'chatrooms');
+  await captureLink('Front Porch', 'chatroom-editor');
+});

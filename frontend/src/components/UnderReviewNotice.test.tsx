@@ -1,0 +1,37 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createOwnProfile } from '../test-utils/factories';
+import { press } from '../test-utils/press';
+import { setUpTestApp, signIn } from '../test-utils/testApp';
+import { UnderReviewNotice } from './UnderReviewNotice';
+
+setUpTestApp();
+
+it('renders nothing when nothing is hidden', async () => {
+  await signIn();
+
+  render(<UnderReviewNotice />);
+
+  expect(screen.toJSON()).toBeNull();
+});
+
+it.each([
+  [{ isUnderReview: true }, /Your profile is hidden/],
+  [{ photoKeys: ['first', 'second'], hiddenPhotoKeys: ['second'] }, /can’t see 1 photo/],
+])('explains %j', async (fields, expectedText) => {
+  await signIn({ profile: createOwnProfile(fields) });
+
+  render(<UnderReviewNotice />);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('prompts to replace the only photo', async () => {
+  await signIn({ profile: createOwnProfile({ photoKeys: ['only'], hiddenPhotoKeys: ['only'] }) });
+  const handleReplacePhoto = jest.fn();
+  render(<UnderReviewNotice onReplacePhoto={handleReplacePhoto} />);
+
+  await press('Add a photo');
+
+  expect(handleReplacePhoto).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,65 @@
+import { mockRoute, socketServer } from '../test-utils/mockServer';
+import { goOffline, goOnline, restartApp, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
+import { closeDialog } from '../utils/dialog';
+import { defineOutboxKind } from './outbox';
+import { onMemberRemoved, requestBlock } from './safetyStore';
+
+const MEMBER = { userId: 'vanessa', displayName: 'Vanessa' };
+const handleRemoval = jest.fn();
+
+setUpTestApp();
+onMemberRemoved(handleRemoval);
+
+beforeEach(async () => {
+  handleRemoval.mockClear();
+  await signIn();
+});
+
+function answerBlockDialog(isConfirmed: boolean): Promise<void> {
+  return runAndSettle(() => {
+    const result = requestBlock(MEMBER);
+    closeDialog(isConfirmed);
+    return result;
+  });
+}
+
+it('removes a blocked member at once, even offline', async () => {
+  await goOffline();
+
+  await answerBlockDialog(true);
+
+  expect(handleRemoval).toHaveBeenCalledWith('vanessa', 'everywhere');
+});
+
+it('blocks nobody when the dialog is cancelled', async () => {
+  const requests = mockRoute('put', '/blocks/{userId}', () => undefined);
+
+  await answerBlockDialog(false);
+
+  expect(requests).toEqual([]);
+  expect(handleRemoval).not.toHaveBeenCalled();
+});
+
+it('sends a queued block after a restart, before earlier writes', async () => {
+  const sentKinds: string[] = [];
+  mockRoute('put', '/blocks/{userId}', () => void sentKinds.push('block'));
+  const otherOutbox = defineOutboxKind<null>({
+    kind: 'other',
+    getQueueKey: () => 'other',
+    send: async () => void sentKinds.push('other'),
+  });
+  await goOffline();
+  otherOutbox.enqueue(null);
+  await answerBlockDialog(true);
+  await restartApp();
+
+  await goOnline();
+
+  expect(sentKinds).toEqual(['block', 'other']);
+});
+
+it('passes on a removal from the server with its scope', async () => {
+  await runAndSettle(() => socketServer.emit({ type: 'member.removed', userId: 'vanessa', scope: 'profile' }));
+
+  expect(handleRemoval.mock.calls).toEqual([['vanessa', 'profile']]);
+});
