@@ -7,7 +7,7 @@ import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 
 async function openSettingsPage(page: Page, name: string): Promise<void> {
-  await clickButton(page, name);
+  await page.getByRole('button', { name }).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 

@@ -11,11 +11,20 @@ EVENTS = set(_SCHEMA["components"]["schemas"]["ClientEvent"]["discriminator"]["m
 PUBLIC_ROUTES = {"GET /health", "GET /auth/providers", "GET /auth/{provider}/authorize", "POST /auth/sessions"}
 
 # `GET /media/{key}` serves a suspended member their own photos only, for the export.
-SUSPENDED_ROUTES = {"GET /me", "GET /me/export", "DELETE /me", "DELETE /auth/sessions/current", "GET /media/{key}"}
+SUSPENDED_ROUTES = {
+    "GET /me",
+    "GET /me/export",
+    "GET /me/export/archive",
+    "DELETE /me",
+    "DELETE /auth/sessions/current",
+    "GET /media/{key}",
+}
 
 # These neither take nor return the id of another member or of their content. All others need a scenario.
 OWN_DATA_OPERATIONS = {
     "GET /me",
+    "GET /me/export",
+    "GET /me/export/archive",
     "DELETE /me",
     "DELETE /auth/sessions/current",
     "PUT /me/profile",

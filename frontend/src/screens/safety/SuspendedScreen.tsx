@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import type { SuspensionReason } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ExportDataRow } from '../../components/ExportDataRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SettingsCard } from '../../components/SettingsCard';
@@ -64,6 +65,7 @@ export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): 
           />
         </SettingsCard>
         <SettingsCard title="Account">
+          <ExportDataRow />
           <SettingsRow icon="log-out-outline" label="Sign out" hasChevron={false} onPress={() => void signOut()} />
           <SettingsRow
             icon="trash-outline"
