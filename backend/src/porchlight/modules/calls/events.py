@@ -29,8 +29,9 @@ def build_updated_event(call: CallLog, viewer: Member, other: Member, now: datet
 async def publish_call(context: Context, change: CallChange) -> None:
     """Send the call's state to every device of its members, and its message if it has just finished."""
     call, caller, callee = change.call, change.caller, change.callee
-    await context.publish_to_member(caller.id, build_updated_event(call, caller, callee, context.now()))
-    if not call.is_silenced:
+    if change.sole_recipient_id in (None, caller.id):
+        await context.publish_to_member(caller.id, build_updated_event(call, caller, callee, context.now()))
+    if change.sole_recipient_id in (None, callee.id) and not call.is_silenced:
         await context.publish_to_member(callee.id, build_updated_event(call, callee, caller, context.now()))
     if change.delivery is not None:
         await publish_message(context, change.delivery)

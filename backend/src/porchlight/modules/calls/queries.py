@@ -26,6 +26,8 @@ class CallChange:
     caller: Member
     callee: Member
     delivery: MessageDelivery | None = None
+    # Set when the call had already finished, so only the member who asked about it is answered.
+    sole_recipient_id: UUID | None = None
 
 
 def is_known_to(user_id: UUID) -> ColumnElement[bool]:

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
@@ -77,6 +78,8 @@ async def start_call(context: Context, viewer: Member, connection: Connection, e
 async def _lock_own_call(session: AsyncSession, viewer: Member, call_id: UUID, now: datetime) -> CallChange:
     """Lock a call of the viewer, and finish it if the job is late or the pair may no longer reach each other."""
     change = await queries.lock_call(session, await queries.get_call(session, viewer.id, call_id), now)
+    if change.call.deadline is None:
+        return replace(change, sole_recipient_id=viewer.id)
     other = change.callee if viewer.id == change.caller.id else change.caller
     if not await session.scalar(select(is_unobstructed(viewer.id, other.id))):
         return await queries.finish_call(session, change, EndReason.HUNG_UP, now)
