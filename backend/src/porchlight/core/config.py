@@ -1,6 +1,7 @@
 from typing import Literal, Self
 
-from pydantic import DirectoryPath, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, model_validator
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from pydantic import DirectoryPath, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
@@ -45,6 +46,13 @@ class Settings(DatabaseSettings):
     apple_team_id: str | None = None
     apple_key_id: str | None = None
     apple_private_key: SecretStr | None = None
+
+    @field_validator("apple_private_key")
+    @classmethod
+    def check_private_key(cls, key: SecretStr | None) -> SecretStr | None:
+        if key is not None:
+            load_pem_private_key(key.get_secret_value().encode(), password=None)
+        return key
 
     @model_validator(mode="after")
     def check_provider_settings(self) -> Self:

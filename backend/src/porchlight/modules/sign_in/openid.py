@@ -8,7 +8,7 @@ from json import JSONDecodeError
 
 import httpx
 from authlib.integrations.httpx_client import AsyncOAuth2Client
-from authlib.integrations.starlette_client import OAuth, OAuthError
+from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth1App, StarletteOAuth2App
 from cryptography.fernet import Fernet
 from joserfc import jwt
 from joserfc.jwk import ECKey
@@ -47,6 +47,11 @@ def convert_provider_errors() -> Iterator[None]:
         raise ProviderRefusalError from error
 
 
+def create_registry() -> OAuth[StarletteOAuth2App, StarletteOAuth1App]:
+    """Return a registry, which keeps each provider's metadata and keys between requests."""
+    return OAuth()
+
+
 def create_apple_client_secret(settings: Settings, private_key: str) -> str:
     issued_at = int(time.time())
     claims = {
@@ -65,8 +70,7 @@ class OpenIdClient:
         # Google's `iss` claim comes with or without the scheme.
         self._issuers = [issuer, issuer.split("://")[-1]] if provider is Provider.GOOGLE else [issuer]
         self._cipher = Fernet(base64.urlsafe_b64encode(derive_key(context.settings, "refresh_token")))
-        # The registry keeps each provider's metadata and keys between requests.
-        registry = context.get_worker_state(OAuth)
+        registry = context.get_worker_state(create_registry)
         self._client = registry.register(
             provider,
             client_id=client_id,
