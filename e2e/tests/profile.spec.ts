@@ -71,3 +71,19 @@ test('the location follows a move and is removed with the permission', async ({ 
   await page.reload();
   await expect.poll(fetchGeohash).toBeNull();
 });
+
+test('the location switch shares and removes the area', async ({ createMember, openApp }) => {
+  const member = await createMember({ geohash5: 'dn6m9' });
+  const page = await openApp(member);
+  const locationSwitch = page.getByRole('switch', { name: 'Share my area' });
+  await openEditProfile(page);
+
+  await locationSwitch.click();
+  await expect.poll(async () => (await fetchProfile(member)).geohash5).toBeNull();
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 32.7767, longitude: -96.797 });
+  await locationSwitch.click();
+  await expect(locationSwitch).toBeChecked();
+  expect((await fetchProfile(member)).geohash5).toBe('9vg4m');
+});
