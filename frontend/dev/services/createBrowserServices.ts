@@ -7,6 +7,7 @@ import { PreviewSafeAreaProvider } from '../preview/PreviewSafeAreaProvider';
 import { browserCallDevice } from './browserCallDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './browserFileSharing';
+import { BrowserInvertedList } from './BrowserInvertedList';
 import { createTokenStorage } from './createTokenStorage';
 import { getDevApiUrl } from './devApiUrl';
 import { fakeBilling } from './fakeBilling';
@@ -45,6 +46,7 @@ export function createBrowserServices(): Services {
     fileSharing: browserFileSharing,
     callDevice: browserCallDevice,
     DatePicker: BrowserDatePicker,
+    InvertedList: BrowserInvertedList,
     SafeAreaProvider: PreviewSafeAreaProvider,
     SceneHost: IframeSceneHost,
     SheetTextInput: TextInput,

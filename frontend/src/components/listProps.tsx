@@ -8,7 +8,12 @@ import { Button } from './Button';
 
 type PagedList = Pick<CachedListResult<unknown>, 'activeRequest' | 'failure' | 'loadMore'>;
 type RefreshableList = Pick<CachedListResult<unknown>, 'isRefreshing' | 'refresh'>;
-type PagingProps = Pick<FlashListProps<unknown>, 'onEndReached' | 'onEndReachedThreshold' | 'ListFooterComponent'>;
+
+interface PagingProps {
+  onEndReached: () => void;
+  onEndReachedThreshold: number;
+  ListFooterComponent: ReactElement | null;
+}
 
 function renderFooter({ activeRequest, failure, loadMore }: PagedList): ReactElement | null {
   if (activeRequest === 'loadMore') {

@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 
 import type { CallDevice } from './callDevice';
 import type { Billing } from './billing';
+import type { InvertedListComponent } from './invertedList';
 import type { Push } from './push';
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -92,6 +93,7 @@ export interface Services {
   fileSharing: FileSharing;
   callDevice: CallDevice;
   DatePicker: ComponentType<DatePickerProps>;
+  InvertedList: InvertedListComponent;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   SceneHost: ComponentType<SceneHostProps>;
   SheetTextInput: ComponentType<TextInputProps>;

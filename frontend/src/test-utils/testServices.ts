@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createTokenStorage } from '../../dev/services/createTokenStorage';
 import { fakePush } from '../../dev/services/fakePush';
 import { DatePicker } from '../services/device/DatePicker';
+import { InvertedList } from '../services/device/InvertedList';
 import { nullBilling } from '../services/device/nullBilling';
 import type { KeyValueStorage, Services } from '../services/services';
 import { FakeSceneHost } from './fakeScene';
@@ -39,6 +40,7 @@ export const testServices: Services = {
   },
   callDevice: fakeCallDevice,
   DatePicker,
+  InvertedList,
   SafeAreaProvider,
   SceneHost: FakeSceneHost,
   SheetTextInput: TextInput,

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChatMessage, ConversationSummary } from '../../api/generated/schema';
 import { getPagingProps } from '../../components/listProps';
+import type { InvertedListHandle } from '../../services/invertedList';
+import { getServices } from '../../services/services';
 import type { ListState } from '../../store/cachedList';
 import { getMessageList } from '../../store/conversationStore';
 import { useMe } from '../../store/sessionStore';
@@ -16,9 +17,6 @@ import { QueuedMessageRow } from './QueuedMessageRow';
 import { StoredMessageRow } from './StoredMessageRow';
 import { TypingIndicator } from './TypingIndicator';
 
-/** Within this distance of the newest message, the list follows new ones. Further back it keeps the reader's position. */
-const FOLLOW_THRESHOLD = 120;
-
 interface MessageListProps {
   userId: string;
   conversation: ConversationSummary | null;
@@ -28,9 +26,9 @@ interface MessageListProps {
 
 export function MessageList({ userId, conversation, messages, rows }: MessageListProps): ReactElement {
   const { isUpgraded } = useMe();
+  const { InvertedList } = getServices();
   const isTyping = useIsTyping(conversation?.id);
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const scrollOffsetRef = useRef(0);
+  const listRef = useRef<InvertedListHandle>(null);
   const [viewedMediaKey, setViewedMediaKey] = useState<string | null>(null);
   const [menu, setMenu] = useState<{ target: MenuTarget; isOpen: boolean } | null>(null);
   const openMenu = useCallback((target: MenuTarget) => setMenu({ target, isOpen: true }), []);
@@ -38,7 +36,7 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
   const newestKey = rows[0]?.key;
   const isNewestQueued = rows[0]?.type === 'queued';
   useEffect(() => {
-    if (isNewestQueued || scrollOffsetRef.current < FOLLOW_THRESHOLD) listRef.current?.scrollToOffset({ offset: 0 });
+    if (isNewestQueued) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestKey, isNewestQueued]);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -62,19 +60,15 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
 
   return (
     <>
-      <FlashList
+      <InvertedList
         ref={listRef}
-        inverted
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message.kind}
         renderItem={renderRow}
         ListHeaderComponent={isTyping ? <TypingIndicator /> : null}
-        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_THRESHOLD }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
         {...getPagingProps({ ...messages, loadMore: getMessageList(userId).loadMore })}
       />

@@ -9,6 +9,7 @@ import { reportError } from './crashReports';
 import { DatePicker } from './DatePicker';
 import { fileSharing } from './fileSharing';
 import { deletePhotoFiles } from './deletePhotoFiles';
+import { InvertedList } from './InvertedList';
 import { nullBilling } from './nullBilling';
 import { nullPush } from './nullPush';
 import { openWebSocket } from './openWebSocket';
@@ -43,6 +44,7 @@ export function createDeviceServices(apiUrl: string): Services {
     fileSharing,
     callDevice,
     DatePicker,
+    InvertedList,
     SafeAreaProvider,
     SceneHost: WebViewSceneHost,
     SheetTextInput: BottomSheetTextInput,
