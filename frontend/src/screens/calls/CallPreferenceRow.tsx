@@ -1,28 +1,21 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../api/errorText';
 import { SwitchRow } from '../../components/SwitchRow';
-import {
-  refreshCallPreferences,
-  setIsContactsOnly,
-  useCallPreferenceStore,
-} from '../../store/calls/callPreferenceStore';
+import { useCachedValue } from '../../hooks/useCachedValue';
+import { callPreferences, setIsContactsOnly } from '../../store/calls/callPreferences';
 import { useIsOnline } from '../../store/connectivityStore';
 import { showToast } from '../../utils/toast';
 
 export function CallPreferenceRow(): ReactElement {
   const isOnline = useIsOnline();
-  const isContactsOnly = useCallPreferenceStore((state) => state.isContactsOnly);
+  const { value: preferences } = useCachedValue(callPreferences);
   const [isSaving, setIsSaving] = useState(false);
 
-  useEffect(() => {
-    if (isOnline) void refreshCallPreferences();
-  }, [isOnline]);
-
-  async function handleChange(value: boolean): Promise<void> {
+  async function handleChange(isContactsOnly: boolean): Promise<void> {
     setIsSaving(true);
     try {
-      await setIsContactsOnly(value);
+      await setIsContactsOnly(isContactsOnly);
     } catch (error) {
       showToast('We couldn’t save that', { tone: 'error', detail: getErrorText(error) });
     }
@@ -34,9 +27,9 @@ export function CallPreferenceRow(): ReactElement {
       icon="call-outline"
       label="Limit calls"
       subtitle="Calls only from people I’ve written to"
-      value={isContactsOnly}
+      value={preferences?.isContactsOnly ?? false}
       isBusy={isSaving}
-      isDisabled={!isOnline}
+      isDisabled={!isOnline || preferences === null}
       onValueChange={(value) => void handleChange(value)}
     />
   );
