@@ -9,6 +9,7 @@ import type { NotificationEvent } from '../../api/generated/schema';
 import { subscribe } from '../../api/socket';
 import { getServices } from '../../services/services';
 import { useConnectivityStore } from '../../store/connectivityStore';
+import { useMatchSheetStore } from '../../store/matchStore';
 import { getOpenConversationUserId } from '../../store/openConversationStore';
 import { showToast } from '../../utils/toast';
 import { NOTIFICATIONS } from './notificationTexts';
@@ -27,11 +28,15 @@ function openNotification(navigator: Navigator, { kind, actorId }: Notification)
   }
 }
 
+/** Whether the call screen, the Match sheet or the open conversation already tells the member. */
+function isAlreadyOnScreen({ kind, actorId }: Notification): boolean {
+  if (kind === 'match') return useMatchSheetStore.getState().isOpen;
+  return kind === 'incoming_call' || (actorId !== null && actorId === getOpenConversationUserId());
+}
+
 function showBanner(navigator: Navigator, notification: Notification): void {
-  const { kind, actorId, actorName } = notification;
-  // The call screen announces an incoming call.
-  if (kind === 'incoming_call' || (actorId !== null && actorId === getOpenConversationUserId())) return;
-  if (!useConnectivityStore.getState().isAppActive) return;
+  if (!useConnectivityStore.getState().isAppActive || isAlreadyOnScreen(notification)) return;
+  const { kind, actorName } = notification;
   const { icon, getBannerText } = NOTIFICATIONS[kind];
   showToast(getBannerText(actorName ?? 'Someone'), { icon, onPress: () => openNotification(navigator, notification) });
 }
