@@ -101,6 +101,8 @@ test('after a deletion, the open chat of a partner shows "Deleted member"', asyn
   await clickButton(page, 'Delete forever');
 
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Ruth');
   await expect(getBubble(partnerPage, 'Deleted member').first()).toBeVisible();
   await expect(getBubble(partnerPage, 'See you Sunday')).toBeVisible();
   await expect(partnerPage.getByText('Ruth')).toHaveCount(0);

@@ -40,6 +40,8 @@ type BodyOption<M extends Method, P extends keyof paths> =
 interface TransportOptions {
   /** Replaces the token of the current session. A 401 then leaves that session alone. */
   token?: string;
+  /** Exempts the request from `abortRequests`. */
+  outlivesSession?: boolean;
   timeoutMs?: number;
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
@@ -87,7 +89,7 @@ export async function request(method: Method, pathTemplate: string, options: Unt
       data: options.body,
       headers: getAuthorizationHeaders(token),
       timeout: options.timeoutMs ?? REQUEST_TIMEOUT_MS,
-      signal: sessionAbortController.signal,
+      signal: options.outlivesSession ? undefined : sessionAbortController.signal,
       onUploadProgress: options.onUploadProgress,
     });
     return response.data;

@@ -16,5 +16,6 @@ export function downloadExport(): Promise<LocalFile> {
 }
 
 export function deleteMe(): Promise<void> {
-  return request('delete', '/me', { timeoutMs: DELETION_TIMEOUT_MS });
+  // The server closes the socket, which ends the session, before it sends this response.
+  return request('delete', '/me', { timeoutMs: DELETION_TIMEOUT_MS, outlivesSession: true });
 }

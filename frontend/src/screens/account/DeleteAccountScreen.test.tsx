@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { getMe, getToken, useSessionStore } from '../../store/sessionStore';
+import { getMe, getToken, pauseSession, useSessionStore } from '../../store/sessionStore';
+import { createDeferred } from '../../test-utils/createDeferred';
 import { createHttpError, mockRoute } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { goOffline, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { goOffline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 setUpTestApp();
@@ -24,6 +25,20 @@ test('a confirmed deletion ends the session and removes the cached account', asy
   await press('Delete forever');
 
   expect([requests.length, getToken(), getMe()]).toEqual([1, null, null]);
+});
+
+test('the cached account is removed when the session ends before the response arrives', async () => {
+  await signIn();
+  const response = createDeferred<void>();
+  mockRoute('delete', '/me', () => response.promise);
+  await renderScreen(SignedInScreen);
+  await press('Delete my account');
+  await press('Delete forever');
+
+  await runAndSettle(pauseSession);
+  await runAndSettle(() => response.resolve());
+
+  expect(getMe()).toBeNull();
 });
 
 test('a cancelled deletion sends nothing', async () => {

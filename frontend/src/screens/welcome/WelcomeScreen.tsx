@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useLinkingURL } from 'expo-linking';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import welcomeArt from '../../../assets/brand/welcome.webp';
@@ -16,11 +16,13 @@ import { SignInButtons } from './SignInButtons';
 const LOGO_SIZE = 60;
 const LOGO_DISC_SIZE = 72;
 const MIN_ART_HEIGHT = 280;
+const MIN_TALL_WINDOW_HEIGHT = 700;
 /** Keeps the title legible when a short screen crops the sky. */
 const TITLE_SHADE = [withOpacity(colors.heading, 0.35), withOpacity(colors.heading, 0)] as const;
 
 export function WelcomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const titleOffset = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? spacing.xxxl : 0;
   const linkingUrl = useLinkingURL();
 
   // On Android the redirect can arrive only as a link, also after the system has restarted the app.
@@ -33,11 +35,11 @@ export function WelcomeScreen(): ReactElement {
       <LightStatusBar />
       <View style={styles.hero}>
         <Image source={welcomeArt} contentFit="cover" style={StyleSheet.absoluteFill} aria-hidden />
-        <LinearGradient colors={TITLE_SHADE} style={[styles.title, { paddingTop: insets.top + spacing.xxxl }]}>
+        <LinearGradient colors={TITLE_SHADE} style={[styles.title, { paddingTop: insets.top + titleOffset }]}>
           <AppText variant="display" role="heading" color="accentOnDark" align="center" maxFontSizeMultiplier={1}>
             Porchlight
           </AppText>
-          <AppText variant="input" color="surface" align="center">
+          <AppText color="surface" align="center">
             Meet someone who shares your values.
           </AppText>
         </LinearGradient>
