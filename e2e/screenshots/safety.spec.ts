@@ -16,7 +16,7 @@ test('reporting, blocking and suspension', async ({ api, connectMember, loadSeed
   const page = await openApp(freeMember);
   await openConversation(page, 'Vanessa');
   await clickButton(page, 'Conversation options');
-  await clickButton(page, 'Report');
+  await page.getByRole('dialog').getByRole('button', { name: 'Report', exact: true }).click();
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await page.getByRole('textbox', { name: 'Tell us more' }).fill('Asked me to wire her money.');
   await captureScreenshot(page, 'safety-report-sheet');

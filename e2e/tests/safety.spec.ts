@@ -11,7 +11,7 @@ function getMemberButton(page: Page, displayName: string) {
 }
 
 async function submitReport(page: Page, reason: string, note: string): Promise<void> {
-  await clickButton(page, 'Report');
+  await page.getByRole('dialog').getByRole('button', { name: 'Report', exact: true }).click();
   await page.getByRole('radio', { name: reason }).click();
   await page.getByRole('textbox', { name: 'Tell us more' }).fill(note);
   await clickButton(page, 'Submit report');
@@ -39,7 +39,7 @@ test('acceptance check 10: a blocked member leaves the lists and cannot send', a
   await openConversation(annaPage, 'Ben');
 
   await clickButton(annaPage, 'Conversation options');
-  await clickButton(annaPage, 'Block');
+  await annaPage.getByRole('dialog').getByRole('button', { name: 'Block', exact: true }).click();
   const blockResponse = annaPage.waitForResponse((response) => response.request().method() === 'PUT');
   await annaPage.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
   await blockResponse;

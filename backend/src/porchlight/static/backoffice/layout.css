@@ -56,6 +56,13 @@ main {
   text-decoration: none;
 }
 
+.brand img {
+  flex: none;
+  padding: 4px;
+  border-radius: 12px;
+  background: var(--surface);
+}
+
 .brand small {
   display: block;
   color: var(--border);

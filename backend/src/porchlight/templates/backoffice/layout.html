@@ -15,7 +15,7 @@
     {% if moderator %}
       <aside class="sidebar">
         <a class="brand" href="/backoffice">
-          <img src="/static/logo.svg" alt="" width="36" height="36">
+          <img src="/static/logo.svg" alt="" width="40" height="40">
           <span>Porchlight<small>Back office</small></span>
         </a>
         <nav aria-label="Sections">

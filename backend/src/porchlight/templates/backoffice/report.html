@@ -48,6 +48,8 @@
       <form class="card" method="post" action="/backoffice/reports/{{ report.id }}" aria-labelledby="decision-title">
         <h2 id="decision-title">Decision</h2>
         {{ csrf_field() }}
+        {# Without a disabled default button, Enter on a suspension option would submit Dismiss. #}
+        <button disabled hidden></button>
         {% if report.status == "open" %}
           {{ reason_field() }}
           <div class="button-pair">
