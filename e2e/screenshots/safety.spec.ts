@@ -24,6 +24,7 @@ test('reporting, blocking and suspension', async ({ api, connectMember, loadSeed
   await captureScreenshot(page, 'safety-block-offer');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
 
+  await clickButton(page, 'Go back');
   await clickButton(page, 'My profile');
   await clickButton(page, 'Settings');
   await openSettingsPage(page, 'Recent senders');

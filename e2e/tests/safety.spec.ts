@@ -43,6 +43,7 @@ test('acceptance check 10: a blocked member leaves the lists and cannot send', a
   const blockResponse = annaPage.waitForResponse((response) => response.request().method() === 'PUT');
   await annaPage.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
   await blockResponse;
+  await clickButton(annaPage, 'Go back');
 
   for (const tabName of ['Inbox', 'Likes', 'Discover'] as const) {
     await openTab(annaPage, tabName);
@@ -82,6 +83,7 @@ test('a third report hides a profile until a moderator dismisses it', async ({
   await expect(backoffice.getByRole('button', { name: 'Continue' })).toBeVisible();
   const { items: mail } = await (await api.get('/dev/mail')).json();
   await backoffice.getByRole('textbox').fill(mail[0].code);
+  await backoffice.getByRole('button', { name: 'Continue' }).click();
   await expect(backoffice.getByRole('row', { name: /Ben Auto-hidden/ })).toBeVisible();
   await backoffice.getByRole('link', { name: 'Start reviewing' }).click();
   await expect(backoffice.getByText('<b>Stock</b> photo')).toBeVisible();
