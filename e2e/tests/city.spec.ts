@@ -90,10 +90,12 @@ test('the city recovers from a lost WebGL context', async ({ createMember, openA
 
 test('fifty avatars stay within the draw call budget', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember({ isUpgraded: true }));
-  for (let index = 0; index < 49; index += 1) {
-    const member = await createMember({ gender: index % 2 === 0 ? 'man' : 'woman', isUpgraded: true });
-    await joinCityBySocket(page, member, 'endless_city', { x: (index % 7) - 3, z: Math.floor(index / 7) - 5 });
-  }
+  await Promise.all(
+    Array.from({ length: 49 }, async (_, index) => {
+      const member = await createMember({ gender: index % 2 === 0 ? 'man' : 'woman', isUpgraded: true });
+      await joinCityBySocket(page, member, 'endless_city', { x: (index % 7) - 3, z: Math.floor(index / 7) - 5 });
+    }),
+  );
   const scene = await enterCity(page, 'Endless City');
   await expect(scene.locator('button.city-tag:not(.city-tag-kiosk)')).toHaveCount(49);
 

@@ -4,17 +4,19 @@ import { useEffect, useImperativeHandle } from 'react';
 
 import type { SceneHostProps } from '../services/services';
 
-let hostProps: SceneHostProps | null = null;
+type HostCallbacks = Pick<SceneHostProps, 'onMessage' | 'onTerminate'>;
+
+let hostProps: HostCallbacks | null = null;
 let commands: SceneCommand<SceneName>[] = [];
 
-export function FakeSceneHost(props: SceneHostProps): null {
-  useImperativeHandle(props.ref, () => ({ postMessage: (data) => void commands.push(JSON.parse(data)) }), []);
+export function FakeSceneHost({ ref, onMessage, onTerminate }: SceneHostProps): null {
+  useImperativeHandle(ref, () => ({ postMessage: (data) => void commands.push(JSON.parse(data)) }), []);
   useEffect(() => {
-    hostProps = props;
+    hostProps = { onMessage, onTerminate };
     return () => {
       hostProps = null;
     };
-  }, [props]);
+  }, [onMessage, onTerminate]);
   useEffect(
     () => () => {
       commands = [];
@@ -24,7 +26,7 @@ export function FakeSceneHost(props: SceneHostProps): null {
   return null;
 }
 
-function getHostProps(): SceneHostProps {
+function getHostProps(): HostCallbacks {
   if (hostProps === null) throw new Error('no SceneView is mounted');
   return hostProps;
 }
