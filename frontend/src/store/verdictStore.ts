@@ -44,6 +44,10 @@ const verdictOutbox = defineOutboxKind<VerdictChange>({
 });
 
 function changeVerdict(change: VerdictChange): void {
+  // A like that was undone offline must never arrive: it would notify the member, and could make a match.
+  for (const { id, payload } of verdictOutbox.getEntries()) {
+    if (payload.userId === change.userId && payload.verdict !== null) verdictOutbox.discard(id);
+  }
   verdictOutbox.enqueue(change);
   changeEmitter.emit(change);
 }

@@ -18,12 +18,12 @@ function describeHobby(hobby: Hobby): string {
   return hobby === 'bible_study' ? HOBBY_LABELS[hobby] : HOBBY_LABELS[hobby].toLowerCase();
 }
 
-/** Returns lines such as "Both conservative. Both Catholic." and "You share hiking and cooking.", or none. */
+/** Returns lines such as "Both conservative. Both Catholic." and "You both like hiking and cooking.", or none. */
 export function describeCommonTraits({ leaning, religion, hobbies }: CommonTraits): string[] {
   const beliefs = [
     leaning && describeLeaning(leaning),
     religion && (RELIGION_PHRASES[religion] ?? `Both ${RELIGION_LABELS[religion]}.`),
   ];
-  const hobbyLine = hobbies.length > 0 ? `You share ${formatList(hobbies.map(describeHobby))}.` : '';
+  const hobbyLine = hobbies.length > 0 ? `You both like ${formatList(hobbies.map(describeHobby))}.` : '';
   return [beliefs.filter(Boolean).join(' '), hobbyLine].filter(Boolean);
 }

@@ -45,17 +45,17 @@ export function ProfileBody({ profile, inCommon, photoOverlay, onPhotoIndexChang
         </NoteCard>
       )}
 
+      {secondPhotoKey !== undefined && (
+        <PhotoFrame tape="none" aspectRatio={1}>
+          <MemberPhoto photoKey={secondPhotoKey} style={StyleSheet.absoluteFill} />
+        </PhotoFrame>
+      )}
+
       {profile.bio !== '' && (
         <NoteCard style={styles.bioNote}>
           <AppText variant="overline">{`About ${profile.displayName}`}</AppText>
           <AppText variant="quote">{profile.bio}</AppText>
         </NoteCard>
-      )}
-
-      {secondPhotoKey !== undefined && (
-        <PhotoFrame tape="none" aspectRatio={1}>
-          <MemberPhoto photoKey={secondPhotoKey} style={StyleSheet.absoluteFill} />
-        </PhotoFrame>
       )}
 
       <ProfileFacts profile={profile} sharedHobbies={inCommon?.hobbies ?? []} />

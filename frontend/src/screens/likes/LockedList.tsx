@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getListProps } from '../../components/listProps';
 import type { CachedListResult } from '../../hooks/useCachedList';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { sizes, spacing } from '../../theme';
 import type { UpgradeFeature } from '../../utils/upgradeFeatures';
@@ -23,12 +23,10 @@ interface LockedListProps {
 /** What a free member sees in place of a list: placeholders, the count and the way to upgrade. */
 export function LockedList({ list, countSuffix, feature, children }: LockedListProps): ReactElement {
   const { requireUpgrade } = useUpgradeGate();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useTabBarInset();
 
   return (
-    <View
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) + sizes.tabBar + spacing.sm }]}
-    >
+    <View style={[styles.container, { paddingBottom }]}>
       <ScrollView refreshControl={getListProps(list).refreshControl} showsVerticalScrollIndicator={false}>
         <View aria-hidden>{children}</View>
       </ScrollView>

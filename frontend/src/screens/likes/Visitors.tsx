@@ -17,6 +17,7 @@ import { VisitorPlaceholders } from './VisitorPlaceholders';
 import { VisitorRow } from './VisitorRow';
 
 const SKELETON_ROW_COUNT = 6;
+const MAX_LOCKED_ROW_COUNT = 4;
 
 function isOnOtherDay(visit: ReceivedVisit, adjacentVisit: ReceivedVisit | undefined): boolean {
   return adjacentVisit === undefined || !isSameDay(visit.at, adjacentVisit.at);
@@ -59,7 +60,7 @@ export function Visitors(): ReactElement {
         />
       ) : (
         <LockedList list={list} countSuffix={visitCount === 1 ? 'profile visit' : 'profile visits'} feature="visitors">
-          <VisitorPlaceholders count={visitCount} isLocked />
+          <VisitorPlaceholders count={Math.min(visitCount, MAX_LOCKED_ROW_COUNT)} isLocked />
         </LockedList>
       )}
     </ListStateView>

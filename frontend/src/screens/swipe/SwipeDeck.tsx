@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { NoResultsState } from '../../components/filters/NoResultsState';
 import { IconButton } from '../../components/IconButton';
 import { ListStateView } from '../../components/ListStateView';
 import { Skeleton } from '../../components/Skeleton';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { getMemberId } from '../../store/memberLists';
 import { radii, sizes, spacing } from '../../theme';
 import { SwipeCard } from './SwipeCard';
@@ -14,9 +14,9 @@ import { useSwipeDeck } from './useSwipeDeck';
 
 export function SwipeDeck(): ReactElement {
   const { list, cards, canUndo, rateCandidate, undoSwipe } = useSwipeDeck();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useTabBarInset();
   const [topCandidate] = list.items;
-  const tableStyle = [styles.table, { paddingBottom: Math.max(insets.bottom, spacing.lg) + sizes.tabBar + spacing.md }];
+  const tableStyle = [styles.table, { paddingBottom }];
 
   // Without cards, a page that is still to come shows as the loading or error state and not as the end of the deck.
   const deckState = {

@@ -1,0 +1,94 @@
+import { getButton, getMemberCard, openFilters, openLikesSegment, startDrag } from '../support/discovery';
+import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/navigation';
+import { captureScreenshot } from '../support/screenshot';
+
+test('discovery as a free member', async ({ loadSeed, openApp }) => {
+  const page = await openApp((await loadSeed()).freeMember);
+  await expect(getMemberCard(page, 'Hannah')).toBeVisible();
+  await captureScreenshot(page, 'discover');
+  await getMemberCard(page, 'Hannah').hover();
+  await page.mouse.wheel(0, 560);
+  await captureScreenshot(page, 'discover-ad');
+  await page.mouse.wheel(0, -560);
+
+  await openFilters(page);
+  await captureScreenshot(page, 'filters-locked');
+  await getButton(page, 'Show members').click();
+
+  await getMemberCard(page, 'Hannah').click();
+  await expect(page.getByText('In common')).toBeVisible();
+  await captureScreenshot(page, 'profile-detail');
+  await getButton(page, 'Block').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'profile-detail-scrolled');
+  await getButton(page, 'More').click();
+  await captureScreenshot(page, 'profile-detail-menu');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Likes');
+  await expect(getMemberCard(page, 'Claire')).toBeVisible();
+  await captureScreenshot(page, 'likes-matches');
+  await openLikesSegment(page, 'Likes you');
+  await captureScreenshot(page, 'likes-you-locked');
+  await openLikesSegment(page, 'Visitors');
+  await expect(getButton(page, 'Upgrade to Gold')).toBeVisible();
+  await captureScreenshot(page, 'visitors-locked');
+
+  await openTab(page, 'Swipe');
+  await expect(getMemberCard(page, 'Caroline')).toBeVisible();
+  await captureScreenshot(page, 'swipe');
+  await startDrag(getMemberCard(page, 'Caroline'), 80);
+  await captureScreenshot(page, 'swipe-dragged');
+});
+
+test('discovery as an upgraded member', async ({ loadSeed, openApp }) => {
+  const page = await openApp((await loadSeed()).upgradedMember);
+  await openFilters(page);
+  await getButton(page, 'Religion').click();
+  await page.getByRole('checkbox', { name: 'Catholic' }).click();
+  await getButton(page, 'Show members').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'filters-advanced');
+  await getButton(page, 'Show members').click();
+
+  await openTab(page, 'Likes');
+  await openLikesSegment(page, 'Visitors');
+  await expect(getMemberCard(page, 'Wyatt')).toBeVisible();
+  await captureScreenshot(page, 'visitors');
+  await openLikesSegment(page, 'Likes you');
+  await captureScreenshot(page, 'likes-you');
+  await getMemberCard(page, 'Wyatt').click();
+  await expect(getButton(page, 'Like')).toBeVisible();
+  await captureScreenshot(page, 'profile-detail-likes-you');
+  await getButton(page, 'Like').click();
+  await expect(page.getByRole('heading', { name: 'Wyatt likes you too' })).toBeVisible();
+  await captureScreenshot(page, 'match-sheet');
+});
+
+test('discovery without content', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ geohash5: 'dn6m9' }));
+  await openFilters(page);
+  await page.getByRole('radio', { name: 'Under 50 km' }).click();
+  await page.route('**/discover/search', () => undefined);
+  await getButton(page, 'Show members').click();
+  await captureScreenshot(page, 'discover-loading');
+
+  await page.route('**/discover/search', (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreenshot(page, 'discover-error');
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await captureScreenshot(page, 'discover-empty');
+
+  await openTab(page, 'Swipe');
+  await captureScreenshot(page, 'swipe-empty');
+  await openTab(page, 'Likes');
+  await captureScreenshot(page, 'likes-matches-empty');
+  await openLikesSegment(page, 'Likes you');
+  await captureScreenshot(page, 'likes-you-empty');
+  await openLikesSegment(page, 'Visitors');
+  await captureScreenshot(page, 'visitors-empty');
+  await page.context().setOffline(true);
+  await captureScreenshot(page, 'visitors-empty-offline');
+});
