@@ -17,12 +17,14 @@ test('reporting, blocking and suspension', async ({ api, connectMember, loadSeed
   await openConversation(page, 'Vanessa');
   await clickButton(page, 'Conversation options');
   await page.getByRole('dialog').getByRole('button', { name: 'Report', exact: true }).click();
+  await captureScreenshot(page, 'safety-report-sheet-empty');
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await page.getByRole('textbox', { name: 'Tell us more' }).fill('Asked me to wire her money.');
   await captureScreenshot(page, 'safety-report-sheet');
   await clickButton(page, 'Submit report');
   await captureScreenshot(page, 'safety-block-offer');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await expect(page.getByText('You blocked Vanessa')).toBeVisible();
 
   await clickButton(page, 'Go back');
   await clickButton(page, 'My profile');

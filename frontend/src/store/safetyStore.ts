@@ -18,7 +18,7 @@ import { useConnectivityStore } from './connectivityStore';
 import { createMemberStore } from './memberStore';
 import { defineOutboxKind } from './outbox';
 
-const BLOCK_EXPLANATION =
+export const BLOCK_EXPLANATION =
   'You won’t see each other anywhere on Porchlight, and they won’t be told. You can unblock them in Settings.';
 
 export interface MemberReference {
@@ -41,11 +41,14 @@ export interface ReportDraft {
   note: string;
 }
 
-/** The draft outlives the sheet, so that reopening it for the same target restores what was typed. */
-export const useReportStore = createMemberStore<{ draft: ReportDraft | null; isSheetOpen: boolean }>({
-  draft: null,
-  isSheetOpen: false,
-});
+interface ReportState {
+  /** It outlives the sheet, so that reopening it for the same target restores what was typed. */
+  draft: ReportDraft | null;
+  isSheetOpen: boolean;
+  step: 'form' | 'blockOffer';
+}
+
+export const useReportStore = createMemberStore<ReportState>({ draft: null, isSheetOpen: false, step: 'form' });
 
 export const blockedMemberList = createCachedList<BlockedMember>({
   name: 'blockedMembers',
@@ -120,11 +123,11 @@ const reportOutbox = defineOutboxKind<{ target: ReportTarget; body: ReportCreate
       return;
     }
     const draft = { target, reason: body.reason, note: body.note ?? '' };
-    if (!useReportStore.getState().isSheetOpen) useReportStore.setState({ draft });
+    if (useReportStore.getState().draft?.target.targetId === target.targetId) useReportStore.setState({ draft });
     showToast('Your report wasn’t sent', {
       tone: 'error',
       detail: getErrorText(error),
-      onPress: () => useReportStore.setState({ draft, isSheetOpen: true }),
+      onPress: () => useReportStore.setState({ draft, isSheetOpen: true, step: 'form' }),
     });
   },
 });
@@ -136,16 +139,16 @@ function changeBlock({ userId, displayName }: MemberReference, isBlocked: boolea
   showToast(`You ${isBlocked ? 'blocked' : 'unblocked'} ${getMemberName(change)}`);
 }
 
-async function confirmBlock(member: MemberReference, title: string, cancelLabel?: string): Promise<boolean> {
-  const options = { title, body: BLOCK_EXPLANATION, confirmLabel: 'Block', cancelLabel, isDestructive: true };
-  const isConfirmed = await confirmAction(options);
+/** Asks for confirmation, then blocks `member`. Resolves to whether it did. */
+export async function requestBlock(member: MemberReference): Promise<boolean> {
+  const isConfirmed = await confirmAction({
+    title: `Block ${getMemberName(member)}?`,
+    body: BLOCK_EXPLANATION,
+    confirmLabel: 'Block',
+    isDestructive: true,
+  });
   if (isConfirmed) changeBlock(member, true);
   return isConfirmed;
-}
-
-/** Asks for confirmation, then blocks `member`. Resolves to whether it did. */
-export function requestBlock(member: MemberReference): Promise<boolean> {
-  return confirmBlock(member, `Block ${getMemberName(member)}?`);
 }
 
 export async function requestUnblock(member: MemberReference): Promise<void> {
@@ -163,6 +166,7 @@ export function openReportSheet(target: ReportTarget): void {
   useReportStore.setState({
     draft: isSameTarget ? { ...draft, target } : { target, reason: null, note: '' },
     isSheetOpen: true,
+    step: 'form',
   });
 }
 
@@ -175,14 +179,22 @@ export function updateReportDraft(changes: Partial<Omit<ReportDraft, 'target'>>)
 }
 
 /** Queues the report, thanks the reporter and offers to block the reported member. */
-export async function submitReport(target: ReportTarget, reason: ReportReason, note: string): Promise<void> {
-  useReportStore.setState({ draft: { target, reason: null, note: '' }, isSheetOpen: false });
+export function submitReport(target: ReportTarget, reason: ReportReason, note: string): void {
+  useReportStore.setState({
+    draft: { target, reason: null, note: '' },
+    isSheetOpen: !target.isBlocked,
+    step: target.isBlocked ? 'form' : 'blockOffer',
+  });
   reportOutbox.enqueue({ target, body: { targetType: target.targetType, targetId: target.targetId, reason, note } });
   const { isOnline } = useConnectivityStore.getState();
   showToast('Thank you for your report', {
     detail: isOnline ? 'Our moderators will take a look.' : 'We’ll send it when you’re back online.',
   });
-  if (!target.isBlocked) await confirmBlock(target, `Block ${getMemberName(target)} too?`, 'Not now');
+}
+
+export function acceptBlockOffer(member: MemberReference): void {
+  closeReportSheet();
+  changeBlock(member, true);
 }
 
 export function subscribeToSafetyEvents(): void {

@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 it('reports the last message of a deleted sender', async () => {
-  const requests = mockRoute('post', '/reports', () => ({ id: 'report', status: 'open' }));
+  const requests = mockRoute('post', '/reports', () => ({ id: 'report', status: 'open' as const }));
 
   await press(/^Report$/);
   await press('Harassment', 'radio');

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 function mockReportRoute() {
-  return mockRoute('post', '/reports', () => ({ id: 'report', status: 'open' }));
+  return mockRoute('post', '/reports', () => ({ id: 'report', status: 'open' as const }));
 }
 
 function typeNote(note: string): void {
@@ -47,7 +47,7 @@ it('offers to block the reported member', async () => {
   const blockRequests = mockRoute('put', '/blocks/{userId}', () => undefined);
   await submitReport();
 
-  await press('Block');
+  await press(/^Block$/);
 
   expect(blockRequests.map(({ path }) => path.userId)).toEqual(['vanessa']);
 });

@@ -22,6 +22,7 @@ import { useMe } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import { toOptions } from '../../utils/options';
 import { countCodePoints } from '../../utils/text';
+import { BlockOffer } from './BlockOffer';
 
 const REASON_OPTIONS = toOptions<ReportReason>({
   spam_scam: 'Spam or scam',
@@ -57,7 +58,7 @@ function ReportForm({ draft }: { draft: ReportDraft }): ReactElement {
     if (reason === null || isNoteTooLong) {
       setHasSubmitted(true);
     } else {
-      void submitReport(target, reason, note);
+      submitReport(target, reason, note);
     }
   }
 
@@ -94,10 +95,17 @@ function ReportForm({ draft }: { draft: ReportDraft }): ReactElement {
 }
 
 export function ReportSheet(): ReactElement | null {
-  const { draft, isSheetOpen } = useReportStore();
+  const { draft, isSheetOpen, step } = useReportStore();
   if (draft === null) return null;
   const { target } = draft;
 
+  if (step === 'blockOffer') {
+    return (
+      <Sheet isOpen={isSheetOpen} onClose={closeReportSheet} title={`Block ${getMemberName(target)} too?`}>
+        <BlockOffer member={target} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       isOpen={isSheetOpen}

@@ -22,7 +22,7 @@ it('learns of a reinstatement on return to the foreground', async () => {
   const me = await signIn({ status: 'suspended', suspensionReason: 'spam' });
   await renderScreen(SuspendedScreen);
   await runAndSettle(() => setIsAppActive(false));
-  mockRoute('get', '/me', () => ({ ...me, status: 'active', suspensionReason: null }));
+  mockRoute('get', '/me', () => ({ ...me, status: 'active' as const, suspensionReason: null }));
 
   await runAndSettle(() => setIsAppActive(true));
 

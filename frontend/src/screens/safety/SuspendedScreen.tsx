@@ -46,7 +46,7 @@ export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): 
     <Screen>
       <ScreenScrollView>
         <TitleHeader
-          overline="Your account"
+          overline="Porchlight"
           title="Your account is suspended"
           subtitle="Other members can’t see your profile or messages, and you can’t contact them."
         />
