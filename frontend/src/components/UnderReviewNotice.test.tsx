@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { createOwnProfile } from '../test-utils/factories';
 import { press } from '../test-utils/press';
-import { setUpTestApp, signIn } from '../test-utils/testApp';
+import { advanceTime, setUpTestApp, signIn } from '../test-utils/testApp';
 import { UnderReviewNotice } from './UnderReviewNotice';
 
 setUpTestApp();
@@ -22,6 +22,7 @@ it.each([
   await signIn({ profile: createOwnProfile(fields) });
 
   render(<UnderReviewNotice />);
+  await advanceTime();
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

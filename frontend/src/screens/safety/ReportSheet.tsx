@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ReportReason, ReportTargetType } from '../../api/generated/schema';
 import { Button } from '../../components/Button';
@@ -58,6 +58,7 @@ function ReportForm({ draft }: { draft: ReportDraft }): ReactElement {
     if (reason === null || isNoteTooLong) {
       setHasSubmitted(true);
     } else {
+      Keyboard.dismiss();
       submitReport(target, reason, note);
     }
   }
