@@ -23,6 +23,6 @@ export function Avatar({ photoKey, size = sizes.avatar, hasBorder = false, style
 }
 
 const styles = StyleSheet.create({
-  avatar: { borderRadius: radii.full },
+  avatar: { borderRadius: radii.full, backgroundColor: colors.surfaceInset },
   border: { borderWidth: borderWidths.thick, borderColor: colors.white },
 });
