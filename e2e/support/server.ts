@@ -30,6 +30,8 @@ export async function startServer(workerIndex: number, settings: Record<string, 
       env: {
         ...process.env,
         ...settings,
+        // Servers that share Redis would receive each other's events.
+        REDIS_URL: '',
         HOST: '127.0.0.1',
         APP_REDIRECT_URIS: JSON.stringify([WEB_URL]),
         PORT: String(port),
