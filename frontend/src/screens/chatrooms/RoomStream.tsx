@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,8 @@ import { getPagingProps } from '../../components/listProps';
 import { ListStateView } from '../../components/ListStateView';
 import { Skeleton } from '../../components/Skeleton';
 import { useCachedList } from '../../hooks/useCachedList';
+import type { InvertedListHandle } from '../../services/invertedList';
+import { getServices } from '../../services/services';
 import { roomMessageLists, roomMessageOutbox } from '../../store/chatroomStore';
 import type { OutboxEntry } from '../../store/outbox';
 import { useMe } from '../../store/sessionStore';
@@ -18,8 +19,6 @@ import { RoomMessageMenu } from './RoomMessageMenu';
 import { RoomMessageRow } from './RoomMessageRow';
 
 const SKELETON_WIDTHS = ['62%', '78%', '45%', '70%', '56%'] as const;
-/** Within this distance of the newest message, the list follows new ones. */
-const FOLLOW_THRESHOLD = 80;
 
 type Row = RoomChatMessage | OutboxEntry<{ body: string }>;
 
@@ -30,8 +29,9 @@ function isQueued(row: Row): row is OutboxEntry<{ body: string }> {
 /** The room's messages, newest at the bottom, followed by the member's queued ones. */
 export function RoomStream({ roomId }: { roomId: string }): ReactElement {
   const { userId } = useMe();
+  const { InvertedList } = getServices();
   const list = useCachedList(roomMessageLists.getList(roomId));
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useRef<InvertedListHandle>(null);
   const [menu, setMenu] = useState<{ message: RoomChatMessage; isOpen: boolean } | null>(null);
   const openMenu = useCallback((message: RoomChatMessage) => setMenu({ message, isOpen: true }), []);
 
@@ -43,10 +43,10 @@ export function RoomStream({ roomId }: { roomId: string }): ReactElement {
 
   const newestQueuedId = queuedEntries[0]?.id;
   useEffect(() => {
-    if (newestQueuedId !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    if (newestQueuedId !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestQueuedId]);
 
-  function renderRow({ item, index }: ListRenderItemInfo<Row>): ReactElement {
+  function renderRow({ item, index }: { item: Row; index: number }): ReactElement {
     if (isQueued(item)) return <QueuedMessageRow entry={item} />;
     const olderMessage = list.items[index - queuedEntries.length + 1];
     return (
@@ -76,14 +76,13 @@ export function RoomStream({ roomId }: { roomId: string }): ReactElement {
         }
         empty={<EmptyState art="inbox" title="It’s quiet in here" body="Be the first to say hello." />}
       >
-        <FlashList
+        <InvertedList
           ref={listRef}
-          inverted
           data={rows}
           keyExtractor={(row) => row.id}
           getItemType={(row) => (isQueued(row) ? 'queued' : 'stored')}
           renderItem={renderRow}
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_THRESHOLD }}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           {...getPagingProps(list)}
         />
