@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import type { Member } from './member';
+import { clickButton } from './profileForm';
+
+export const DAY_SECONDS = 86_400;
+export const PURCHASE_LABEL = 'Get 3 months for $59.99';
+
+export async function openUpgrade(page: Page): Promise<void> {
+  await clickButton(page, 'My profile');
+  await page.getByRole('button', { name: /^Porchlight Gold, / }).click();
+}
+
+export async function setPurchaseOutcome(page: Page, label: 'Is refused' | 'Succeeds'): Promise<void> {
+  await clickButton(page, 'Dev menu');
+  await page.getByRole('radio', { name: label }).click();
+  await clickButton(page, 'Close dev menu');
+}
+
+export async function applyStoreAction(member: Member, action: 'cancel' | 'fail_renewal' | 'expire'): Promise<void> {
+  await member.api.post('/dev/store/actions', { data: { action } });
+}
+
+/** Resolves once the app receives events, which is when it registers its push token. */
+export async function reloadAndWaitForSocket(page: Page): Promise<void> {
+  await Promise.all([page.waitForResponse('**/me/push-token'), page.reload()]);
+}

@@ -1,0 +1,29 @@
+import { openSettings } from '../support/account';
+import { reloadAndWaitForSocket } from '../support/billing';
+import { test } from '../support/chat';
+import { getButton, likeMember } from '../support/discovery';
+import { expect } from '../support/fixtures';
+
+test('banners and pushes obey Settings, and a tap opens the right screen', async ({
+  api,
+  createMember,
+  openApp,
+  sendMessages,
+}) => {
+  const [member, sender] = await Promise.all([createMember(), createMember({ displayName: 'Grace' })]);
+  const page = await openApp(member);
+  await reloadAndWaitForSocket(page);
+  await openSettings(page);
+  await getButton(page, 'Notifications').click();
+  await page.getByRole('switch', { name: 'Messages' }).click();
+  await expect(page.getByRole('switch', { name: 'Messages' })).not.toBeChecked();
+
+  await sendMessages(sender, member, ['Good evening']);
+  await likeMember(sender, member);
+  await page.getByText('Someone likes you.').click();
+
+  await expect(page.getByRole('tab', { name: 'Likes you, 1' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('tab', { name: 'Likes, 1 new' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Inbox, 1 new' })).toBeVisible();
+  expect((await (await api.get('/dev/pushes')).json()).items).toMatchObject([{ kind: 'like', actorId: null }]);
+});
