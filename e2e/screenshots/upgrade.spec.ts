@@ -28,6 +28,7 @@ test('Upgrade', async ({ createMember, openApp }) => {
   await captureScreenshot(page, 'upgrade-finishing', { isAnimated: true });
   await page.unroute('**/subscriptions');
   await expect(page.getByText('3 months of Gold')).toBeVisible();
+  await page.getByText('Welcome to Porchlight Gold.').click();
   await captureScreenshot(page, 'upgrade-active');
 
   await applyStoreAction(member, 'fail_renewal');
@@ -51,6 +52,8 @@ test('invisible browsing and notifications', async ({ createMember, openApp }) =
   await getButton(page, 'Notifications').click();
   await page.getByRole('switch', { name: 'Likes' }).click();
   const sender = await createMember({ displayName: 'Hannah' });
+  // A hidden member can be reached only by someone they have liked.
+  await member.api.put(`/likes/${sender.userId}`, { data: { verdict: 'hot' } });
   await sender.api.post('/gifts', { data: { clientId: randomUUID(), toId: member.userId, catalogCode: 'pie' } });
   await expect(page.getByText('Hannah sent you a gift.')).toBeVisible();
   await captureScreenshot(page, 'notifications-with-banner');

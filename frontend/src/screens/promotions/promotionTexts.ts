@@ -11,11 +11,13 @@ export const PROMOTIONS: Record<PromotionKind, { name: string; icon: IconName; e
   spotlight: { name: 'Spotlight', icon: 'sunny-outline', effect: 'First in Discover' },
 };
 
-/** Returns "30 minutes" or "24 hours". */
+/** Returns "30 minutes" or "24 hours", with a no-break space. */
 export function formatPromotionDuration(minuteCount: number): string {
-  return minuteCount < MINUTES_PER_HOUR
-    ? formatCount(minuteCount, 'minute')
-    : formatCount(minuteCount / MINUTES_PER_HOUR, 'hour');
+  const text =
+    minuteCount < MINUTES_PER_HOUR
+      ? formatCount(minuteCount, 'minute')
+      : formatCount(minuteCount / MINUTES_PER_HOUR, 'hour');
+  return text.replace(' ', '\u00A0');
 }
 
 /** Returns "24 min left" or "23 hr left". */

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { OwnSubscription } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
+import { SettingsCard } from '../../components/SettingsCard';
+import { SettingsRow } from '../../components/SettingsRow';
 import { spacing } from '../../theme';
 import { formatLongDate } from '../../utils/dates';
 import { PLANS } from '../../utils/plans';
@@ -23,15 +26,35 @@ function renderStatus({ plan, status, periodEnd }: OwnSubscription): ReactElemen
 }
 
 export function CurrentPlan({ subscription }: { subscription: OwnSubscription }): ReactElement {
+  const navigation = useNavigation();
   return (
     <View style={styles.section}>
       <AppText variant="overline" color="textMuted" role="heading">
         Your plan
       </AppText>
       {renderStatus(subscription)}
-      <AppText variant="small" color="textMuted">
-        Gold also includes a Boost every day. Start it from My profile.
-      </AppText>
+      <SettingsCard>
+        <SettingsRow
+          icon="heart-outline"
+          tone="upgrade"
+          label="Who likes you"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Likes', params: { segment: 'likesYou' } }, { pop: true })
+          }
+        />
+        <SettingsRow
+          icon="eye-off-outline"
+          tone="upgrade"
+          label="Invisible browsing"
+          onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
+        />
+        <SettingsRow
+          icon="flash-outline"
+          tone="upgrade"
+          label="Your daily Boost"
+          onPress={() => navigation.navigate('MyProfile', undefined, { pop: true })}
+        />
+      </SettingsCard>
     </View>
   );
 }

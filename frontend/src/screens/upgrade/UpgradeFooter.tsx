@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { SubscriptionStatus } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
@@ -12,13 +13,20 @@ import { formatPrice, PLANS } from '../../utils/plans';
 import { StoreLinks } from './StoreLinks';
 import type { BillingActions } from './useBillingActions';
 
+const MANAGE_LABELS: Record<SubscriptionStatus, string> = {
+  active: 'Manage or cancel',
+  grace: 'Update payment or cancel',
+  cancelled: 'Resume or change plan',
+  expired: 'Manage or cancel',
+};
+
 interface UpgradeFooterProps {
   selectedOffer: PlanOffer | undefined;
   actions: BillingActions;
 }
 
 export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): ReactElement {
-  const { isUpgraded } = useMe();
+  const { isUpgraded, subscription } = useMe();
   const isOnline = useIsOnline();
   const hasUnfinishedPurchase = useHasUnfinishedPurchase();
   const isDisabled = !isOnline || actions.activeAction !== null;
@@ -47,10 +55,10 @@ export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): R
     <ScreenFooter>
       <FieldError message={actions.errorText} />
       {!isUpgraded && selectedOffer && renderPurchase(selectedOffer)}
-      {isUpgraded && (
+      {isUpgraded && subscription && (
         <Button
-          label="Manage or cancel"
-          variant="secondary"
+          label={MANAGE_LABELS[subscription.status]}
+          variant={subscription.status === 'grace' ? 'primary' : 'secondary'}
           isBusy={actions.activeAction === 'manage'}
           isDisabled={isDisabled}
           onPress={actions.manage}

@@ -35,7 +35,7 @@ export function useBillingActions(): BillingActions {
 
   async function purchase(plan: Plan): Promise<void> {
     if ((await purchasePlan(plan)) === 'refused') {
-      setErrorText('That payment didn’t go through, and you weren’t charged. Check your payment method and try again.');
+      setErrorText('The payment was declined, so you weren’t charged. Try another payment method.');
     }
   }
 
