@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync, WebBrowserResultType, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 
+import type { Provider } from '../../api/generated/schema';
 import { getToken } from '../../store/sessionStore';
 import { handleSignInRedirect } from '../../store/signInStore';
 import { createDeferred } from '../../test-utils/createDeferred';
@@ -17,14 +18,11 @@ jest.mock('expo-web-browser', () => ({
   ...jest.requireActual<object>('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
 }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual<typeof import('node:crypto')>('node:crypto');
-  return {
-    ...jest.requireActual<object>('expo-crypto'),
-    getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
-    digestStringAsync: async (_: string, text: string) => crypto.createHash('sha256').update(text).digest('base64'),
-  };
-});
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  getRandomValues: (array: Uint8Array) => array.map(() => Math.random() * 256),
+  digestStringAsync: async (_algorithm: string, text: string) => `digest-of-${text}`,
+}));
 
 setUpTestApp();
 
@@ -34,10 +32,14 @@ const openBrowser = jest.mocked(openAuthSessionAsync);
 beforeEach(() => {
   jest.mocked(useLinkingURL).mockReturnValue(null);
   openBrowser.mockResolvedValue(DISMISSAL);
-  mockRoute('get', '/auth/providers', () => ({ providers: ['apple', 'google', 'email'] }));
+  mockProviders(['apple', 'google', 'email']);
   mockRoute('get', '/me', () => createMe());
   mockRoute('post', '/auth/sessions', () => ({ token: 'new-token', hasProfile: true }));
 });
+
+function mockProviders(providers: Provider[]): void {
+  mockRoute('get', '/auth/providers', () => ({ providers }));
+}
 
 function getOpenedUrls(): string[] {
   return openBrowser.mock.calls.map(([url]) => url);
@@ -54,7 +56,7 @@ function mockRedirect(query: string): void {
 }
 
 test('only the providers that the server offers are shown', async () => {
-  mockRoute('get', '/auth/providers', () => ({ providers: ['email'] }));
+  mockProviders(['email']);
 
   await renderScreen(WelcomeScreen);
 
@@ -160,7 +162,7 @@ test('a redirect that arrives as a link and from the browser is exchanged once',
 test('an unreachable server offers a retry', async () => {
   mockRoute('get', '/auth/providers', () => Promise.reject(createHttpError(503, 'service_unavailable')));
   await renderScreen(WelcomeScreen);
-  mockRoute('get', '/auth/providers', () => ({ providers: ['email'] }));
+  mockProviders(['email']);
 
   await press('Try again');
 

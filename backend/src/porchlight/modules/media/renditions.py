@@ -39,7 +39,7 @@ def create_renditions(data: bytes) -> Renditions:
     except _DECODING_ERRORS:
         message = f"file is not a complete image in one of the formats {', '.join(SUPPORTED_FORMATS)}"
         raise ApiError(422, ErrorCode.INVALID_IMAGE, message) from None
-    thumbnail = image.resize(get_reduced_size(image, MAX_THUMBNAIL_DIMENSION))
+    thumbnail = image.resize(get_reduced_size(image, MAX_THUMBNAIL_DIMENSION), reducing_gap=1)
     return Renditions(encode_jpeg(image), encode_jpeg(thumbnail), image.width, image.height)
 
 

@@ -9,6 +9,7 @@ from json import JSONDecodeError
 import httpx
 from authlib.integrations.httpx_client import AsyncOAuth2Client
 from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth1App, StarletteOAuth2App
+from authlib.oauth2.claims import ClaimsOption
 from cryptography.fernet import Fernet
 from joserfc import jwt
 from joserfc.jwk import ECKey
@@ -67,6 +68,7 @@ def create_apple_client_secret(settings: Settings, private_key: str) -> str:
 class OpenIdClient:
     def __init__(self, context: Context, provider: Provider, issuer: str, client_id: str, client_secret: str) -> None:
         self._provider = provider
+        self._client_id = client_id
         # Google's `iss` claim comes with or without the scheme.
         self._issuers = [issuer, issuer.split("://")[-1]] if provider is Provider.GOOGLE else [issuer]
         self._cipher = Fernet(base64.urlsafe_b64encode(derive_key(context.settings, "refresh_token")))
@@ -90,9 +92,9 @@ class OpenIdClient:
         return str(result["url"])
 
     async def fetch_identity(self, callback_url: str, code: str, nonce: str) -> VerifiedIdentity:
-        claims_options = {
+        claims_options: dict[str, ClaimsOption] = {
             "iss": {"essential": True, "values": self._issuers},
-            "aud": {"essential": True, "value": self._client.client_id},
+            "aud": {"essential": True, "value": self._client_id},
         }
         with convert_provider_errors():
             tokens = await self._client.fetch_access_token(callback_url, code=code)
@@ -112,7 +114,7 @@ class OpenIdClient:
         with convert_provider_errors():
             metadata = await self._client.load_server_metadata()
             async with AsyncOAuth2Client(
-                self._client.client_id,
+                self._client_id,
                 self._client.client_secret,
                 revocation_endpoint_auth_method="client_secret_post",
                 timeout=PROVIDER_TIMEOUT_SECONDS,
