@@ -38,7 +38,7 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
         isDisabled && styles.disabled,
       ]}
     >
-      <Image source={banner} contentPosition={bannerPosition} style={StyleSheet.absoluteFill} />
+      <Image source={banner} contentPosition={isLarge ? bannerPosition : 'left'} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={SHADE_COLORS} locations={[0.4, 1]} style={StyleSheet.absoluteFill} />
       {memberCount > 0 && <Pill label={countLabel} tone="dark" dotColor="accentOnDark" style={styles.count} />}
       <AppText variant={isLarge ? 'name' : 'nameSmall'} color="surface" style={!isLarge && styles.smallName}>
