@@ -78,6 +78,22 @@ async def test_third_member_cannot_mark_a_match_seen(viewer, member, create_memb
     assert get_error_code(await third_member.client.put(f"/matches/{match['id']}/seen")) == "not_found"
 
 
+async def test_blocked_member_cannot_tell_that_the_match_still_exists(viewer, member, create_block):
+    match = await create_match(member, viewer)
+
+    await create_block(member, viewer)
+
+    assert get_error_code(await viewer.client.put(f"/matches/{match['id']}/seen")) == "not_found"
+
+
+async def test_blocked_member_cannot_tell_a_block_from_a_deletion_by_withdrawing(viewer, member, create_block):
+    await create_match(member, viewer)
+
+    await create_block(member, viewer)
+
+    assert (await viewer.client.delete(f"/likes/{member.user_id}")).status_code == 204
+
+
 async def test_undo_cannot_end_a_match(viewer, member):
     await create_match(viewer, member)
 

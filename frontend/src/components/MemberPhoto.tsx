@@ -8,7 +8,7 @@ import { useIsPhotoHidden } from '../store/hiddenPhotoStore';
 import { colors, durationsMs, iconSizes } from '../theme';
 import { Icon, type IconName } from './Icon';
 
-interface MemberPhotoProps extends Pick<ImageProps, 'blurRadius' | 'contentFit' | 'priority'> {
+interface MemberPhotoProps extends Pick<ImageProps, 'blurRadius' | 'contentFit' | 'contentPosition' | 'priority'> {
   /** Null, or a photo that fails to load, shows a placeholder. */
   photoKey: string | null;
   size?: MediaSize;

@@ -9,7 +9,8 @@ import { Icon, type IconName } from '../components/Icon';
 import { borderWidths, colors, iconSizes, opacities, radii, shadows, sizes, spacing, withOpacity } from '../theme';
 import type { TabParamList } from './routes';
 
-const FADE_HEIGHT = 112;
+/** How far the fade reaches above the bar. More would dim a control that is pinned there. */
+const FADE_OVERHANG = 14;
 /** How far the bar reaches into the bottom safe area. */
 const SAFE_AREA_OVERLAP = 6;
 /** Five labels share the width of the smallest phone. */
@@ -59,14 +60,15 @@ function TabButton({ label, badgeCount, isSelected, onPress }: TabButtonProps): 
 
 /** Floats above the screens, which pad their content by `sizes.tabBarClearance`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const bottom = Math.max(insets.bottom - SAFE_AREA_OVERLAP, spacing.md);
   return (
     <>
       <LinearGradient
         colors={[withOpacity(colors.background, 0), colors.background]}
         locations={[0, 0.55]}
-        style={styles.fade}
+        style={[styles.fade, { height: bottom + sizes.tabBar + FADE_OVERHANG }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom - SAFE_AREA_OVERLAP, spacing.md) }]}>
+      <View role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
@@ -85,7 +87,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT, pointerEvents: 'none' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { isToday } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import type { MatchSummary } from '../../api/generated/schema';
@@ -13,12 +14,12 @@ import { ListStateView } from '../../components/ListStateView';
 import { useCachedList } from '../../hooks/useCachedList';
 import { matchList } from '../../store/matchStore';
 import { shadows } from '../../theme';
-import { formatDay } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 
 function MatchCell({ match, index }: { match: MatchSummary; index: number }): ReactElement {
   const navigation = useNavigation();
   const { profile, hasConversation, createdAt } = match;
-  const day = formatDay(createdAt).replace(/^(Today|Yesterday)$/, (word) => word.toLowerCase());
+  const day = isToday(createdAt) ? 'today' : formatShortDate(createdAt);
   const tape = { label: 'Say hello', rotationDegrees: index % GRID_COLUMN_COUNT === 0 ? -1 : 1 };
 
   return (

@@ -58,7 +58,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
               </AppText>
             </View>
             <View style={styles.line}>
-              <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.text}>
+              <AppText variant="small" color="textMuted" style={styles.text}>
                 {details.filter(Boolean).join(' · ')}
               </AppText>
               {likesYou && (
@@ -90,9 +90,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
   },
-  row: { minHeight: VISITOR_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: VISITOR_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   pressed: { opacity: opacities.pressed },
   heart: { position: 'absolute', right: -spacing.xs, bottom: -2 },
   text: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

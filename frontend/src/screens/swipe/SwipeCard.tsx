@@ -16,6 +16,8 @@ import { useCardMotion, type CardPosition } from './useCardMotion';
 import { VerdictStamp } from './VerdictStamp';
 
 const MAX_TAP_DISTANCE = 8;
+/** A short screen crops the photo, and faces tend to be in its upper part. */
+const FACE_POSITION = { top: '25%', left: '50%' } as const;
 
 interface SwipeCardProps {
   profile: ProfileCard;
@@ -54,7 +56,12 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
               </Animated.View>
             }
           >
-            <MemberPhoto photoKey={profile.photoKey} priority="high" style={StyleSheet.absoluteFill} />
+            <MemberPhoto
+              photoKey={profile.photoKey}
+              priority="high"
+              contentPosition={FACE_POSITION}
+              style={StyleSheet.absoluteFill}
+            />
             <VerdictStamp verdict="hot" offsetX={offsetX} />
             <VerdictStamp verdict="not" offsetX={offsetX} />
           </PhotoFrame>

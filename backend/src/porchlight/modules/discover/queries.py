@@ -82,7 +82,7 @@ def _limit_to_page(ranks: AnySelect) -> AnySelect:
 def _select_ranks(tier: SQLColumnExpression[int], parameter_names: frozenset[str], excludes_rated: bool) -> AnySelect:
     rank = (tier, Profile.last_active_at, Profile.user_id)
     is_eligible = and_(is_listed(_VIEWER_ID), _IS_UNRATED if excludes_rated else true())
-    statement = select(tier.label("tier"), Profile.last_active_at, Profile.user_id).where(
+    statement: AnySelect = select(tier.label("tier"), Profile.last_active_at, Profile.user_id).where(
         Profile.user_id != _VIEWER_ID,
         bindparam("viewer_gender", type_=Text) == any_(Profile.seeking),
         # `IS TRUE` keeps the subqueries as row filters. As joins they could lose the index order.

@@ -26,6 +26,7 @@ from porchlight.modules.members.account import Member
 from porchlight.modules.members.queries import lock_pair, lock_users
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.modules.notifications.events import notify_member
+from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.notifications import NotificationKind
 
 
@@ -66,7 +67,8 @@ async def withdraw_verdict(context: Context, viewer: Member, member_id: UUID, ma
     async with context.database.begin() as session:
         await lock_users(session, viewer.id, member_id)
         like = await session.get(Like, (viewer.id, member_id))
-        if like is None:
+        # A blocked pair gets the same answer as a missing member, whose likes are gone.
+        if like is None or not await session.scalar(select(is_unobstructed(viewer.id, member_id))):
             return
         actor, target = await lock_pair(session, viewer.id, member_id, context.now(), requires_visibility=False)
         match = await find_match(session, actor.id, target.id)
@@ -124,7 +126,7 @@ async def mark_match_seen(context: Context, viewer: Member, match_id: UUID) -> N
     is_user_a, is_user_b = Match.user_a == viewer.id, Match.user_b == viewer.id
     statement = (
         update(Match)
-        .where(Match.id == match_id, is_user_a | is_user_b)
+        .where(Match.id == match_id, is_user_a | is_user_b, is_unobstructed(Match.user_a, Match.user_b))
         .values(is_seen_by_a=Match.is_seen_by_a | is_user_a, is_seen_by_b=Match.is_seen_by_b | is_user_b)
     )
     async with context.database.begin() as session:
