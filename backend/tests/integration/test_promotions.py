@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import update
 
 from porchlight.models.profiles import Profile
-from tests.support.responses import get_error_code
+from tests.support.responses import get_error_code, get_user_ids
 
 
 @pytest.fixture
@@ -126,3 +126,15 @@ async def test_boost_takes_over_from_an_ended_spotlight(member, advance_clock, r
     await run_jobs()
 
     assert await get_tier(member) == 1
+
+
+async def test_discover_ranks_spotlight_then_boost_then_activity(member, create_member):
+    active_member, boosted_member, spotlight_member = [
+        await create_member(inactive_minutes=minute_count) for minute_count in (0, 2, 4)
+    ]
+    await start_promotion(boosted_member, "boost")
+    await start_promotion(spotlight_member, "spotlight")
+
+    response = await member.client.post("/discover/search")
+
+    assert get_user_ids(response) == [spotlight_member.user_id, boosted_member.user_id, active_member.user_id]

@@ -10,7 +10,7 @@ import ring from '../../assets/gifts/ring.webp';
 import rose from '../../assets/gifts/rose.webp';
 import sunflower from '../../assets/gifts/sunflower.webp';
 import teddyBear from '../../assets/gifts/teddy-bear.webp';
-import { giftCodeValues, type GiftCode } from '../api/generated/schema';
+import type { GiftCode } from '../api/generated/schema';
 
 export interface GiftDescription {
   name: string;
@@ -35,6 +35,5 @@ export const GIFTS: Record<GiftCode, GiftDescription> = {
 
 /** Returns undefined for a code that a newer version of the app has added. */
 export function findGift(code: string): GiftDescription | undefined {
-  const knownCode = giftCodeValues.find((candidate) => candidate === code);
-  return knownCode && GIFTS[knownCode];
+  return Object.entries(GIFTS).find(([giftCode]) => giftCode === code)?.[1];
 }
