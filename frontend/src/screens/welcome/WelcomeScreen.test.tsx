@@ -20,6 +20,7 @@ jest.mock('expo-web-browser', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: () => `uuid-${Math.random()}`,
   getRandomValues: (array: Uint8Array) => array.map(() => Math.random() * 256),
   digestStringAsync: async (_algorithm: string, text: string) => `digest-of-${text}`,
 }));
