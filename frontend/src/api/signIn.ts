@@ -3,7 +3,8 @@ import { request } from './client';
 import type { NewSession, Provider } from './generated/schema';
 
 export async function fetchProviders(): Promise<Provider[]> {
-  return (await request('get', '/auth/providers')).providers;
+  // Welcome asks while the previous session is still being cleared.
+  return (await request('get', '/auth/providers', { outlivesSession: true })).providers;
 }
 
 export function getAuthorizationEndpoint(provider: Provider): string {

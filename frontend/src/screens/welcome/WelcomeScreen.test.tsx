@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { useLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync, WebBrowserResultType, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 
-import type { Provider } from '../../api/generated/schema';
-import { getToken } from '../../store/sessionStore';
+import type { Provider, ProviderList } from '../../api/generated/schema';
+import { clearSession, getToken } from '../../store/sessionStore';
 import { handleSignInRedirect } from '../../store/signInStore';
 import { createDeferred } from '../../test-utils/createDeferred';
 import { createMe } from '../../test-utils/factories';
@@ -62,6 +62,17 @@ test('only the providers that the server offers are shown', async () => {
   await renderScreen(WelcomeScreen);
 
   expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Continue with email' })]);
+});
+
+test('the providers load while the previous session is cleared', async () => {
+  const response = createDeferred<ProviderList>();
+  mockRoute('get', '/auth/providers', () => response.promise);
+  await renderScreen(WelcomeScreen);
+
+  await runAndSettle(clearSession);
+  await runAndSettle(() => response.resolve({ providers: ['email'] }));
+
+  expect(screen.getByRole('button', { name: 'Continue with email' })).toBeEnabled();
 });
 
 test('a redirect with a code signs in', async () => {
