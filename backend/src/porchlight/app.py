@@ -14,7 +14,7 @@ from porchlight.core.errors import ErrorResponse
 from porchlight.core.logging import RequestLogMiddleware
 from porchlight.core.pages import STATIC_DIRECTORY
 from porchlight.core.response_headers import DefaultHeadersMiddleware
-from porchlight.jobs.scheduler import create_scheduler
+from porchlight.jobs.scheduler import create_scheduler, stop_scheduler
 from porchlight.modules.routers import list_routers
 from porchlight.policies.request_limits import MAX_JSON_BODY_BYTES
 from porchlight.websocket import endpoint, events
@@ -26,7 +26,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(context)
     scheduler.start()
     yield
-    scheduler.shutdown()
+    await stop_scheduler(context, scheduler)
     await context.adapters.broker.close()
     await context.database.engine.dispose()
 

@@ -5,6 +5,7 @@ import importlib
 import pkgutil
 import zlib
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, timedelta
 
@@ -16,6 +17,7 @@ from porchlight.core.context import Context
 
 # A running job holds one pooled connection for its lock and needs a second for its work.
 MAX_CONCURRENT_JOB_COUNT = 3
+STOP_TIMEOUT_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -48,3 +50,13 @@ def create_scheduler(context: Context) -> AsyncIOScheduler:
         seconds = job.interval.total_seconds()
         scheduler.add_job(run_exclusively, "interval", args=[context, job], name=job.name, seconds=seconds)
     return scheduler
+
+
+async def stop_scheduler(context: Context, scheduler: AsyncIOScheduler) -> None:
+    """Let the running jobs finish, so that none is cancelled between its commit and its events."""
+    scheduler.pause()
+    with suppress(TimeoutError):
+        async with asyncio.timeout(STOP_TIMEOUT_SECONDS):
+            for _ in range(MAX_CONCURRENT_JOB_COUNT):
+                await context.get_worker_state(create_job_slots).acquire()
+    scheduler.shutdown()

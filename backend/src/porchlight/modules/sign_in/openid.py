@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from json import JSONDecodeError
 
-import httpx
+import httpx2
 from authlib.integrations.httpx_client import AsyncOAuth2Client
 from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth1App, StarletteOAuth2App
 from authlib.oauth2.claims import ClaimsOption
@@ -42,7 +42,7 @@ class ProviderRefusalError(Exception):
 def convert_provider_errors() -> Iterator[None]:
     try:
         yield
-    except (httpx.HTTPError, JSONDecodeError) as error:
+    except (httpx2.HTTPError, JSONDecodeError) as error:
         raise ProviderUnavailableError from error
     except OAuthError as error:
         raise ProviderRefusalError from error
