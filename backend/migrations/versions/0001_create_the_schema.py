@@ -155,7 +155,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
     op.create_index(
-        "ix_users_suspended", "users", ["id"], unique=False, postgresql_where=sa.text("status = 'suspended'")
+        "ix_users_suspended", "users", ["id"], unique=False, postgresql_where=sa.text("suspension_reason IS NOT NULL")
     )
     op.create_table(
         "auth_sessions",
@@ -441,6 +441,7 @@ def upgrade() -> None:
                     "match",
                     "like",
                     "gift",
+                    "incoming_call",
                     "missed_call",
                     name="notificationkind",
                     native_enum=False,
@@ -1017,7 +1018,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("status = 'suspended'"))
+    op.drop_index("ix_users_suspended", table_name="users", postgresql_where=sa.text("suspension_reason IS NOT NULL"))
     op.drop_table("users")
     op.drop_table("token_revocations")
     op.drop_table("social_attempts")

@@ -17,6 +17,8 @@ from porchlight.core.database import Database
 from porchlight.jobs.scheduler import list_jobs
 from porchlight.models.blocks import Block
 from porchlight.models.profiles import Profile
+from porchlight.models.users import User, UserStatus
+from porchlight.policies.moderation import SuspensionReason
 from tests.support.backoffice import ModeratorClient
 from tests.support.members import MemberClient, create_client
 from tests.support.server import SharedServer
@@ -194,11 +196,30 @@ def executed_statements(context):
 
 
 @pytest.fixture
-def update_profile(context):
+def execute_statement(context):
+    async def execute(statement):
+        async with context.database.begin() as session:
+            await session.execute(statement)
+
+    return execute
+
+
+@pytest.fixture
+def update_profile(execute_statement):
     """A function that writes columns of a member's profile row."""
 
     async def write_columns(member, **values):
-        async with context.database.begin() as session:
-            await session.execute(update(Profile).where(Profile.user_id == UUID(member.user_id)).values(**values))
+        await execute_statement(update(Profile).where(Profile.user_id == UUID(member.user_id)).values(**values))
 
     return write_columns
+
+
+@pytest.fixture
+def mark_suspended(execute_statement):
+    """A function that suspends a member in the database and leaves their sessions valid."""
+
+    async def write_suspension(member):
+        values = {"status": UserStatus.SUSPENDED, "suspension_reason": SuspensionReason.SCAM}
+        await execute_statement(update(User).where(User.id == UUID(member.user_id)).values(values))
+
+    return write_suspension

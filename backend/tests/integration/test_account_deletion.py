@@ -2,10 +2,7 @@ import asyncio
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
-from porchlight.models.users import User, UserStatus
-from porchlight.policies.moderation import SuspensionReason
 from tests.support.calls import connect_call, get_latest_call
 from tests.support.city import join_city, send_bubble, wait_for_members
 from tests.support.images import create_upload
@@ -51,23 +48,14 @@ async def send_room_message_in_first_room(member):
     room_id = (await list_room_ids(member))[0]
     await join_room(member, room_id)
     await send_room_message(member, room_id)
-
-
-async def delete_account(member):
-    assert (await member.client.delete("/me")).status_code == 204
-
-
-async def suspend_member(context, member):
-    values = {"status": UserStatus.SUSPENDED, "suspension_reason": SuspensionReason.SCAM}
-    async with context.database.begin() as session:
-        await session.execute(update(User).where(User.id == member.user_id).values(values))
+    return room_id
 
 
 async def test_no_table_keeps_the_profile_photos_address_or_location(context, member, used_account):
     values = [ADDRESS, *PROFILE_VALUES.values(), *used_account]
     assert all([await find_tables_containing(context, value) for value in values])
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert {value: await find_tables_containing(context, value) for value in values} == {
         value: set() for value in values
@@ -75,7 +63,7 @@ async def test_no_table_keeps_the_profile_photos_address_or_location(context, me
 
 
 async def test_only_messages_still_refer_to_the_user(context, member, partner, used_account, shared_server):
-    await delete_account(member)
+    await member.delete_account()
     await partner.close()
     await shared_server.wait_until_idle()
 
@@ -86,7 +74,7 @@ async def test_only_messages_still_refer_to_the_user(context, member, partner, u
 async def test_report_snapshot_remains(context, member, partner):
     await create_report(partner, "profile", member.user_id)
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert await find_tables_containing(context, PROFILE_VALUES["bio"]) == {"reports"}
 
@@ -95,7 +83,7 @@ async def test_every_device_is_signed_out(member, sign_in):
     tablet = await sign_in("email", ADDRESS)
     socket = await tablet.connect()
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert await socket.wait_for_close_code() == 4401
     assert (await tablet.client.get("/me")).status_code == 401
@@ -104,26 +92,26 @@ async def test_every_device_is_signed_out(member, sign_in):
 async def test_partner_keeps_the_conversation_without_a_profile(member, partner):
     await member.send_message(partner, "Howdy")
 
-    await delete_account(member)
+    await member.delete_account()
 
     [conversation] = get_items(await partner.client.get("/conversations"))
     assert (conversation["profile"], conversation["lastMessage"]["body"]) == (None, "Howdy")
 
 
-async def test_open_app_of_a_partner_is_told(member, partner):
+async def test_partner_receives_the_updated_conversation(member, partner):
     await member.send_message(partner)
     socket = await partner.connect()
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert (await socket.receive("conversation.updated"))["conversation"]["profile"] is None
 
 
-async def test_open_app_of_a_match_is_told(member, partner):
+async def test_match_receives_the_removal_event(member, partner):
     await create_match(member, partner)
     socket = await partner.connect()
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert (await socket.receive("member.removed"))["userId"] == member.user_id
 
@@ -131,7 +119,7 @@ async def test_open_app_of_a_match_is_told(member, partner):
 async def test_call_ends(member, partner):
     await connect_call(member, partner)
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert (await get_latest_call(partner))["state"] == "ended"
 
@@ -141,7 +129,7 @@ async def test_member_leaves_their_room(member, partner):
     await join_room(member, room_id)
     await join_room(partner, room_id)
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert (await (await partner.get_socket()).receive("room.member_left"))["userId"] == member.user_id
 
@@ -151,7 +139,7 @@ async def test_member_leaves_the_city(member, partner):
     socket = await join_city(partner)
     await wait_for_members(socket, member)
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert await wait_for_members(socket) == []
 
@@ -160,7 +148,7 @@ async def test_conversation_is_deleted_with_its_second_member(context, member, p
     await create_match(member, partner)
     await member.send_message(partner, "Between the two of us")
 
-    await asyncio.gather(delete_account(member), delete_account(partner))
+    await asyncio.gather(member.delete_account(), partner.delete_account())
 
     assert await find_tables_containing(context, "Between the two of us") == set()
 
@@ -170,13 +158,13 @@ async def test_purchase_can_be_restored_on_another_account(create_member):
     receipt = await buy_plan(buyer)
     (await submit_receipt(buyer, receipt)).raise_for_status()
 
-    await delete_account(buyer)
+    await buyer.delete_account()
 
     assert (await submit_receipt(await create_member(), receipt)).is_success
 
 
 async def test_same_address_joins_again_as_a_new_user(member, sign_in):
-    await delete_account(member)
+    await member.delete_account()
 
     me = await (await sign_in("email", ADDRESS)).get_me()
 
@@ -185,16 +173,16 @@ async def test_same_address_joins_again_as_a_new_user(member, sign_in):
 
 
 @pytest.mark.parametrize("provider", ["email", "google", "apple"])
-async def test_joining_again_does_not_escape_a_suspension(context, member, sign_in, provider):
-    await suspend_member(context, member)
-    await delete_account(member)
+async def test_joining_again_does_not_escape_a_suspension(mark_suspended, member, sign_in, provider):
+    await mark_suspended(member)
+    await member.delete_account()
 
     assert (await (await sign_in(provider, ADDRESS)).get_me())["status"] == "suspended"
 
 
 async def test_joining_again_does_not_escape_an_open_report(context, member, partner, sign_in):
     report_id = await create_report(partner, "profile", member.user_id)
-    await delete_account(member)
+    await member.delete_account()
 
     new_user = await sign_in("email", ADDRESS)
 
@@ -205,7 +193,7 @@ async def test_apple_refresh_token_is_revoked_after_an_outage(sign_in, stand_ins
     provider = stand_ins.openid_provider
     user = await sign_in("apple", ADDRESS)
     provider.is_available = False
-    await delete_account(user)
+    await user.delete_account()
     await run_jobs()
     assert len(provider.active_refresh_tokens) == 1
 
@@ -213,3 +201,40 @@ async def test_apple_refresh_token_is_revoked_after_an_outage(sign_in, stand_ins
     await run_jobs()
 
     assert provider.active_refresh_tokens == set()
+
+
+async def test_deletion_does_not_restore_the_conversation_of_a_suspended_member(member, partner, mark_suspended):
+    await member.send_message(partner)
+    await mark_suspended(member)
+
+    await member.delete_account()
+
+    assert get_items(await partner.client.get("/conversations")) == []
+
+
+async def test_deletion_does_not_restore_the_room_messages_of_a_suspended_member(member, partner, mark_suspended):
+    room_id = await send_room_message_in_first_room(member)
+    await mark_suspended(member)
+
+    await member.delete_account()
+
+    assert get_items(await partner.client.get(f"/chatrooms/{room_id}/messages")) == []
+
+
+async def test_deletion_does_not_restore_the_conversation_to_a_blocked_member(member, partner, create_block):
+    await member.send_message(partner)
+    await create_block(member, partner)
+
+    await member.delete_account()
+
+    assert get_items(await partner.client.get("/conversations")) == []
+
+
+async def test_deletion_is_not_announced_to_a_blocked_member(member, partner, create_block):
+    await member.send_message(partner)
+    await create_block(member, partner)
+    socket = await partner.connect()
+
+    await member.delete_account()
+
+    assert await socket.drain("member.removed") == []

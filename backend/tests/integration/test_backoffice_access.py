@@ -135,3 +135,12 @@ async def test_bad_address_gives_an_error_page(moderator, path, expected_status)
 
     assert response.status_code == expected_status
     assert "Back to the queue" in response.text
+
+
+async def test_audit_log_omits_decisions_about_its_viewer(moderator, create_moderator):
+    other_moderator = await create_moderator()
+
+    await other_moderator.act_on(moderator.member, "hide", reason="Reported by Anna")
+
+    assert "Reported by Anna" in await other_moderator.get_text("/audit")
+    assert "Reported by Anna" not in await moderator.get_text("/audit")

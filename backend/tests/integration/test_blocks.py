@@ -17,17 +17,17 @@ async def other(create_member):
     return await create_member(display_name="Ben", is_upgraded=True)
 
 
-async def block(blocker, blocked):
+async def block_member(blocker, blocked):
     (await blocker.client.put(f"/blocks/{blocked.user_id}")).raise_for_status()
 
 
-async def unblock(blocker, blocked):
+async def unblock_member(blocker, blocked):
     (await blocker.client.delete(f"/blocks/{blocked.user_id}")).raise_for_status()
 
 
 async def test_blocked_member_cannot_send(blocker, other):
     await other.send_message(blocker)
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     result = await other.send_message(blocker)
 
@@ -37,7 +37,7 @@ async def test_blocked_member_cannot_send(blocker, other):
 async def test_block_removes_the_conversation_and_its_unread_count(blocker, other):
     await other.send_message(blocker)
 
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     inbox = (await blocker.client.get("/conversations")).json()
     assert (inbox["items"], inbox["totalUnreadCount"]) == ([], 0)
@@ -46,18 +46,18 @@ async def test_block_removes_the_conversation_and_its_unread_count(blocker, othe
 async def test_block_reaches_the_blockers_sockets(blocker, other):
     socket = await blocker.connect()
 
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     assert await socket.drain("member.removed") == [
         {"type": "member.removed", "userId": other.user_id, "scope": "everywhere"}
     ]
 
 
-async def test_blocked_member_is_not_told(blocker, other):
+async def test_blocked_member_is_not_notified(blocker, other):
     await other.send_message(blocker)
     socket = await other.get_socket()
 
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     assert await socket.drain("member.removed") == []
     assert await socket.drain("conversation.updated") == []
@@ -69,7 +69,7 @@ async def test_block_separates_the_pair_in_a_room(blocker, other):
     await join_room(blocker, room_id)
     await join_room(other, room_id)
 
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     [event] = await (await other.get_socket()).drain("room.member_left")
     assert event["userId"] == blocker.user_id
@@ -80,14 +80,14 @@ async def test_block_separates_the_pair_in_the_city(blocker, other):
     socket = await join_city(other)
     await wait_for_members(socket, blocker)
 
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     assert await wait_for_members(socket) == []
 
 
 async def test_repeated_block_is_listed_once_with_name_and_date_only(blocker, other):
-    await block(blocker, other)
-    await block(blocker, other)
+    await block_member(blocker, other)
+    await block_member(blocker, other)
 
     [item] = get_items(await blocker.client.get("/blocks"))
 
@@ -96,9 +96,9 @@ async def test_repeated_block_is_listed_once_with_name_and_date_only(blocker, ot
 
 
 async def test_member_can_block_someone_who_blocked_first(blocker, other):
-    await block(other, blocker)
-    await block(blocker, other)
-    await unblock(other, blocker)
+    await block_member(other, blocker)
+    await block_member(blocker, other)
+    await unblock_member(other, blocker)
 
     result = await other.send_message(blocker)
 
@@ -107,10 +107,10 @@ async def test_member_can_block_someone_who_blocked_first(blocker, other):
 
 async def test_unblock_restores_the_conversation(blocker, other):
     await other.send_message(blocker, "Before the block")
-    await block(blocker, other)
+    await block_member(blocker, other)
     socket = await blocker.connect()
 
-    await unblock(blocker, other)
+    await unblock_member(blocker, other)
 
     [event] = await socket.drain("conversation.updated")
     assert event["conversation"]["lastMessage"]["body"] == "Before the block"
@@ -118,9 +118,9 @@ async def test_unblock_restores_the_conversation(blocker, other):
 
 
 async def test_blocked_member_cannot_lift_the_block(blocker, other):
-    await block(blocker, other)
+    await block_member(blocker, other)
 
-    await unblock(other, blocker)
+    await unblock_member(other, blocker)
 
     assert len(get_items(await blocker.client.get("/blocks"))) == 1
 
@@ -133,7 +133,7 @@ async def test_blocking_oneself_or_an_unknown_id_is_refused(blocker):
 
 async def test_recent_senders_include_a_sender_who_blocked_the_viewer(blocker, other):
     message = await blocker.send_message(other)
-    await block(blocker, other)
+    await block_member(blocker, other)
 
     [item] = get_items(await other.client.get("/recent-senders"))
 
@@ -152,3 +152,14 @@ async def test_recent_senders_end_30_days_after_their_last_message(blocker, othe
     await blocker.send_message(other)
 
     assert get_items(await blocker.client.get("/recent-senders")) == []
+
+
+async def test_blocking_a_blocker_does_not_reveal_them_in_a_room(blocker, other):
+    room_id = (await list_room_ids(blocker))[0]
+    await block_member(blocker, other)
+    await join_room(blocker, room_id)
+    await join_room(other, room_id)
+
+    await block_member(other, blocker)
+
+    assert await (await other.get_socket()).drain("room.member_left") == []

@@ -240,3 +240,11 @@ async def test_contact_rings_when_callee_takes_contacts_only(caller, callee):
     await place_call(caller, callee)
 
     assert (await get_latest_call(callee))["state"] == "ringing"
+
+
+async def test_read_time_does_not_reveal_that_callee_takes_contacts_only(caller, callee):
+    await callee.client.put("/me/call-preferences", json={"isContactsOnly": True})
+
+    await send_event(caller, "call.end", callId=await place_call(caller, callee))
+
+    assert (await get_conversation(caller))["lastMessage"]["readAt"] is None

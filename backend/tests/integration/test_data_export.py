@@ -2,9 +2,6 @@ import io
 import json
 from zipfile import ZipFile
 
-from sqlalchemy import update
-
-from porchlight.models.users import User, UserStatus
 from tests.support.calls import place_call
 from tests.support.images import create_upload
 from tests.support.likes import create_match, rate_member, visit_member
@@ -72,9 +69,8 @@ async def test_user_without_a_profile_can_export(create_member):
     assert (await get_export(await create_member(has_profile=False)))["profile"] is None
 
 
-async def test_suspended_member_can_export(context, create_member):
+async def test_suspended_member_can_export(mark_suspended, create_member):
     member = await create_member()
-    async with context.database.begin() as session:
-        await session.execute(update(User).values(status=UserStatus.SUSPENDED))
+    await mark_suspended(member)
 
     assert (await get_export(member))["account"]["status"] == "suspended"

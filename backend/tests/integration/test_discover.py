@@ -1,11 +1,8 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from porchlight.core.pagination import PAGE_SIZE
-from porchlight.models.users import User, UserStatus
 from tests.support.likes import rate_member
 from tests.support.population import METRO_GEOHASH, insert_population
 from tests.support.responses import get_error_code, get_items, get_user_ids
@@ -90,15 +87,15 @@ async def test_viewer_is_excluded(create_member):
 
 
 @pytest.mark.parametrize("path", SEARCH_PATHS)
-async def test_invisible_members_are_excluded(context, viewer, create_member, create_block, update_profile, path):
+async def test_invisible_members_are_excluded(
+    mark_suspended, viewer, create_member, create_block, update_profile, path
+):
     visible_member = await create_member()
     await rate_member(await create_member(is_upgraded=True, hide_profile=True), viewer)
     await create_block(viewer, await create_member())
     await create_block(await create_member(), viewer)
     await update_profile(await create_member(), is_under_review=True)
-    suspended_id = UUID((await create_member()).user_id)
-    async with context.database.begin() as session:
-        await session.execute(update(User).where(User.id == suspended_id).values(status=UserStatus.SUSPENDED))
+    await mark_suspended(await create_member())
 
     assert get_user_ids(await viewer.client.post(path, json={})) == [visible_member.user_id]
 

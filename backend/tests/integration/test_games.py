@@ -1,10 +1,7 @@
-from uuid import UUID
-
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 
 from porchlight.models.games import GameRun
-from porchlight.models.users import User, UserStatus
 from tests.support.responses import get_error_code, get_items, get_user_ids
 
 
@@ -165,7 +162,7 @@ async def test_own_rank_is_given_beyond_the_listed_scores(create_member, play_ga
 
 
 async def test_hidden_blocked_and_suspended_members_take_no_row_or_rank(
-    create_member, create_block, play_game, context
+    create_member, create_block, play_game, mark_suspended
 ):
     viewer, blocker, suspended_member = [await create_member() for _ in range(3)]
     hidden_member = await create_member(is_upgraded=True, hide_profile=True)
@@ -173,9 +170,7 @@ async def test_hidden_blocked_and_suspended_members_take_no_row_or_rank(
         await play_game(member, 50)
     await play_game(viewer, 5)
     await create_block(blocker, viewer)
-    async with context.database.begin() as session:
-        statement = update(User).where(User.id == UUID(suspended_member.user_id))
-        await session.execute(statement.values(status=UserStatus.SUSPENDED))
+    await mark_suspended(suspended_member)
 
     response = await get_leaderboard(viewer)
 

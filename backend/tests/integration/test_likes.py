@@ -161,3 +161,23 @@ async def test_unreachable_members_cannot_be_liked(sender, recipient, create_mem
         response = await sender.client.put(f"/likes/{user_id}", json={"verdict": "hot"})
 
         assert get_error_code(response) == "not_found"
+
+
+async def test_like_that_is_withdrawn_during_a_block_stays_withdrawn(sender, recipient, create_block):
+    await rate_member(sender, recipient)
+    await create_block(recipient, sender)
+
+    await sender.client.delete(f"/likes/{recipient.user_id}")
+
+    await recipient.client.delete(f"/blocks/{sender.user_id}")
+    assert get_items(await recipient.client.get("/likes/received")) == []
+
+
+async def test_withdrawal_by_a_member_under_review_sends_no_event(sender, recipient, update_profile):
+    await update_profile(sender, is_under_review=True)
+    await rate_member(sender, recipient)
+    socket = await recipient.connect()
+
+    await sender.client.delete(f"/likes/{recipient.user_id}")
+
+    assert await socket.drain("like.withdrawn") == []

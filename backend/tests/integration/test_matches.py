@@ -159,3 +159,22 @@ async def test_block_hides_the_match_from_both(viewer, member, create_block):
 
     assert get_items(await viewer.client.get("/matches")) == []
     assert get_items(await member.client.get("/matches")) == []
+
+
+async def test_match_with_a_suspended_member_is_missing_for_either_side(viewer, member, mark_suspended):
+    match = await create_match(viewer, member)
+    suspended_member, active_member = sorted([viewer, member], key=lambda client: client.user_id)
+
+    await mark_suspended(suspended_member)
+
+    assert (await active_member.client.put(f"/matches/{match['id']}/seen")).status_code == 404
+
+
+async def test_match_that_is_ended_during_a_block_stays_ended(viewer, member, create_block):
+    match = await create_match(viewer, member)
+    await create_block(member, viewer)
+
+    await end_match(viewer, member, match)
+
+    await member.client.delete(f"/blocks/{viewer.user_id}")
+    assert get_items(await member.client.get("/matches")) == []

@@ -8,7 +8,6 @@ from sqlalchemy import update
 
 from porchlight.models.conversations import Message
 from porchlight.models.profiles import Profile
-from porchlight.models.users import User, UserStatus
 from porchlight.policies.media import MAX_UPLOAD_BYTES, UPLOAD_QUOTA
 from tests.support.images import create_upload, encode_image, upload_image
 from tests.support.responses import get_error_code
@@ -26,11 +25,6 @@ async def send_image(sender, recipient):
     key = await create_upload(sender)
     await sender.send_message(recipient, "", kind="image", mediaKey=key)
     return key
-
-
-async def execute_statement(context, statement):
-    async with context.database.begin() as session:
-        await session.execute(statement)
 
 
 async def test_user_without_a_profile_uploads_an_image(create_member):
@@ -126,18 +120,18 @@ async def test_photo_of_a_hidden_profile_looks_like_an_unknown_key(create_member
     assert (hidden_response.status_code, hidden_response.json()) == (404, unknown_response.json())
 
 
-async def test_hidden_photo_is_served_only_to_its_owner(context, create_member):
+async def test_hidden_photo_is_served_only_to_its_owner(execute_statement, create_member):
     owner, viewer = await create_member(photos=["man-01", "scene-01"]), await create_member()
     key = await get_photo_key(owner)
-    await execute_statement(context, update(Profile).values(hidden_photo_keys=[uuid4(), UUID(key)]))
+    await execute_statement(update(Profile).values(hidden_photo_keys=[uuid4(), UUID(key)]))
 
     assert [await get_media_status(member, key) for member in (owner, viewer)] == [200, 404]
 
 
-async def test_suspended_member_gets_only_their_own_photos(context, create_member):
+async def test_suspended_member_gets_only_their_own_photos(mark_suspended, create_member):
     viewer, other_member = await create_member(), await create_member()
     keys = [await get_photo_key(member) for member in (viewer, other_member)]
-    await execute_statement(context, update(User).where(User.id == viewer.user_id).values(status=UserStatus.SUSPENDED))
+    await mark_suspended(viewer)
 
     assert [await get_media_status(viewer, key) for key in keys] == [200, 404]
 
@@ -163,10 +157,10 @@ async def test_message_image_is_missing_after_a_block(create_member, create_bloc
     assert await get_media_status(recipient, key) == 404
 
 
-async def test_image_of_a_hidden_message_is_missing(context, create_member):
+async def test_image_of_a_hidden_message_is_missing(execute_statement, create_member):
     sender, recipient = await create_member(is_upgraded=True), await create_member()
     key = await send_image(sender, recipient)
-    await execute_statement(context, update(Message).values(is_hidden=True))
+    await execute_statement(update(Message).values(is_hidden=True))
 
     assert await get_media_status(recipient, key) == 404
 

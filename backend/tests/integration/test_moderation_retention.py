@@ -19,10 +19,6 @@ async def reporter(create_member):
     return await create_member()
 
 
-async def delete_account(member):
-    (await member.client.delete("/me")).raise_for_status()
-
-
 async def count_rows(context, model):
     async with context.database.read() as session:
         return await session.scalar(select(func.count()).select_from(model))
@@ -33,7 +29,7 @@ async def test_snapshot_and_its_image_outlive_the_account(moderator, offender, r
     expected_image = (await reporter.client.get(f"/media/{photo_key}")).content
     report_id = await create_report(reporter, "profile", offender.user_id)
 
-    await delete_account(offender)
+    await offender.delete_account()
 
     assert "Reported bio" in await moderator.get_text(f"/reports/{report_id}")
     assert (await moderator.get(f"/reports/{report_id}/images/{photo_key}")).content == expected_image
@@ -41,7 +37,7 @@ async def test_snapshot_and_its_image_outlive_the_account(moderator, offender, r
 
 async def test_deleted_sender_can_be_reported_and_blocked(moderator, offender, reporter):
     await offender.send_message(reporter, "Parting insult")
-    await delete_account(offender)
+    await offender.delete_account()
 
     [sender] = get_items(await reporter.client.get("/recent-senders"))
     report_id = await create_report(reporter, "message", sender["lastMessageId"])
@@ -83,7 +79,7 @@ async def test_open_report_keeps_an_image_that_an_erased_one_shared(
 
 async def test_rejoining_does_not_escape_a_suspension_decided_after_deletion(moderator, offender, reporter, sign_in):
     report_id = await create_report(reporter, "profile", offender.user_id)
-    await delete_account(offender)
+    await offender.delete_account()
     await moderator.decide(report_id, "suspend", suspension_reason="scam")
 
     me = await (await sign_in("email", ADDRESS)).get_me()
@@ -93,7 +89,7 @@ async def test_rejoining_does_not_escape_a_suspension_decided_after_deletion(mod
 
 async def test_open_report_follows_the_member_who_rejoins(moderator, offender, reporter, sign_in):
     report_id = await create_report(reporter, "profile", offender.user_id)
-    await delete_account(offender)
+    await offender.delete_account()
     rejoined = await sign_in("email", ADDRESS)
 
     await moderator.decide(report_id, "suspend", suspension_reason="spam")
@@ -105,7 +101,7 @@ async def test_identity_hash_is_erased_when_the_last_report_is_dismissed(
     context, moderator, offender, reporter, run_jobs
 ):
     report_id = await create_report(reporter, "profile", offender.user_id)
-    await delete_account(offender)
+    await offender.delete_account()
     await run_jobs()
     assert await count_rows(context, RetainedIdentity) == 1
 

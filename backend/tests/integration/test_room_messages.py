@@ -40,15 +40,6 @@ async def reader(create_member, room_id):
     return member
 
 
-@pytest.fixture
-def execute_statement(context):
-    async def execute(statement):
-        async with context.database.begin() as session:
-            await session.execute(statement)
-
-    return execute
-
-
 async def test_message_reaches_the_room_with_its_sender(sender, reader, room_id):
     await send_room_message(sender, room_id, "<b>Howdy</b> 🤠")
 
@@ -111,8 +102,8 @@ async def test_message_21_in_a_minute_is_refused_until_the_minute_has_passed(sen
     assert (await send_room_message(sender, room_id, "Again"))["body"] == "Again"
 
 
-async def test_member_under_review_cannot_write(sender, room_id, execute_statement):
-    await execute_statement(update(Profile).where(Profile.user_id == UUID(sender.user_id)).values(is_under_review=True))
+async def test_member_under_review_cannot_write(sender, room_id, update_profile):
+    await update_profile(sender, is_under_review=True)
 
     assert (await send_room_message(sender, room_id))["error"]["code"] == "profile_under_review"
 

@@ -202,3 +202,12 @@ async def test_payment_request_warns_only_its_recipient(sender, recipient):
 
     assert not sent_message["hasScamWarning"]
     assert (await socket.receive("message.new"))["message"]["hasScamWarning"]
+
+
+async def test_reused_client_id_does_not_distinguish_hidden_member_from_missing_one(sender, recipient, create_member):
+    hidden_member = await create_member(is_upgraded=True, hide_profile=True)
+    message = await sender.send_message(recipient)
+
+    result = await sender.send_message(hidden_member, clientId=message["clientId"])
+
+    assert result["error"]["code"] == "not_found"

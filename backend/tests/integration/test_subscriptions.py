@@ -92,6 +92,13 @@ async def test_receipt_of_another_member_is_refused(free_member, create_member):
     assert await get_entitlement(owner) == (True, "active")
 
 
+async def test_shorter_purchase_of_another_member_is_refused(subscriber, free_member):
+    receipt = await buy_plan(free_member, "d7")
+    await submit_receipt(free_member, receipt)
+
+    assert get_error_code(await submit_receipt(subscriber, receipt)) == "receipt_in_use"
+
+
 async def test_concurrent_submissions_of_one_receipt_upgrade_one_member(free_member, create_member):
     members = [free_member, await create_member(), await create_member()]
     receipt = await buy_plan(free_member)
@@ -297,6 +304,28 @@ async def test_fake_store_renews_after_a_restart(subscriber, stand_ins, context,
     await stand_ins.store.import_subscriptions(context.database)
     advance_clock(days=30)
 
+    await run_jobs()
+
+    assert await get_entitlement(subscriber) == (True, "active")
+
+
+async def test_purchase_that_fails_verification_does_not_stop_the_job(
+    create_member, stand_ins, advance_clock, run_jobs, monkeypatch
+):
+    failing_member, subscriber = await create_member(is_upgraded=True), await create_member(is_upgraded=True)
+    failing_tx_id = (await failing_member.client.get("/me/export")).json()["subscription"]["originalTxId"]
+    find_purchase = stand_ins.store.find_purchase
+
+    async def find_purchase_or_fail(source, original_tx_id):
+        if original_tx_id == failing_tx_id:
+            raise ValueError("malformed store response")
+        return await find_purchase(source, original_tx_id)
+
+    monkeypatch.setattr(stand_ins.store, "find_purchase", find_purchase_or_fail)
+    monkeypatch.setattr("porchlight.jobs.reverify_subscriptions.BATCH_SIZE", 1)
+    advance_clock(days=30)
+
+    await run_jobs()
     await run_jobs()
 
     assert await get_entitlement(subscriber) == (True, "active")

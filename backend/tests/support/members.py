@@ -42,6 +42,9 @@ class MemberClient:
     async def get_me(self):
         return (await self.client.get("/me")).raise_for_status().json()
 
+    async def delete_account(self):
+        assert (await self.client.delete("/me")).status_code == 204
+
     async def send_message(self, recipient, body="Hello", **fields):
         """Send a direct message and return its acknowledgement's `message`, or the `error` event."""
         socket = await self.get_socket()

@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 
 from porchlight.backoffice.pages import create_moderator_router, render_backoffice_page
 from porchlight.backoffice.paging import PageNumber, fetch_numbered_page
+from porchlight.backoffice.session import CurrentModerator
 from porchlight.core.context import AppContext
 from porchlight.models.moderation import AuditAction, AuditEntry
 from porchlight.models.profiles import Profile
@@ -38,8 +39,12 @@ class AuditFilters(BaseModel):
 
 
 @router.get("/audit")
-async def show_audit_log(context: AppContext, request: Request, filters: Annotated[AuditFilters, Query()]) -> Response:
-    statement = SELECT_AUDIT_ROWS
+async def show_audit_log(
+    context: AppContext, request: Request, moderator: CurrentModerator, filters: Annotated[AuditFilters, Query()]
+) -> Response:
+    """Decisions about the moderator's own account are omitted, because their reasons can name a reporter."""
+    is_role_change = AuditEntry.action.in_([AuditAction.GRANT_ROLE, AuditAction.REVOKE_ROLE])
+    statement = SELECT_AUDIT_ROWS.where(AuditEntry.member_id.is_distinct_from(moderator.id) | is_role_change)
     if filters.action:
         statement = statement.where(AuditEntry.action == filters.action)
     if filters.member_id:

@@ -1,10 +1,9 @@
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from porchlight.core.context import Context
-from porchlight.core.receipts import StoreUnavailableError
 from porchlight.models.subscriptions import Subscription
 from porchlight.modules.subscriptions.service import reverify_subscription
 
@@ -22,6 +21,13 @@ async def run_job(context: Context) -> None:
     for subscription in subscriptions:
         try:
             await reverify_subscription(context, subscription)
-        except StoreUnavailableError:
-            # The row stays due, so the next run asks again.
-            logger.warning("store_unavailable", source=subscription.source)
+        except Exception as exception:
+            logger.warning("subscription_verification_failed", source=subscription.source, exc_info=exception)
+            await requeue_subscription(context, subscription)
+
+
+async def requeue_subscription(context: Context, subscription: Subscription) -> None:
+    """Keep `subscription` due, behind the other due rows, so that rows which always fail cannot fill every batch."""
+    statement = update(Subscription).where(Subscription.user_id == subscription.user_id)
+    async with context.database.begin() as session:
+        await session.execute(statement.values(next_verification_at=context.now()))

@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 
 from porchlight.core.context import Context
 from porchlight.models.sign_in import TokenRevocation
-from porchlight.modules.sign_in.openid import ProviderUnavailableError, get_openid_client
+from porchlight.modules.sign_in.openid import ProviderRefusalError, ProviderUnavailableError, get_openid_client
 
 INTERVAL = timedelta(minutes=1)
 
@@ -24,7 +24,7 @@ async def run_job(context: Context) -> None:
             continue
         try:
             await client.revoke_refresh_token(revocation.encrypted_refresh_token)
-        except ProviderUnavailableError as error:
+        except (ProviderUnavailableError, ProviderRefusalError) as error:
             logger.warning("token_revocation_postponed", provider=revocation.provider, exc_info=error.__cause__)
             continue
         except InvalidToken:

@@ -18,7 +18,7 @@ class User(Base):
     """An account. Deletion keeps the row, without `auth_subject`, because messages refer to it."""
 
     __tablename__ = "users"
-    __table_args__ = (Index("ix_users_suspended", "id", postgresql_where=text("status = 'suspended'")),)
+    __table_args__ = (Index("ix_users_suspended", "id", postgresql_where=text("suspension_reason IS NOT NULL")),)
 
     id: Mapped[PrimaryId]
     auth_subject: Mapped[str | None] = mapped_column(unique=True)

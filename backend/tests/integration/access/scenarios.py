@@ -84,7 +84,9 @@ async def give_gift(pair):
 
 async def withdraw_like(pair):
     match = await create_match(pair.caller, pair.target)
-    return await pair.is_accepted("DELETE", f"/likes/{pair.target.user_id}?matchId={match['id']}")
+    socket = await pair.target.get_socket()
+    assert await pair.is_accepted("DELETE", f"/likes/{pair.target.user_id}?matchId={match['id']}")
+    return await socket.drain("match.removed") != []
 
 
 async def mark_match_seen(pair):

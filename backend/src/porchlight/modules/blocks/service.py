@@ -18,6 +18,7 @@ from porchlight.modules.conversations.inbox_queries import find_summary
 from porchlight.modules.conversations.schemas import ConversationUpdatedEvent
 from porchlight.modules.members.account import Member, require_active
 from porchlight.modules.members.queries import get_account, lock_users
+from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.moderation import RECENT_SENDER_WINDOW
 
 
@@ -28,9 +29,10 @@ async def block_member(context: Context, viewer: Member, member_id: UUID) -> Non
         require_active(await get_account(session, viewer.id, now))
         if member_id == viewer.id or await session.get(User, member_id) is None:
             raise NotFoundError("member")
+        was_reachable = bool(await session.scalar(select(is_unobstructed(viewer.id, member_id))))
         statement = insert(Block).values(blocker_id=viewer.id, blocked_id=member_id, created_at=now)
         await session.execute(statement.on_conflict_do_nothing())
-    await publish_block(context, viewer.id, member_id)
+    await publish_block(context, viewer.id, member_id, was_reachable=was_reachable)
 
 
 async def unblock_member(context: Context, viewer: Member, member_id: UUID) -> None:

@@ -66,6 +66,8 @@ async def find_sent_message(
         return None
     conversation = await session.get_one(Conversation, message.conversation_id)
     if recipient_id not in conversation.member_ids:
+        # A recipient who is not visible must give the same error as a missing one.
+        await get_visible_profile(session, sender_id, recipient_id)
         raise ApiError(409, ErrorCode.CONFLICT, f"clientId={client_id} was used for another recipient")
     return message
 

@@ -7,11 +7,13 @@ from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.schemas import ChatMessage, ConversationSummary
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.policies.messaging import is_payment_request
+from porchlight.policies.messaging import MessageKind, is_payment_request
 
 
 def build_chat_message(message: Message, viewer: Member) -> ChatMessage:
     is_own = message.sender_id == viewer.id
+    # A silenced call is stored as read, so its read time would reveal the callee's setting.
+    has_receipt = viewer.is_upgraded and message.kind is not MessageKind.CALL
     body = "" if message.is_hidden else message.body
     return ChatMessage(
         id=message.id,
@@ -25,7 +27,7 @@ def build_chat_message(message: Message, viewer: Member) -> ChatMessage:
         media_width=message.media_width,
         media_height=message.media_height,
         sent_at=message.sent_at,
-        read_at=None if is_own and not viewer.is_upgraded else message.read_at,
+        read_at=None if is_own and not has_receipt else message.read_at,
         is_hidden=message.is_hidden,
         has_scam_warning=not is_own and is_payment_request(body),
     )

@@ -11,17 +11,22 @@ from porchlight.modules.visibility.queries import is_visible_contact
 from porchlight.policies.notifications import NotificationKind
 
 
-async def publish_like(context: Context, sender: Member, recipient: Member) -> None:
+async def _is_like_visible(context: Context, sender: Member, recipient: Member) -> bool:
     async with context.database.read() as session:
-        if not await session.scalar(select(is_visible_contact(recipient.id, sender.id))):
-            return
+        return bool(await session.scalar(select(is_visible_contact(recipient.id, sender.id))))
+
+
+async def publish_like(context: Context, sender: Member, recipient: Member) -> None:
+    if not await _is_like_visible(context, sender, recipient):
+        return
     card = build_profile_card(sender.profile, recipient.profile.geohash5, context.now())
     await context.publish_to_member(recipient.id, LikeReceivedEvent(profile=card if recipient.is_upgraded else None))
     await notify_member(context, NotificationKind.LIKE, recipient_id=recipient.id, actor_id=sender.id)
 
 
-async def publish_withdrawal(context: Context, recipient: Member) -> None:
-    await context.publish_to_member(recipient.id, LikeWithdrawnEvent())
+async def publish_withdrawal(context: Context, sender: Member, recipient: Member) -> None:
+    if await _is_like_visible(context, sender, recipient):
+        await context.publish_to_member(recipient.id, LikeWithdrawnEvent())
 
 
 async def publish_match(context: Context, first_member: Member, second_member: Member) -> None:

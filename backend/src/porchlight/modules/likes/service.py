@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import case, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
@@ -22,8 +22,8 @@ from porchlight.modules.likes.queries import (
     is_pending_like,
 )
 from porchlight.modules.likes.schemas import MatchPage, ReceivedLike, ReceivedLikePage, VerdictResult
-from porchlight.modules.members.account import Member
-from porchlight.modules.members.queries import lock_pair, lock_users
+from porchlight.modules.members.account import Member, require_member
+from porchlight.modules.members.queries import get_account, lock_pair, lock_users
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.modules.notifications.events import notify_member
 from porchlight.modules.visibility.queries import is_unobstructed
@@ -52,7 +52,7 @@ async def save_verdict(context: Context, viewer: Member, member_id: UUID, verdic
     elif verdict is Verdict.HOT:
         await publish_like(context, actor, target)
     elif previous_verdict is Verdict.HOT:
-        await publish_withdrawal(context, target)
+        await publish_withdrawal(context, actor, target)
     return VerdictResult(match=match)
 
 
@@ -67,12 +67,14 @@ async def withdraw_verdict(context: Context, viewer: Member, member_id: UUID, ma
     async with context.database.begin() as session:
         await lock_users(session, viewer.id, member_id)
         like = await session.get(Like, (viewer.id, member_id))
-        # A blocked pair gets the same answer as a missing member, whose likes are gone.
-        if like is None or not await session.scalar(select(is_unobstructed(viewer.id, member_id))):
+        if like is None:
             return
-        actor, target = await lock_pair(session, viewer.id, member_id, context.now(), requires_visibility=False)
-        match = await find_match(session, actor.id, target.id)
+        # Across a block the response is that for a missing member, and no event is sent.
+        is_reachable = await session.scalar(select(is_unobstructed(viewer.id, member_id)))
+        match = await find_match(session, viewer.id, member_id)
         if match is not None and match.id != match_id:
+            if not is_reachable:
+                return
             raise ApiError(409, ErrorCode.ALREADY_MATCHED, f"matchId={match_id} is not the pair's current match")
         was_hot = like.verdict is Verdict.HOT
         if match_id is None:
@@ -81,12 +83,15 @@ async def withdraw_verdict(context: Context, viewer: Member, member_id: UUID, ma
             like.verdict = Verdict.NOT
         if match is not None:
             await session.delete(match)
-            await set_read_only(session, actor.id, target.id, True)
+            await set_read_only(session, viewer.id, member_id, True)
+        if not is_reachable:
+            return
+        target = require_member(await get_account(session, member_id, context.now()))
     if match is not None:
         await publish_unmatch(context, match)
-        await publish_conversation_update(context, actor, target)
+        await publish_conversation_update(context, viewer, target)
     elif was_hot:
-        await publish_withdrawal(context, target)
+        await publish_withdrawal(context, viewer, target)
 
 
 async def list_received_likes(context: Context, viewer: Member, cursor: str | None) -> ReceivedLikePage:
@@ -124,9 +129,10 @@ async def list_matches(context: Context, viewer: Member, is_unseen: bool, cursor
 
 async def mark_match_seen(context: Context, viewer: Member, match_id: UUID) -> None:
     is_user_a, is_user_b = Match.user_a == viewer.id, Match.user_b == viewer.id
+    other_id = case((is_user_a, Match.user_b), else_=Match.user_a)
     statement = (
         update(Match)
-        .where(Match.id == match_id, is_user_a | is_user_b, is_unobstructed(Match.user_a, Match.user_b))
+        .where(Match.id == match_id, is_user_a | is_user_b, is_unobstructed(viewer.id, other_id))
         .values(is_seen_by_a=Match.is_seen_by_a | is_user_a, is_seen_by_b=Match.is_seen_by_b | is_user_b)
     )
     async with context.database.begin() as session:

@@ -24,12 +24,12 @@ from porchlight.models.sign_in import AuthorizationCode, EmailCode, Identity, To
 from porchlight.models.subscriptions import Subscription
 from porchlight.models.users import AuthSession, User, UserStatus
 from porchlight.models.visits import Visit
+from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.sign_in import Provider
 
 # A row is deleted when one of these columns holds the user's id. Push tokens cascade from their sessions.
 DELETED_REFERENCES = (
     AuthSession.user_id,
-    Block.blocker_id,
     CallLog.callee_id,
     CallLog.caller_id,
     CallPreference.user_id,
@@ -60,10 +60,11 @@ RETAINED_REFERENCES = (
     Participant.other_id,
     Participant.user_id,
     RoomMessage.sender_id,
-    # Deletion does not shield an abuser.
+    # Deletion neither shields an abuser nor lifts a block.
     AuditEntry.member_id,
     AuditEntry.moderator_id,
     Block.blocked_id,
+    Block.blocker_id,
     Report.reported_id,
     Report.reporter_id,
     RetainedIdentity.user_id,
@@ -92,12 +93,13 @@ async def delete_pending_sign_ins(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def list_contact_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
-    """Return the members who have a conversation or a match with `user_id`."""
-    statement = union(
+    """Return the members who can see a conversation or a match with `user_id`."""
+    contacts = union(
         select(Participant.other_id).where(Participant.user_id == user_id),
         select(Match.user_b).where(Match.user_a == user_id),
         select(Match.user_a).where(Match.user_b == user_id),
-    )
+    ).subquery()
+    statement = select(contacts.c.other_id).where(is_unobstructed(contacts.c.other_id, user_id))
     return (await session.scalars(statement)).all()
 
 

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,6 +31,15 @@ def update_subscription(subscription: Subscription, purchase: Purchase | None, n
         _set_term(subscription, get_term(purchase, get_recorded_term(subscription), now), now)
 
 
+def _create_in_use_error() -> ApiError:
+    return ApiError(409, ErrorCode.RECEIPT_IN_USE, "originalTxId of the receipt belongs to another member")
+
+
+async def check_purchase_unclaimed(session: AsyncSession, purchase: Purchase) -> None:
+    if await session.scalar(select(exists().where(Subscription.original_tx_id == purchase.original_tx_id))):
+        raise _create_in_use_error()
+
+
 async def claim_purchase(session: AsyncSession, user_id: UUID, purchase: Purchase, now: datetime) -> None:
     """Make `purchase` the subscription of `user_id`, unless it belongs to another member."""
     subscription = await session.get(Subscription, user_id) or Subscription(user_id=user_id)
@@ -41,4 +51,4 @@ async def claim_purchase(session: AsyncSession, user_id: UUID, purchase: Purchas
     try:
         await session.flush()
     except IntegrityError:
-        raise ApiError(409, ErrorCode.RECEIPT_IN_USE, "originalTxId of the receipt belongs to another member") from None
+        raise _create_in_use_error() from None

@@ -11,7 +11,12 @@ from porchlight.modules.me.schemas import Me
 from porchlight.modules.members.account import Account, require_active
 from porchlight.modules.members.queries import get_account, lock_account
 from porchlight.modules.members.schemas import MeUpdatedEvent
-from porchlight.modules.subscriptions.queries import claim_purchase, get_recorded_term, update_subscription
+from porchlight.modules.subscriptions.queries import (
+    check_purchase_unclaimed,
+    claim_purchase,
+    get_recorded_term,
+    update_subscription,
+)
 from porchlight.policies.entitlement import SubscriptionStatus
 from porchlight.policies.subscriptions import VERIFICATION_QUOTA, Purchase, get_term
 
@@ -50,6 +55,8 @@ async def _record_purchase(session: AsyncSession, account: Account, purchase: Pu
     # Of two purchases from different store accounts, the one that lasts longer counts.
     if subscription is None or term.period_end > subscription.period_end:
         await claim_purchase(session, account.id, purchase, now)
+    else:
+        await check_purchase_unclaimed(session, purchase)
 
 
 async def refresh_subscription(context: Context, viewer: Account) -> Me:

@@ -9,7 +9,7 @@ The three `is_...` conditions apply to a statement that selects from `Profile`. 
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, literal_column, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -34,8 +34,8 @@ _visit = aliased(Visit)
 
 def is_unobstructed(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
     """Neither has blocked the other, and the member is not suspended. Unlike the rest, it admits a deleted member."""
-    # The status is a literal so that a prepared statement can use the partial index `ix_users_suspended`.
-    is_suspended = _user.status == literal_column("'suspended'")
+    # Unlike the status, the reason outlasts the deletion of the account.
+    is_suspended = _user.suspension_reason.is_not(None)
     return and_(
         ~exists().where(_block.blocker_id == viewer_id, _block.blocked_id == member_id).correlate_except(_block),
         ~exists().where(_block.blocker_id == member_id, _block.blocked_id == viewer_id).correlate_except(_block),
