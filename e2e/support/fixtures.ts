@@ -12,8 +12,11 @@ interface TestFixtures {
   createMember(fields?: MemberFields): Promise<Member>;
   /** Loads the dev seed and returns its test logins. Call it before creating any other member. */
   loadSeed(): Promise<{ freeMember: Member; upgradedMember: Member; moderator: Member }>;
-  /** Opens the app on a device of its own, signed in as `member` if one is given. A reload restarts the app. */
-  openApp(member?: Member): Promise<Page>;
+  /**
+   * Opens the app on a device of its own, signed in as `member` if one is given. A reload restarts the app.
+   * `preparePage` runs before the first load.
+   */
+  openApp(member?: Member, preparePage?: (page: Page) => Promise<unknown>): Promise<Page>;
   advanceClock(seconds: number): Promise<void>;
   connectMember(credentials: Credentials): Promise<Member>;
 }
@@ -84,7 +87,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   openApp: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
-    await use(async (member) => {
+    await use(async (member, preparePage) => {
       const origins = [{ origin: WEB_URL, localStorage: [{ name: 'apiUrl', value: server.url }] }];
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       contexts.push(context);
@@ -102,6 +105,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
           { origin: WEB_URL, token: member.token },
         );
       }
+      await preparePage?.(page);
       await page.goto('/');
       return page;
     });
