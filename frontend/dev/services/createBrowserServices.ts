@@ -41,6 +41,7 @@ export function createBrowserServices(): Services {
     createUploadBody,
     // A browser holds picked photos in memory only.
     deletePhotoFiles: () => undefined,
+    outboxFiles: { saveFile: (uri) => uri, getFileUri: (fileId) => fileId, deleteFile: () => undefined },
     openSettings: async () => showToast('On a phone, this opens Settings.', { tone: 'info' }),
     reportError: (error) => console.error(error),
     fileSharing: browserFileSharing,

@@ -38,6 +38,15 @@ export interface LocalFile {
   type: string;
 }
 
+/** Holds the files of queued writes where the system does not purge them, as it does the cache directory. */
+export interface OutboxFiles {
+  /** Moves the file at `uri` into the storage, and returns its id. */
+  saveFile(uri: string): string;
+  /** Store the id instead of this URI, which changes when iOS updates the app. */
+  getFileUri(fileId: string): string;
+  deleteFile(fileId: string): void;
+}
+
 export interface Download extends Omit<LocalFile, 'uri'> {
   url: string;
   headers: Record<string, string>;
@@ -84,10 +93,11 @@ export interface Services {
   billing: Billing;
   push: Push;
   openSocket(url: string, handlers: SocketHandlers): SocketConnection;
-  /** Returns a multipart body whose `file` field holds `file`. */
+  /** Returns a multipart body whose `file` field holds `file`. Rejects if the file no longer exists. */
   createUploadBody(file: LocalFile): Promise<FormData>;
-  /** Deletes the app's copies of the photos that the member picked or took. */
+  /** Deletes the app's copies of the photos that the member picked or took, those of `outboxFiles` too. */
   deletePhotoFiles(): void;
+  outboxFiles: OutboxFiles;
   openSettings(): Promise<void>;
   reportError(error: unknown): void;
   fileSharing: FileSharing;

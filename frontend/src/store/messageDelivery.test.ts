@@ -15,10 +15,10 @@ import {
   setUpTestApp,
   signIn,
 } from '../test-utils/testApp';
-import { storedItems } from '../test-utils/testServices';
+import { storedItems, testServices } from '../test-utils/testServices';
 import { getMessageList, openConversation, syncConversation } from './conversationStore';
 import { getInboxList } from './inboxStore';
-import { messageOutbox } from './messageOutbox';
+import { messageOutbox, queuePhoto } from './messageOutbox';
 import { signOut } from './sessionStore';
 
 const PROPERTY_SEED = 20270110;
@@ -98,11 +98,38 @@ test('a resent image is not uploaded again', async () => {
   const uploads = mockRoute('post', '/media', () => ({ key: 'media-key', width: 1600, height: 1200 }));
   server.faults = ['loseEvent'];
 
-  messageOutbox.enqueue({ recipientId: grace.userId, kind: 'image', body: '', photo: PHOTO });
+  queuePhoto(grace.userId, PHOTO);
   await advanceTime(RESPONSE_TIMEOUT_MS + 1_000);
 
   expect(uploads).toHaveLength(1);
   expect(grace.messages).toMatchObject([{ kind: 'image', mediaKey: 'media-key' }]);
+});
+
+test('a photo queued before a restart is uploaded from the outbox directory, then deleted', async () => {
+  mockRoute('post', '/media', () => ({ key: 'media-key', width: 1600, height: 1200 }));
+  const createUploadBody = jest.spyOn(testServices, 'createUploadBody');
+  await goOffline();
+  queuePhoto(grace.userId, PHOTO);
+  await advanceTime();
+  await restartApp();
+  expect(testServices.outboxFiles.deleteFile).not.toHaveBeenCalled();
+
+  await goOnline();
+
+  expect(createUploadBody).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///outbox/file-id' }));
+  expect(grace.messages).toMatchObject([{ kind: 'image' }]);
+  expect(testServices.outboxFiles.deleteFile).toHaveBeenCalledWith('file-id');
+});
+
+test('a photo whose file is unreadable does not block the next message', async () => {
+  jest.spyOn(testServices, 'createUploadBody').mockRejectedValueOnce(new Error('the file does not exist'));
+
+  queuePhoto(grace.userId, PHOTO);
+  messageOutbox.enqueue({ recipientId: grace.userId, kind: 'text', body: 'Hello' });
+  await advanceTime();
+
+  expect(messageOutbox.getEntries()).toMatchObject([{ payload: { kind: 'image' }, refusal: { code: null } }]);
+  expect(getServerBodies(grace)).toEqual(['Hello']);
 });
 
 test('catching up fills a gap behind a live message', async () => {

@@ -3,17 +3,23 @@ import { sendMessageEvent } from '../api/conversations';
 import type { MessageSendEvent } from '../api/generated/schema';
 import { uploadPhoto } from '../api/media';
 import type { LocalPhoto } from '../services/photoFiles';
+import { getServices } from '../services/services';
 import { showToast } from '../utils/toast';
 import { getLookup } from './conversationStore';
 import { getOpenConversationUserId } from './openConversationStore';
 import { defineOutboxKind, type OutboxEntry } from './outbox';
 
-export interface OutgoingMessage {
+/** A photo whose file is in `outboxFiles`. */
+export interface QueuedPhoto extends Omit<LocalPhoto, 'uri'> {
+  fileId: string;
+}
+
+interface OutgoingMessage {
   recipientId: string;
   kind: MessageSendEvent['kind'];
   body: string;
   /** The file of an image message. */
-  photo?: LocalPhoto;
+  photo?: QueuedPhoto;
   /** Set once `photo` is uploaded, so that a resend does not upload it again. */
   mediaKey?: string;
 }
@@ -27,7 +33,8 @@ async function sendMessage(message: OutgoingMessage, clientId: string): Promise<
   const { recipientId, kind, body, photo } = message;
   let { mediaKey } = message;
   if (photo && mediaKey === undefined) {
-    mediaKey = (await uploadPhoto(photo)).key;
+    const uri = getServices().outboxFiles.getFileUri(photo.fileId);
+    mediaKey = (await uploadPhoto({ ...photo, uri })).key;
     messageOutbox.updatePayload(clientId, { ...message, mediaKey });
   }
   await sendMessageEvent({ clientId, recipientId, kind, body, mediaKey });
@@ -50,7 +57,17 @@ export const messageOutbox = defineOutboxKind<OutgoingMessage>({
   getQueueKey: ({ recipientId }) => getConversationQueueKey(recipientId),
   send: sendMessage,
   onRefused: handleRefusal,
+  onRemoved: ({ photo }) => photo && getServices().outboxFiles.deleteFile(photo.fileId),
 });
+
+export function queuePhoto(recipientId: string, { uri, ...fields }: LocalPhoto): void {
+  try {
+    const photo = { ...fields, fileId: getServices().outboxFiles.saveFile(uri) };
+    messageOutbox.enqueue({ recipientId, kind: 'image', body: '', photo });
+  } catch {
+    showToast('We couldn’t save that photo', { tone: 'error', detail: 'Free up some space and try again.' });
+  }
+}
 
 export function discardMessagesTo(userId: string): void {
   const entries = messageOutbox.getEntries().filter(({ payload }) => payload.recipientId === userId);

@@ -29,6 +29,8 @@ interface OutboxKindOptions<Payload> {
   isPriority?: boolean;
   /** Called after a refusal is recorded, for kinds whose entries are not on screen. */
   onRefused?(entry: OutboxEntry<Payload>, error: unknown): void;
+  /** Called after an entry is acknowledged or discarded. */
+  onRemoved?(payload: Payload): void;
 }
 
 export interface OutboxKind<Payload> {
@@ -64,7 +66,10 @@ function updateEntry(entryId: string, changes: Partial<OutboxEntry>): void {
 }
 
 function removeEntry(entryId: string): void {
-  updateEntries((entries) => entries.filter((entry) => entry.id !== entryId));
+  const removedEntry = findEntry(entryId);
+  if (removedEntry === undefined) return;
+  updateEntries((entries) => entries.filter((entry) => entry !== removedEntry));
+  optionsByKind.get(removedEntry.kind)?.onRemoved?.(removedEntry.payload);
 }
 
 function findEntry(entryId: string): OutboxEntry | undefined {

@@ -31,6 +31,7 @@ export const testServices: Services = {
   openSocket: socketServer.openSocket,
   createUploadBody: async () => new FormData(),
   deletePhotoFiles: jest.fn(),
+  outboxFiles: { saveFile: () => 'file-id', getFileUri: (fileId) => `file:///outbox/${fileId}`, deleteFile: jest.fn() },
   openSettings: jest.fn(async () => undefined),
   reportError: jest.fn(),
   fileSharing: {

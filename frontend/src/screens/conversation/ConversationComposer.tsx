@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -7,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { setDraft, useDraft } from '../../store/draftStore';
-import { messageOutbox } from '../../store/messageOutbox';
+import { messageOutbox, queuePhoto } from '../../store/messageOutbox';
 import { pickPhoto, type PhotoSource } from '../../store/photoPicker';
 import { useMe } from '../../store/sessionStore';
 import { reportTyping } from '../../store/typingStore';
@@ -26,7 +27,7 @@ export function ConversationComposer({ recipientId, conversationId }: Conversati
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
   const closePicker = () => setIsPickerOpen(false);
-  useAndroidBack(isPickerOpen, closePicker);
+  useAndroidBack(useIsFocused() && isPickerOpen, closePicker);
 
   function handleChangeText(text: string): void {
     setDraft(recipientId, text);
@@ -40,7 +41,7 @@ export function ConversationComposer({ recipientId, conversationId }: Conversati
 
   async function sendPhoto(source: PhotoSource): Promise<void> {
     const photo = await pickPhoto(source);
-    if (photo) messageOutbox.enqueue({ recipientId, kind: 'image', body: '', photo });
+    if (photo) queuePhoto(recipientId, photo);
   }
 
   function togglePicker(): void {

@@ -7,7 +7,8 @@ import { AppText } from '../../components/AppText';
 import { MessagePressable } from '../../components/chat/MessagePressable';
 import { Icon } from '../../components/Icon';
 import { MemberPhoto } from '../../components/MemberPhoto';
-import type { LocalPhoto } from '../../services/photoFiles';
+import { getServices } from '../../services/services';
+import type { QueuedPhoto } from '../../store/messageOutbox';
 import { revealImage, useIsImageRevealed } from '../../store/revealedImageStore';
 import { colors, iconSizes, radii, spacing } from '../../theme';
 import { PlaceholderBubble } from './MessageContent';
@@ -79,7 +80,7 @@ export function ImageMessage({ message, isOwn, isFromStranger, onOpen, onLongPre
 }
 
 interface QueuedImageMessageProps {
-  photo: LocalPhoto;
+  photo: QueuedPhoto;
   onPress: (() => void) | undefined;
   onLongPress: (() => void) | undefined;
 }
@@ -92,7 +93,12 @@ export function QueuedImageMessage({ photo, ...handlers }: QueuedImageMessagePro
       {...handlers}
       style={[styles.frame, getImageStyle(photo.width, photo.height)]}
     >
-      <Image source={photo.uri} recyclingKey={photo.uri} aria-hidden style={styles.image} />
+      <Image
+        source={getServices().outboxFiles.getFileUri(photo.fileId)}
+        recyclingKey={photo.fileId}
+        aria-hidden
+        style={styles.image}
+      />
     </MessagePressable>
   );
 }

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
 import type { MessageKind } from '../../api/generated/schema';
-import type { LocalPhoto } from '../../services/photoFiles';
 import { giftOutbox } from '../../store/giftStore';
-import { messageOutbox } from '../../store/messageOutbox';
+import { messageOutbox, type QueuedPhoto } from '../../store/messageOutbox';
 import type { OutboxEntry } from '../../store/outbox';
 
 /** A message that the server has not acknowledged. */
@@ -11,7 +10,7 @@ export interface QueuedMessage {
   clientId: string;
   kind: MessageKind;
   body: string;
-  photo?: LocalPhoto;
+  photo?: QueuedPhoto;
   sentAt: string;
   refusal: OutboxEntry['refusal'];
 }

@@ -3,31 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { LocalFile, Services } from '../services';
+import type { Services } from '../services';
 import { callDevice } from './callDevice';
 import { reportError } from './crashReports';
 import { DatePicker } from './DatePicker';
 import { fileSharing } from './fileSharing';
-import { deletePhotoFiles } from './deletePhotoFiles';
 import { InvertedList } from './InvertedList';
+import { createUploadBody, deletePhotoFiles, outboxFiles } from './localFiles';
 import { nullBilling } from './nullBilling';
 import { nullPush } from './nullPush';
 import { openWebSocket } from './openWebSocket';
 import { tokenStorage } from './tokenStorage';
 import { WebViewSceneHost } from './WebViewSceneHost';
-
-declare global {
-  interface FormData {
-    /** React Native streams the file at `uri` from disk. */
-    append(name: string, file: LocalFile): void;
-  }
-}
-
-async function createUploadBody({ uri, name, type }: LocalFile): Promise<FormData> {
-  const body = new FormData();
-  body.append('file', { uri, name, type });
-  return body;
-}
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -39,6 +26,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSocket: openWebSocket,
     createUploadBody,
     deletePhotoFiles,
+    outboxFiles,
     openSettings: () => Linking.openSettings(),
     reportError,
     fileSharing,
