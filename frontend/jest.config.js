@@ -17,6 +17,7 @@ const createProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/test-utils/mockNativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/test-utils/failOnConsoleOutput.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
   clearMocks: true,
 });

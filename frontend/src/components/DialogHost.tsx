@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useOverlay } from '../hooks/useOverlay';
 import { colors, radii, shadows, spacing } from '../theme';
 import { closeDialog, useDialogStore } from '../utils/dialog';
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ const DIALOG_MAX_WIDTH = 340;
 /** Renders the dialog that `confirmAction` requests. Mount it once, at the root. */
 export function DialogHost(): ReactElement | null {
   const request = useDialogStore((state) => state.request);
+  useOverlay(request !== null, closeDialog);
   if (!request) {
     return null;
   }

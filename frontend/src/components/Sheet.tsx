@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useOverlay } from '../hooks/useOverlay';
 import { useSheetPresentation } from '../hooks/useSheetPresentation';
 import { colors, durationsMs, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -68,6 +69,7 @@ export function Sheet({
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durationsMs.medium });
   const { modalRef, handleChange, handleDismiss } = useSheetPresentation(isOpen, onClose);
   useAndroidBack(isOpen, onClose);
+  useOverlay(isOpen, onClose);
 
   return (
     <BottomSheetModal

@@ -27,7 +27,9 @@ import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
 import { MemberOverlays } from './MemberOverlays';
+import { popToExistingRoute } from './popToExistingRoute';
 import type { RootStackParamList } from './routes';
+import { ScreenContainer } from './ScreenContainer';
 import { TabNavigator } from './TabNavigator';
 
 type Stage = 'unreachable' | 'signedOut' | 'suspended' | 'onboarding' | 'member';
@@ -54,7 +56,11 @@ export function RootNavigator(): ReactElement {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
+        UNSTABLE_router={popToExistingRoute}
+      >
         {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
 
         {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Game } from '../api/generated/schema';
+import type { CityLocation, Game } from '../api/generated/schema';
 
 import type { HelpTopic } from '../screens/settings/helpArticles';
 import type { UpgradeFeature } from '../utils/upgradeFeatures';
@@ -39,7 +39,7 @@ export type RootStackParamList = {
   Upgrade: { feature?: UpgradeFeature } | undefined;
   Chatroom: { roomId: string };
   RoomMembers: undefined;
-  City: { location: 'endless_city' | 'toy_forest' | 'superyacht' };
+  City: { location: CityLocation };
   Game: { game: Game };
   Leaderboard: { game: Game };
 };

@@ -5,6 +5,7 @@ import { GIFTS } from '../utils/giftCatalog';
 import { showToast } from '../utils/toast';
 import { createCachedList } from './cachedList';
 import { createCachedValue } from './cachedValue';
+import { refreshIfUsed } from './memberLists';
 import { getConversationQueueKey } from './messageOutbox';
 import { defineOutboxKind, type OutboxEntry } from './outbox';
 import { onMemberRemoved } from './safetyStore';
@@ -45,15 +46,12 @@ export const giftOutbox = defineOutboxKind<OutgoingGift>({
   onRefused: handleRefusal,
 });
 
-function refreshLoadedGifts(): void {
-  if (receivedGifts.getState().isLoaded) void receivedGifts.refresh();
-}
-
 export function subscribeToGiftEvents(): void {
   subscribe('message.new', ({ message }) => {
-    if (message.kind === 'gift' && message.senderId !== getMe()?.userId) refreshLoadedGifts();
+    if (message.kind === 'gift' && message.senderId !== getMe()?.userId) refreshIfUsed(receivedGifts);
   });
   onMemberRemoved((userId) => {
     receivedGifts.updateItems((gifts) => gifts.filter(({ profile }) => profile.userId !== userId));
+    refreshIfUsed(receivedGifts);
   });
 }

@@ -50,6 +50,8 @@ export function subscribeToLikeEvents(): void {
   onMemberRemoved((userId) => {
     removeMember(receivedLikeList, userId);
     removeMember(visitList, userId);
+    // Only the server knows whether the member was in the counts.
+    refreshLikes();
   });
   onEntitlementChange(() => {
     reloadList(receivedLikeList);

@@ -29,9 +29,3 @@ export function BottomSheetModal({ ref, onChange, onDismiss, children }: BottomS
 export function useBottomSheetTimingConfigs<Config>(config: Config): Config {
   return config;
 }
-
-const modalControls = { dismissAll: () => undefined };
-
-export function useBottomSheetModal(): typeof modalControls {
-  return modalControls;
-}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
+import { useOverlay } from '../../hooks/useOverlay';
 import { closeCamera, useCameraStore } from '../../store/photoPicker';
 import { CameraPermissionGate } from './CameraPermissionGate';
 import { Viewfinder } from './Viewfinder';
@@ -12,6 +13,7 @@ function cancelCamera(): void {
 /** Shows the camera that `selectPhotos` requests. Mount it once, at the root. */
 export function CameraHost(): ReactElement | null {
   const isOpen = useCameraStore((state) => state.resolve !== null);
+  useOverlay(isOpen, cancelCamera);
   if (!isOpen) {
     return null;
   }

@@ -20,6 +20,7 @@ import {
   signIn,
 } from '../../test-utils/testApp';
 import { ConversationScreen } from './ConversationScreen';
+import * as messageContent from './MessageContent';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -140,6 +141,27 @@ describe('sending', () => {
 
     expect(onNavigate).toHaveBeenCalledWith('Upgrade', { feature: 'images' });
   });
+});
+
+test('screen readers hear which messages are the member’s own', async () => {
+  server.addMessage(grace, 'Hi', { senderId: 'viewer' });
+
+  await renderConversation();
+
+  expect(screen.getByLabelText('You: Hi')).toBeOnTheScreen();
+});
+
+test('a new message renders only its own row and the adjacent one', async () => {
+  ['First', 'Second', 'Third'].forEach((body) => server.addMessage(grace, body));
+  const renderContent = jest.spyOn(messageContent, 'MessageContent');
+  await renderConversation();
+  renderContent.mockClear();
+
+  await runAndSettle(() => server.addMessage(grace, 'Fourth'));
+
+  const renderedBodies = new Set(renderContent.mock.calls.map(([{ body }]) => body));
+  renderContent.mockRestore();
+  expect(renderedBodies).toEqual(new Set(['Third', 'Fourth']));
 });
 
 describe('the picker', () => {

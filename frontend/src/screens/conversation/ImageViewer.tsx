@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '../../components/IconButton';
 import { MemberPhoto } from '../../components/MemberPhoto';
+import { useOverlay } from '../../hooks/useOverlay';
 import { colors, sizes, spacing } from '../../theme';
 
 const MAX_SCALE = 4;
@@ -26,6 +27,7 @@ export function ImageViewer({ mediaKey, onClose }: ImageViewerProps): ReactEleme
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  useOverlay(true, onClose);
 
   function settleAt(targetScale: number): void {
     'worklet';

@@ -34,7 +34,11 @@ export function PlaceholderBubble({ isOwn, text }: { isOwn: boolean; text: strin
 /** A text, sticker, GIF or gift message. */
 export function MessageContent({ kind, body, ...pressableProps }: MessageContentProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  if (kind === 'text') return <TextBubble text={body} {...pressableProps} />;
+  if (kind === 'text') {
+    return (
+      <TextBubble text={body} accessibilityLabel={pressableProps.isOwn ? `You: ${body}` : body} {...pressableProps} />
+    );
+  }
 
   const sticker = kind === 'sticker' && findSticker(body);
   if (sticker) {

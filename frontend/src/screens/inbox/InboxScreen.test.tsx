@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setDraft } from '../../store/draftStore';
 import { ChatServer, type Peer } from '../../test-utils/chatServer';
+import { createDeferred } from '../../test-utils/createDeferred';
 import { mockRoute, resetMockServer, socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
@@ -125,6 +126,19 @@ test('blocking a member removes the row and its unread count together', async ()
 
   expect(queryRow(/^Grace/)).toBeNull();
   expect(screen.getByText('1 unread')).toBeOnTheScreen();
+});
+
+test('a cold start shows the cached inbox before any response', async () => {
+  server.addMessage(grace, 'Hello');
+  await renderScreen(InboxScreen);
+  screen.unmount();
+  mockRoute('get', '/me', () => createDeferred<never>().promise);
+  mockRoute('get', '/conversations', () => createDeferred<never>().promise);
+  await restartApp();
+
+  await renderScreen(InboxScreen);
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
 });
 
 test('a cold start offline shows the cached inbox', async () => {

@@ -60,6 +60,17 @@ test('a new like updates the count', async () => {
   expect(screen.getByText('1 person likes you')).toBeOnTheScreen();
 });
 
+test('a blocked liker leaves the count', async () => {
+  await signIn();
+  mockLikeCount(2);
+  await renderScreen(LikesScreen, { segment: 'likesYou' });
+  mockLikeCount(1);
+
+  await runAndSettle(() => socketServer.emit({ type: 'member.removed', userId: 'liker', scope: 'everywhere' }));
+
+  expect(screen.getByText('1 person likes you')).toBeOnTheScreen();
+});
+
 test('a lapse removes the names of likers, even offline', async () => {
   const me = await signIn({ isUpgraded: true });
   const like = { profile: createProfileCard(), createdAt: new Date().toISOString() };

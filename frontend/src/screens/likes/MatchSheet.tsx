@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { useHasCall } from '../../store/calls/callStore';
 import { closeMatchSheet, useMatchSheetStore } from '../../store/matchStore';
 import { useOwnProfile } from '../../store/profileStore';
 import { spacing } from '../../theme';
@@ -15,7 +16,8 @@ import { MatchPhotos } from './MatchPhotos';
 export function MatchSheet(): ReactElement | null {
   const navigation = useNavigation();
   const navigationContainer = use(NavigationContainerRefContext);
-  const { matches, isOpen } = useMatchSheetStore();
+  const { matches, isOpen: isRequested } = useMatchSheetStore();
+  const isOpen = !useHasCall() && isRequested;
   const { displayName, photoKeys } = useOwnProfile();
   const [match, ...otherMatches] = matches;
 

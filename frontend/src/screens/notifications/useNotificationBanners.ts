@@ -8,9 +8,11 @@ import { use, useEffect } from 'react';
 import type { NotificationEvent } from '../../api/generated/schema';
 import { subscribe } from '../../api/socket';
 import { getServices } from '../../services/services';
+import { getCall } from '../../store/calls/callStore';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { useMatchSheetStore } from '../../store/matchStore';
 import { getOpenConversationUserId } from '../../store/openConversationStore';
+import { closeOverlays } from '../../store/overlayStore';
 import { showToast } from '../../utils/toast';
 import { NOTIFICATIONS } from './notificationTexts';
 
@@ -18,6 +20,9 @@ type Navigator = NavigationContainerRef<ParamListBase>;
 type Notification = Omit<NotificationEvent, 'type'>;
 
 function openNotification(navigator: Navigator, { kind, actorId }: Notification): void {
+  // A screen above the call would hide its controls.
+  if (getCall() !== null) return;
+  closeOverlays();
   if (kind === 'like' || kind === 'match') {
     const params = { segment: kind === 'like' ? 'likesYou' : 'matches' };
     navigator.navigate('Tabs', { screen: 'Likes', params }, { pop: true });

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DividedList } from '../../components/DividedList';
 import { RowContent, type RowDescription } from '../../components/RowContent';
 import { Sheet } from '../../components/Sheet';
+import { useHasCall } from '../../store/calls/callStore';
 import { acknowledgeScamWarning, useNextScamWarning } from '../../store/scamWarningStore';
 
 const ADVICE: readonly RowDescription[] = [
@@ -20,6 +21,7 @@ const ADVICE: readonly RowDescription[] = [
 /** Warns that a correspondent was suspended for a scam. */
 export function ScamWarningSheet(): ReactElement | null {
   const nextWarning = useNextScamWarning();
+  const isOpen = !useHasCall() && nextWarning !== undefined;
   // The last warning stays rendered while the sheet closes.
   const [warning, setWarning] = useState(nextWarning);
   if (nextWarning !== undefined && nextWarning !== warning) setWarning(nextWarning);
@@ -29,7 +31,7 @@ export function ScamWarningSheet(): ReactElement | null {
   const subject = warning.displayName === null ? 'someone' : `${warning.displayName}, a member`;
 
   return (
-    <Sheet key={warning.id} isOpen={nextWarning !== undefined} onClose={handleClose} title="A safety warning">
+    <Sheet key={warning.id} isOpen={isOpen} onClose={handleClose} title="A safety warning">
       <AppText>{`We suspended ${subject} you exchanged messages with, for running a scam.`}</AppText>
       <DividedList>
         {ADVICE.map((row) => (

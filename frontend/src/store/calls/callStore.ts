@@ -69,3 +69,8 @@ export function finishCall(callId: string, reason: EndReason | null, errorText?:
 export function dismissCall(): void {
   useCallStore.setState({ call: null });
 }
+
+/** Whether the Call screen is open, which nothing that arrives meanwhile may cover. */
+export function useHasCall(): boolean {
+  return useCallStore(({ call }) => call !== null);
+}
