@@ -30,10 +30,6 @@ class MailInbox:
         self.mail.clear()
         self.is_available = True
 
-    def get_code(self, address: str) -> str | None:
-        """Return the code of the newest mail to `address`."""
-        return next((mail.code for mail in self.mail if mail.recipient == address), None)
-
     async def send(self, message: EmailMessage) -> None:
         loop = asyncio.get_running_loop()
         async with await loop.create_server(lambda: SMTP(self, hostname="localhost"), "127.0.0.1", 0) as server:

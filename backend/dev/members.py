@@ -17,6 +17,7 @@ from porchlight.models.users import User
 from porchlight.modules.me.schemas import DisplayName, Geohash5
 from porchlight.modules.sessions.queries import create_auth_session
 from porchlight.modules.sessions.tokens import encode_token
+from porchlight.modules.sign_in.queries import format_auth_subject
 from porchlight.modules.subscriptions.queries import claim_purchase
 from porchlight.policies.entitlement import Plan
 from porchlight.policies.profile import Education, Gender, Hobby, Leaning, Religion
@@ -62,7 +63,12 @@ async def create_member(context: Context, stand_ins: StandIns, template: MemberT
     created_at = now - timedelta(days=template.account_age_days)
     async with context.database.begin() as session:
         session.add(
-            User(id=user_id, auth_subject=f"email:{email}", created_at=created_at, is_moderator=template.is_moderator)
+            User(
+                id=user_id,
+                auth_subject=format_auth_subject(Provider.EMAIL, email),
+                created_at=created_at,
+                is_moderator=template.is_moderator,
+            )
         )
         await session.flush()
         session.add(Identity(provider=Provider.EMAIL, subject=email, user_id=user_id, created_at=created_at))

@@ -25,27 +25,27 @@ async def visit_city(client: SimulatedClient) -> None:
         return
     joined_events = client.subscribe("city.joined")
     events = client.subscribe("city.members", "city.bubble")
-    has_audience = asyncio.Event()
+    real_member_event = asyncio.Event()
     await client.send("city.join", location=client.persona.location)
     position = (await joined_events.get())["position"]
 
     async with asyncio.TaskGroup() as tasks:
-        tasks.create_task(walk_randomly(client, complex(position["x"], position["z"]), has_audience))
-        tasks.create_task(say_lines(client, has_audience))
+        tasks.create_task(walk_randomly(client, complex(position["x"], position["z"]), real_member_event))
+        tasks.create_task(send_bubbles(client, real_member_event))
         while True:
             match await events.get():
                 case {"members": members} if any(client.is_real_member(member["userId"]) for member in members):
-                    has_audience.set()
+                    real_member_event.set()
                 case {"members": _}:
-                    has_audience.clear()
+                    real_member_event.clear()
                 case {"senderId": sender_id} if client.is_real_member(sender_id):
                     await sleep_between(1, 5)
                     await client.send("city.say", clientId=str(uuid4()), body=random.choice(REPLIES))
 
 
-async def walk_randomly(client: SimulatedClient, position: complex, has_audience: asyncio.Event) -> None:
+async def walk_randomly(client: SimulatedClient, position: complex, real_member_event: asyncio.Event) -> None:
     """Walk from waypoint to waypoint. A position is x + z * 1j."""
-    while await has_audience.wait():
+    while await real_member_event.wait():
         waypoint = cmath.rect(random.uniform(1.5, WALK_RADIUS_METERS), random.uniform(0, cmath.tau))
         while (distance := abs(waypoint - position)) > STEP_METERS:
             position += (waypoint - position) / distance * STEP_METERS
@@ -54,7 +54,7 @@ async def walk_randomly(client: SimulatedClient, position: complex, has_audience
         await sleep_between(2, 7)
 
 
-async def say_lines(client: SimulatedClient, has_audience: asyncio.Event) -> None:
-    while await has_audience.wait():
+async def send_bubbles(client: SimulatedClient, real_member_event: asyncio.Event) -> None:
+    while await real_member_event.wait():
         await sleep_between(4, 30)
         await client.send("city.say", clientId=str(uuid4()), body=random.choice(LINES))

@@ -5,7 +5,6 @@ import asyncio
 import sys
 
 import uvicorn
-from email_validator import validate_email
 from fastapi import FastAPI
 from pydantic import ValidationError
 
@@ -16,6 +15,7 @@ from porchlight.core.config import DatabaseSettings, Settings
 from porchlight.core.database import run_migrations
 from porchlight.core.logging import configure_logging
 from porchlight.core.server import UVICORN_OPTIONS
+from porchlight.policies.sign_in import normalize_address
 
 
 def create_production_app() -> FastAPI:
@@ -40,11 +40,6 @@ def format_settings_errors(error: ValidationError) -> str:
     return "\n".join(lines)
 
 
-def parse_address(text: str) -> str:
-    email = validate_email(text.strip().lower(), check_deliverability=False, allow_smtputf8=False)
-    return email.ascii_email or email.normalized
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(prog="porchlight")
     commands = parser.add_subparsers(dest="command", required=True)
@@ -52,7 +47,9 @@ def main() -> None:
     commands.add_parser("migrate", help="upgrade the database to the newest revision")
     role_parser = commands.add_parser("moderator", help="grant or revoke the moderator role")
     role_parser.add_argument("change", choices=["grant", "revoke"])
-    role_parser.add_argument("address", type=parse_address, help="the e-mail address that the moderator signs in with")
+    role_parser.add_argument(
+        "address", type=normalize_address, help="the e-mail address that the moderator signs in with"
+    )
     arguments = parser.parse_args()
     try:
         if arguments.command == "serve":

@@ -1,8 +1,10 @@
 import asyncio
+from unittest.mock import AsyncMock
 from uuid import UUID
 
 import pytest
 
+from porchlight.modules.sign_in.openid import OpenIdClient, ProviderRefusalError
 from tests.support.calls import connect_call, get_latest_call
 from tests.support.city import join_city, send_bubble, wait_for_members
 from tests.support.images import create_upload
@@ -41,7 +43,7 @@ async def used_account(member, partner, sign_in, attempt):
     await send_bubble(await join_city(member))
     await connect_call(member, partner)
     (await member.client.post("/promotions", json={"kind": "boost"})).raise_for_status()
-    return [image_key, await create_upload(member), *(await member.get_me())["profile"]["photoKeys"]]
+    return [image_key, await create_upload(member), *(await member.get_profile())["photoKeys"]]
 
 
 async def send_room_message_in_first_room(member):
@@ -80,13 +82,13 @@ async def test_report_snapshot_remains(context, member, partner):
 
 
 async def test_every_device_is_signed_out(member, sign_in):
-    tablet = await sign_in("email", ADDRESS)
-    socket = await tablet.connect()
+    second_device = await sign_in("email", ADDRESS)
+    socket = await second_device.connect()
 
     await member.delete_account()
 
     assert await socket.wait_for_close_code() == 4401
-    assert (await tablet.client.get("/me")).status_code == 401
+    assert (await second_device.client.get("/me")).status_code == 401
 
 
 async def test_partner_keeps_the_conversation_without_a_profile(member, partner):
@@ -238,3 +240,14 @@ async def test_deletion_is_not_announced_to_a_blocked_member(member, partner, cr
     await member.delete_account()
 
     assert await socket.drain("member.removed") == []
+
+
+async def test_refused_revocation_is_retried(sign_in, stand_ins, run_jobs, monkeypatch):
+    await (await sign_in("apple", ADDRESS)).delete_account()
+    with monkeypatch.context() as patch:
+        patch.setattr(OpenIdClient, "revoke_refresh_token", AsyncMock(side_effect=ProviderRefusalError))
+        await run_jobs()
+
+    await run_jobs()
+
+    assert stand_ins.openid_provider.active_refresh_tokens == set()

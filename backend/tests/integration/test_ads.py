@@ -29,11 +29,10 @@ async def test_ad_image_is_a_jpeg(create_member):
     assert response.content.startswith(b"\xff\xd8")
 
 
-async def test_inactive_ad_is_not_served(context, create_member):
+async def test_inactive_ad_is_not_served(execute_statement, create_member):
     member = await create_member()
     ad = get_items(await member.client.get("/ads"))[0]
-    async with context.database.begin() as session:
-        await session.execute(update(Ad).values(is_active=False))
+    await execute_statement(update(Ad).values(is_active=False))
 
     assert get_items(await member.client.get("/ads")) == []
     assert get_error_code(await member.client.get(f"/ads/{ad['id']}/image")) == "not_found"

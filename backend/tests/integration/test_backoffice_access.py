@@ -130,7 +130,7 @@ async def test_pages_allow_no_script_and_are_not_cached(moderator):
 @pytest.mark.parametrize(
     ("path", "expected_status"), [(f"/reports/{uuid4()}", 404), ("?page=0", 422)], ids=["id", "page"]
 )
-async def test_bad_address_gives_an_error_page(moderator, path, expected_status):
+async def test_invalid_path_gives_an_error_page(moderator, path, expected_status):
     response = await moderator.get(path)
 
     assert response.status_code == expected_status

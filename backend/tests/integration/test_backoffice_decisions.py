@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from tests.support.reports import create_report, create_reports, get_own_profile, get_report
+from tests.support.reports import create_report, create_reports, get_report
 from tests.support.responses import get_items
 from tests.support.rooms import join_room, list_room_ids, send_room_message
 
@@ -28,7 +28,7 @@ async def test_dismissal_closes_the_targets_reports_and_restores_it(context, mod
     await moderator.decide(report_ids[0], "dismiss")
 
     assert await get_statuses(context, report_ids) == ["dismissed"] * 3
-    assert not (await get_own_profile(author))["isUnderReview"]
+    assert not (await author.get_profile())["isUnderReview"]
 
 
 async def test_dismissed_reporters_cannot_hide_the_target_again(moderator, create_member, author):
@@ -39,7 +39,7 @@ async def test_dismissed_reporters_cannot_hide_the_target_again(moderator, creat
     for member in reporters:
         await create_report(member, "profile", author.user_id)
 
-    assert not (await get_own_profile(author))["isUnderReview"]
+    assert not (await author.get_profile())["isUnderReview"]
 
 
 async def test_dismissal_keeps_content_that_a_moderator_hid(moderator, create_member, author):
@@ -48,7 +48,7 @@ async def test_dismissal_keeps_content_that_a_moderator_hid(moderator, create_me
 
     await moderator.decide(report_ids[0], "dismiss")
 
-    assert (await get_own_profile(author))["isUnderReview"]
+    assert (await author.get_profile())["isUnderReview"]
 
 
 async def test_hidden_message_leaves_the_open_conversation(moderator, author, reporter):
@@ -84,7 +84,7 @@ async def test_hidden_room_message_leaves_the_open_room(moderator, author, repor
 
 
 async def test_hiding_and_restoring_a_photo_reach_open_apps(moderator, author, reporter):
-    photo_key = (await get_own_profile(author))["photoKeys"][0]
+    photo_key = await author.get_photo_key()
     socket = await reporter.connect()
 
     await moderator.act_on(author, "hide", photo_key=photo_key)
@@ -141,7 +141,7 @@ async def test_audit_log_records_who_what_and_why(moderator, author, reporter):
 async def test_birth_date_correction_reaches_the_profile(moderator, author):
     await moderator.act_on(author, "correct_birth_date", birth_date="1980-02-29")
 
-    assert (await get_own_profile(author))["birthDate"] == "1980-02-29"
+    assert (await author.get_profile())["birthDate"] == "1980-02-29"
 
 
 async def test_underage_birth_date_correction_is_refused(context, moderator, author):
@@ -150,4 +150,4 @@ async def test_underage_birth_date_correction_is_refused(context, moderator, aut
     response = await moderator.act_on(author, "correct_birth_date", birth_date=birth_date)
 
     assert response.status_code == 422
-    assert (await get_own_profile(author))["birthDate"] != birth_date
+    assert (await author.get_profile())["birthDate"] != birth_date

@@ -61,7 +61,7 @@ async def test_new_chatroom_reaches_members(moderator, member):
     assert get_items(await member.client.get("/chatrooms"))[-1]["name"] == "Gardening"
 
 
-async def test_closing_a_chatroom_tells_the_members_in_it(moderator, member):
+async def test_closing_a_chatroom_notifies_its_members(moderator, member):
     room_id = (await list_room_ids(member))[0]
     await join_room(member, room_id)
 

@@ -3,7 +3,7 @@ import re
 import pytest
 
 from porchlight.backoffice.paging import ROWS_PER_PAGE
-from tests.support.reports import create_report, create_reports, get_own_profile
+from tests.support.reports import create_report, create_reports
 
 HTML = "<b>bold</b>"
 ESCAPED_HTML = "&lt;b&gt;bold&lt;/b&gt;"
@@ -82,7 +82,7 @@ async def test_member_page_shows_no_location_or_email(moderator, create_member):
 
 async def test_snapshot_image_belongs_to_its_report(moderator, create_member, reporter):
     author = await create_member(photos=["man-01", "scene-01"])
-    photo_keys = (await get_own_profile(author))["photoKeys"]
+    photo_keys = (await author.get_profile())["photoKeys"]
     report_ids = [await create_report(reporter, "photo", key) for key in photo_keys]
 
     responses = [await moderator.get(f"/reports/{report_ids[0]}/images/{key}") for key in photo_keys]

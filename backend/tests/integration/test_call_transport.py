@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from dev.settings import DevSettings
-from tests.support.calls import connect_call, try_call
+from tests.support.calls import connect_call, send_invite
 
 
 @pytest.fixture
@@ -27,4 +27,4 @@ async def test_call_is_relay_only_with_expiring_credentials(create_member, conte
 async def test_calls_are_unavailable_without_turn_server(create_member, context):
     context.adapters = replace(context.adapters, call_transport=None)
 
-    assert await try_call(await create_member(is_upgraded=True), await create_member()) == "calls_unavailable"
+    assert await send_invite(await create_member(is_upgraded=True), await create_member()) == "calls_unavailable"

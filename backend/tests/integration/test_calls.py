@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from porchlight.policies.calls import MAX_UNANSWERED_CALL_COUNT
-from tests.support.calls import OFFER, connect_call, get_latest_call, place_call, send_event, try_call
+from tests.support.calls import OFFER, connect_call, get_latest_call, place_call, send_event, send_invite
 from tests.support.responses import get_items
 
 
@@ -23,7 +23,7 @@ async def get_conversation(member):
     return get_items(await member.client.get("/conversations"))[0]
 
 
-async def leave_unanswered_calls(caller, callee):
+async def place_unanswered_calls(caller, callee):
     for _ in range(MAX_UNANSWERED_CALL_COUNT):
         await send_event(caller, "call.end", callId=await place_call(caller, callee))
 
@@ -37,13 +37,13 @@ async def test_call_rings_for_free_callee(caller, callee):
 
 
 async def test_free_caller_is_refused(caller, callee):
-    assert await try_call(callee, caller) == "upgrade_required"
+    assert await send_invite(callee, caller) == "upgrade_required"
 
 
 async def test_blocked_caller_is_refused(caller, callee, create_block):
     await create_block(callee, caller)
 
-    assert await try_call(caller, callee) == "not_found"
+    assert await send_invite(caller, callee) == "not_found"
 
 
 @pytest.mark.parametrize(
@@ -134,7 +134,7 @@ async def test_busy_callee_is_logged_as_missed(caller, callee, create_member):
 async def test_members_who_call_each_other_at_once_get_one_call(caller, create_member):
     other_caller = await create_member(is_upgraded=True)
 
-    error_codes = await asyncio.gather(try_call(caller, other_caller), try_call(other_caller, caller))
+    error_codes = await asyncio.gather(send_invite(caller, other_caller), send_invite(other_caller, caller))
 
     assert set(error_codes) == {None, "call_in_progress"}
 
@@ -203,25 +203,25 @@ async def test_block_ends_call_like_a_hang_up(caller, callee):
 
 
 async def test_fourth_unanswered_call_is_refused(caller, callee):
-    await leave_unanswered_calls(caller, callee)
+    await place_unanswered_calls(caller, callee)
 
-    assert await try_call(caller, callee) == "call_limit_reached"
+    assert await send_invite(caller, callee) == "call_limit_reached"
 
 
 async def test_reply_lifts_unanswered_call_limit(caller, callee):
-    await leave_unanswered_calls(caller, callee)
+    await place_unanswered_calls(caller, callee)
 
     await callee.send_message(caller)
 
-    assert await try_call(caller, callee) is None
+    assert await send_invite(caller, callee) is None
 
 
 async def test_unanswered_call_limit_lifts_after_a_day(caller, callee, advance_clock):
-    await leave_unanswered_calls(caller, callee)
+    await place_unanswered_calls(caller, callee)
 
     advance_clock(days=1)
 
-    assert await try_call(caller, callee) is None
+    assert await send_invite(caller, callee) is None
 
 
 async def test_stranger_rings_only_on_own_side_when_callee_takes_contacts_only(caller, callee):

@@ -1,10 +1,8 @@
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from porchlight.models.city import CityBubble
-from porchlight.models.profiles import Profile
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
 from porchlight.policies.city import CHAT_RADIUS_METERS, MAX_BUBBLE_LENGTH
 from tests.support.city import join_city, send_bubble, wait_for_members
@@ -70,9 +68,8 @@ async def test_invalid_body_is_refused(sender_socket, body):
     assert (await send_bubble(sender_socket, body))["error"]["code"] == "invalid_request"
 
 
-async def test_profile_under_review_cannot_write(sender_socket, context):
-    async with context.database.begin() as session:
-        await session.execute(update(Profile).values(is_under_review=True))
+async def test_profile_under_review_cannot_write(sender, sender_socket, update_profile):
+    await update_profile(sender, is_under_review=True)
 
     assert (await send_bubble(sender_socket))["error"]["code"] == "profile_under_review"
 
@@ -88,7 +85,7 @@ async def test_bubble_can_be_reported_by_its_listener(sender_socket, join_listen
     assert response.is_success
 
 
-async def test_bubble_above_the_quota_is_refused_with_the_time_it_lifts(sender_socket):
+async def test_bubble_above_the_quota_is_refused_with_its_available_time(sender_socket):
     for _ in range(ROOM_MESSAGE_QUOTA.count):
         assert (await send_bubble(sender_socket))["type"] == "city.bubble"
 

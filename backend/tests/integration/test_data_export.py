@@ -56,7 +56,7 @@ async def test_export_omits_received_likes_and_visits(create_member):
 
 async def test_archive_holds_the_data_and_every_photo(create_member):
     member = await create_member()
-    keys = [*(await member.get_me())["profile"]["photoKeys"], await create_upload(member)]
+    keys = [*(await member.get_profile())["photoKeys"], await create_upload(member)]
 
     archive = ZipFile(io.BytesIO((await member.client.get("/me/export/archive")).content))
 

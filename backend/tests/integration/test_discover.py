@@ -1,8 +1,10 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
 from porchlight.core.pagination import PAGE_SIZE
+from porchlight.policies.request_limits import SEARCH_QUOTA
 from tests.support.likes import rate_member
 from tests.support.population import METRO_GEOHASH, insert_population
 from tests.support.responses import get_error_code, get_items, get_user_ids
@@ -129,3 +131,11 @@ async def test_forged_cursor_is_refused(viewer):
     response = await viewer.client.post("/discover/search", json={"cursor": "forged"})
 
     assert get_error_code(response) == "invalid_request"
+
+
+async def test_searches_above_the_shared_quota_are_refused(viewer, monkeypatch):
+    monkeypatch.setattr("porchlight.modules.discover.service.SEARCH_QUOTA", replace(SEARCH_QUOTA, count=2))
+
+    responses = [await viewer.client.post(path, json={}) for path in SEARCH_PATHS * 2]
+
+    assert [response.status_code for response in responses] == [200, 200, 429, 429]

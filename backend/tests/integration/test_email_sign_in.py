@@ -14,7 +14,7 @@ def get_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
 
 
-async def use_up_tries(attempt):
+async def exhaust_tries(attempt):
     """Request a code, submit five wrong ones and return the correct one."""
     code = await attempt.request_code(ADDRESS)
     for _ in range(5):
@@ -150,7 +150,7 @@ async def test_code_of_another_attempt_is_refused(create_attempt):
 
 
 async def test_correct_code_is_refused_after_five_wrong_ones(attempt):
-    code = await use_up_tries(attempt)
+    code = await exhaust_tries(attempt)
 
     assert "too many tries for this code" in get_page_error(await attempt.submit_code(code))
 
@@ -166,15 +166,15 @@ async def test_concurrent_guesses_get_no_extra_tries(attempt, context):
 async def test_address_is_locked_after_ten_wrong_codes(create_attempt):
     attempt = create_attempt()
     code = await attempt.request_code(ADDRESS)
-    await use_up_tries(create_attempt())
-    await use_up_tries(create_attempt())
+    await exhaust_tries(create_attempt())
+    await exhaust_tries(create_attempt())
 
     assert get_page_error(await attempt.submit_code(code)) == "That’s too many tries. Try again in 24 hours."
 
 
 async def test_address_is_unlocked_a_day_later(attempt, advance_clock):
-    await use_up_tries(attempt)
-    await use_up_tries(attempt)
+    await exhaust_tries(attempt)
+    await exhaust_tries(attempt)
 
     advance_clock(days=1)
 

@@ -1,7 +1,7 @@
 import pytest
 
-from porchlight.modules.sessions.queries import SESSION_LIFETIME
 from porchlight.policies.request_limits import MAX_JSON_BODY_BYTES, MEMBER_REQUEST_QUOTA
+from porchlight.policies.sign_in import SESSION_LIFETIME
 from tests.support.responses import get_error_code
 
 
@@ -37,7 +37,7 @@ async def test_oversized_body_is_refused_with_its_limit(create_member):
     assert str(MAX_JSON_BODY_BYTES) in response.json()["error"]["message"]
 
 
-async def test_request_over_rate_limit_says_when_it_lifts(create_member, context):
+async def test_request_over_rate_limit_gives_its_available_time(create_member, context):
     member = await create_member()
     for _ in range(MEMBER_REQUEST_QUOTA.count):
         await context.rate_limiter.consume("request", MEMBER_REQUEST_QUOTA, member.user_id)

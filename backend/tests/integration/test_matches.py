@@ -78,7 +78,7 @@ async def test_third_member_cannot_mark_a_match_seen(viewer, member, create_memb
     assert get_error_code(await third_member.client.put(f"/matches/{match['id']}/seen")) == "not_found"
 
 
-async def test_blocked_member_cannot_tell_that_the_match_still_exists(viewer, member, create_block):
+async def test_match_is_missing_for_a_blocked_member(viewer, member, create_block):
     match = await create_match(member, viewer)
 
     await create_block(member, viewer)
@@ -86,7 +86,7 @@ async def test_blocked_member_cannot_tell_that_the_match_still_exists(viewer, me
     assert get_error_code(await viewer.client.put(f"/matches/{match['id']}/seen")) == "not_found"
 
 
-async def test_blocked_member_cannot_tell_a_block_from_a_deletion_by_withdrawing(viewer, member, create_block):
+async def test_withdrawal_does_not_distinguish_a_block_from_a_deletion(viewer, member, create_block):
     await create_match(member, viewer)
 
     await create_block(member, viewer)

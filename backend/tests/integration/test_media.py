@@ -13,10 +13,6 @@ from tests.support.images import create_upload, encode_image, upload_image
 from tests.support.responses import get_error_code
 
 
-async def get_photo_key(member):
-    return (await member.get_me())["profile"]["photoKeys"][0]
-
-
 async def get_media_status(viewer, key):
     return (await viewer.client.get(f"/media/{key}")).status_code
 
@@ -39,7 +35,7 @@ async def test_user_without_a_profile_uploads_an_image(create_member):
 async def test_size_parameter_selects_the_thumbnail(create_member):
     member = await create_member()
 
-    response = await member.client.get(f"/media/{await get_photo_key(member)}", params={"size": "thumbnail"})
+    response = await member.client.get(f"/media/{await member.get_photo_key()}", params={"size": "thumbnail"})
 
     assert max(Image.open(io.BytesIO(response.content)).size) == 640
 
@@ -89,11 +85,11 @@ async def test_uploads_are_rate_limited(context, create_member):
 
 
 async def test_profile_photo_is_served_to_another_member(create_member):
-    assert await get_media_status(await create_member(), await get_photo_key(await create_member())) == 200
+    assert await get_media_status(await create_member(), await (await create_member()).get_photo_key()) == 200
 
 
 async def test_profile_photo_requires_a_session(create_member, anonymous_client):
-    response = await anonymous_client.get(f"/media/{await get_photo_key(await create_member())}")
+    response = await anonymous_client.get(f"/media/{await (await create_member()).get_photo_key()}")
 
     assert response.status_code == 401
 
@@ -101,20 +97,20 @@ async def test_profile_photo_requires_a_session(create_member, anonymous_client)
 async def test_profile_photo_is_missing_for_a_user_without_a_profile(create_member):
     viewer = await create_member(has_profile=False)
 
-    assert await get_media_status(viewer, await get_photo_key(await create_member())) == 404
+    assert await get_media_status(viewer, await (await create_member()).get_photo_key()) == 404
 
 
 async def test_profile_photo_is_missing_for_a_blocked_member(create_member, create_block):
     owner, viewer = await create_member(), await create_member()
     await create_block(owner, viewer)
 
-    assert await get_media_status(viewer, await get_photo_key(owner)) == 404
+    assert await get_media_status(viewer, await owner.get_photo_key()) == 404
 
 
 async def test_photo_of_a_hidden_profile_looks_like_an_unknown_key(create_member):
     owner, viewer = await create_member(is_upgraded=True, hide_profile=True), await create_member()
 
-    hidden_response = await viewer.client.get(f"/media/{await get_photo_key(owner)}")
+    hidden_response = await viewer.client.get(f"/media/{await owner.get_photo_key()}")
     unknown_response = await viewer.client.get(f"/media/{uuid4()}")
 
     assert (hidden_response.status_code, hidden_response.json()) == (404, unknown_response.json())
@@ -122,7 +118,7 @@ async def test_photo_of_a_hidden_profile_looks_like_an_unknown_key(create_member
 
 async def test_hidden_photo_is_served_only_to_its_owner(execute_statement, create_member):
     owner, viewer = await create_member(photos=["man-01", "scene-01"]), await create_member()
-    key = await get_photo_key(owner)
+    key = await owner.get_photo_key()
     await execute_statement(update(Profile).values(hidden_photo_keys=[uuid4(), UUID(key)]))
 
     assert [await get_media_status(member, key) for member in (owner, viewer)] == [200, 404]
@@ -130,7 +126,7 @@ async def test_hidden_photo_is_served_only_to_its_owner(execute_statement, creat
 
 async def test_suspended_member_gets_only_their_own_photos(mark_suspended, create_member):
     viewer, other_member = await create_member(), await create_member()
-    keys = [await get_photo_key(member) for member in (viewer, other_member)]
+    keys = [await member.get_photo_key() for member in (viewer, other_member)]
     await mark_suspended(viewer)
 
     assert [await get_media_status(viewer, key) for key in keys] == [200, 404]
@@ -141,12 +137,16 @@ async def test_unattached_upload_is_missing_for_another_member(create_member):
 
 
 async def test_message_image_is_served_only_to_the_participants(create_member):
-    sender, recipient, outsider = await create_member(is_upgraded=True), await create_member(), await create_member()
-    await sender.send_message(outsider)
+    sender, recipient, third_member = (
+        await create_member(is_upgraded=True),
+        await create_member(),
+        await create_member(),
+    )
+    await sender.send_message(third_member)
 
     key = await send_image(sender, recipient)
 
-    assert [await get_media_status(member, key) for member in (sender, recipient, outsider)] == [200, 200, 404]
+    assert [await get_media_status(member, key) for member in (sender, recipient, third_member)] == [200, 200, 404]
 
 
 async def test_message_image_is_missing_after_a_block(create_member, create_block):
@@ -169,7 +169,7 @@ async def test_job_deletes_only_old_unattached_uploads(create_member, advance_cl
     member = await create_member()
     old_key = await create_upload(member)
     advance_clock(days=7)
-    keys = [old_key, await create_upload(member), await get_photo_key(member)]
+    keys = [old_key, await create_upload(member), await member.get_photo_key()]
 
     await run_jobs()
 

@@ -3,7 +3,9 @@ from sqlalchemy import func, select
 
 from porchlight.models.moderation import RetainedIdentity
 from porchlight.models.reports import SnapshotImage
-from tests.support.reports import create_report, get_own_profile, get_report
+from tests.support.images import create_upload
+from tests.support.members import PROFILE_FIELDS
+from tests.support.reports import create_report, create_reports, get_report
 from tests.support.responses import get_items
 
 ADDRESS = "victor@example.com"
@@ -25,7 +27,7 @@ async def count_rows(context, model):
 
 
 async def test_snapshot_and_its_image_outlive_the_account(moderator, offender, reporter):
-    [photo_key] = (await get_own_profile(offender))["photoKeys"]
+    photo_key = await offender.get_photo_key()
     expected_image = (await reporter.client.get(f"/media/{photo_key}")).content
     report_id = await create_report(reporter, "profile", offender.user_id)
 
@@ -65,7 +67,7 @@ async def test_snapshot_is_erased_90_days_after_the_decision(
 async def test_open_report_keeps_an_image_that_an_erased_one_shared(
     context, create_moderator, offender, reporter, advance_clock, run_jobs
 ):
-    [photo_key] = (await get_own_profile(offender))["photoKeys"]
+    photo_key = await offender.get_photo_key()
     erased_id = await create_report(reporter, "photo", photo_key)
     await create_report(reporter, "profile", offender.user_id)
     await (await create_moderator()).decide(erased_id, "dismiss")
@@ -109,3 +111,14 @@ async def test_identity_hash_is_erased_when_the_last_report_is_dismissed(
     await run_jobs()
 
     assert await count_rows(context, RetainedIdentity) == 0
+
+
+async def test_rejoining_does_not_escape_an_auto_hide(offender, create_member, sign_in):
+    await create_reports(create_member, "profile", offender.user_id)
+    await offender.delete_account()
+    new_user = await sign_in("email", ADDRESS)
+    fields = {**PROFILE_FIELDS, "photoKeys": [await create_upload(new_user)]}
+
+    response = await new_user.client.put("/me/profile", json=fields)
+
+    assert response.json()["profile"]["isUnderReview"] is True

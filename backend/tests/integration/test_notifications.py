@@ -3,9 +3,7 @@ from unittest.mock import AsyncMock
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import update
 
-from porchlight.models.profiles import Profile
 from tests.support.calls import place_call, send_event
 from tests.support.gifts import send_gift
 from tests.support.likes import create_match, rate_member
@@ -135,11 +133,8 @@ async def test_withdrawn_and_repeated_like_notifies_once(actor, recipient, pushe
     assert len(pushes) == 1
 
 
-async def test_like_from_a_member_under_review_sends_nothing(actor, recipient, pushes, context):
-    async with context.database.begin() as session:
-        await session.execute(
-            update(Profile).where(Profile.user_id == UUID(actor.user_id)).values(is_under_review=True)
-        )
+async def test_like_from_a_member_under_review_sends_nothing(actor, recipient, pushes, update_profile):
+    await update_profile(actor, is_under_review=True)
 
     await actor.client.put(f"/likes/{recipient.user_id}", json={"verdict": "hot"})
 

@@ -5,6 +5,7 @@ import pytest
 
 from dev.photos import build_photo
 from porchlight.models.media import Media, MediaUsage
+from tests.support.members import PROFILE_FIELDS
 from tests.support.responses import get_error_code
 
 
@@ -25,18 +26,7 @@ def store_upload(context, insert_rows):
 
 @pytest.fixture
 async def save_profile(new_user, store_upload):
-    valid_fields = {
-        "displayName": "Daniel",
-        "birthDate": "1994-05-15",
-        "gender": "man",
-        "seeking": ["woman"],
-        "leaning": "conservative",
-        "religion": "catholic",
-        "education": "bachelor",
-        "hobbies": ["hiking"],
-        "bio": "Builds bookshelves.",
-        "photoKeys": [await store_upload(new_user)],
-    }
+    valid_fields = {**PROFILE_FIELDS, "photoKeys": [await store_upload(new_user)]}
     return lambda **fields: new_user.client.put("/me/profile", json={**valid_fields, **fields})
 
 
@@ -47,7 +37,7 @@ async def save_location(member, geohash5):
 async def test_saved_profile_is_returned_by_me(new_user, save_profile):
     await save_profile()
 
-    assert (await new_user.get_me())["profile"]["bio"] == "Builds bookshelves."
+    assert (await new_user.get_profile())["bio"] == "Builds bookshelves."
 
 
 async def test_user_without_profile_cannot_use_member_routes(new_user):

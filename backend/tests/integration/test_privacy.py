@@ -23,7 +23,7 @@ async def test_upgraded_member_turns_on_a_flag(create_member, flag):
 
     await save_privacy(member, **{flag: True})
 
-    assert (await member.get_me())["profile"][flag] is True
+    assert (await member.get_profile())[flag] is True
 
 
 @pytest.mark.parametrize("flag", FLAGS)
@@ -33,7 +33,7 @@ async def test_free_member_cannot_turn_on_a_flag(create_member, flag):
     response = await save_privacy(member, **{flag: True})
 
     assert (response.status_code, get_error_code(response)) == (403, "upgrade_required")
-    assert (await member.get_me())["profile"][flag] is False
+    assert (await member.get_profile())[flag] is False
 
 
 async def test_lapsed_member_keeps_one_flag_while_turning_off_the_other(lapsed_member):

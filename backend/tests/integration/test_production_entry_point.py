@@ -98,7 +98,7 @@ async def test_request_log_has_request_id_and_no_member_id(client, process_optio
 
 
 @pytest.mark.usefixtures("client")
-async def test_shutdown_tells_sockets_to_reconnect(production_server):
+async def test_shutdown_closes_sockets_with_the_restart_code(production_server):
     socket = await Socket.open(production_server.url)
 
     production_server.process.terminate()

@@ -65,7 +65,7 @@ async def test_upgraded_viewer_learns_of_a_like(create_member):
 
 async def test_hidden_photo_is_left_out(create_member, update_profile):
     member = await create_member(photos=["woman-01", "scene-01"])
-    hidden_key, visible_key = (await member.get_me())["profile"]["photoKeys"]
+    hidden_key, visible_key = (await member.get_profile())["photoKeys"]
     await update_profile(member, hidden_photo_keys=[UUID(hidden_key)])
 
     profile = (await get_detail(await create_member(), member))["profile"]

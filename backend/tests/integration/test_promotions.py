@@ -3,7 +3,6 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
 
 from porchlight.models.profiles import Profile
 from tests.support.responses import get_error_code, get_user_ids
@@ -90,9 +89,8 @@ async def test_hidden_profile_is_refused_and_keeps_its_allowance(create_member):
     assert (await member.client.get("/promotions")).json()["spotlight"]["availableAt"] is None
 
 
-async def test_profile_under_review_is_refused(member, context):
-    async with context.database.begin() as session:
-        await session.execute(update(Profile).values(is_under_review=True))
+async def test_profile_under_review_is_refused(member, update_profile):
+    await update_profile(member, is_under_review=True)
 
     assert get_error_code(await start_promotion(member, "boost")) == "profile_under_review"
 

@@ -5,7 +5,7 @@ import pytest
 
 from porchlight.policies.moderation import REPORT_QUOTA
 from tests.support.city import join_city, send_bubble
-from tests.support.reports import create_report, create_reports, get_own_profile, get_report, send_report
+from tests.support.reports import create_report, create_reports, get_report, send_report
 from tests.support.responses import get_error_code
 from tests.support.rooms import join_room, list_room_ids, send_room_message
 
@@ -25,7 +25,7 @@ async def get_snapshot_bodies(context, report_id):
 
 
 async def test_profile_snapshot_holds_the_content_but_no_location_or_birth_date(context, reporter, author):
-    profile = await get_own_profile(author)
+    profile = await author.get_profile()
 
     snapshot = (await get_report(context, await create_report(reporter, "profile", author.user_id))).snapshot
 
@@ -83,10 +83,10 @@ async def test_unknown_target_is_not_found(reporter, target_type):
 
 
 async def test_note_above_500_code_points_is_refused(reporter, author):
-    too_long = await send_report(reporter, "profile", author.user_id, note="🙂" * 501)
-    longest = await send_report(reporter, "profile", author.user_id, note="🙂" * 500)
+    oversized_response = await send_report(reporter, "profile", author.user_id, note="🙂" * 501)
+    max_length_response = await send_report(reporter, "profile", author.user_id, note="🙂" * 500)
 
-    assert (too_long.status_code, longest.status_code) == (422, 200)
+    assert (oversized_response.status_code, max_length_response.status_code) == (422, 200)
 
 
 async def test_concurrent_retries_store_one_report(reporter, author):
@@ -116,7 +116,7 @@ async def test_report_21_of_a_day_is_refused_with_its_time(reporter, author):
 async def test_two_reporters_hide_nothing(create_member, author):
     await create_reports(create_member, "profile", author.user_id, count=2)
 
-    assert not (await get_own_profile(author))["isUnderReview"]
+    assert not (await author.get_profile())["isUnderReview"]
 
 
 async def test_three_concurrent_reporters_hide_a_profile(create_member, reporter, author):
@@ -124,17 +124,17 @@ async def test_three_concurrent_reporters_hide_a_profile(create_member, reporter
 
     await asyncio.gather(*(create_report(member, "profile", author.user_id) for member in reporters))
 
-    assert (await get_own_profile(author))["isUnderReview"]
+    assert (await author.get_profile())["isUnderReview"]
     assert (await reporter.client.get(f"/conversations/with/{author.user_id}")).status_code == 404
 
 
 async def test_three_reporters_hide_only_the_reported_photo(create_member, reporter, author):
-    photo_keys = (await get_own_profile(author))["photoKeys"]
+    photo_keys = (await author.get_profile())["photoKeys"]
 
     await create_reports(create_member, "photo", photo_keys[0])
 
     assert [(await reporter.client.get(f"/media/{key}")).status_code for key in photo_keys] == [404, 200]
-    assert (await get_own_profile(author))["hiddenPhotoKeys"] == photo_keys[:1]
+    assert (await author.get_profile())["hiddenPhotoKeys"] == photo_keys[:1]
 
 
 async def test_auto_hide_reaches_open_apps(create_member, reporter, author):

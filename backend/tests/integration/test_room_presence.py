@@ -59,9 +59,8 @@ async def test_migrations_create_eight_rooms(viewer):
     assert (len(rooms), rooms[0]["name"]) == (8, "Front Porch")
 
 
-async def test_inactive_room_is_not_listed_and_cannot_be_joined(viewer, room_id, context):
-    async with context.database.begin() as session:
-        await session.execute(update(Chatroom).where(Chatroom.id == UUID(room_id)).values(is_active=False))
+async def test_inactive_room_is_not_listed_and_cannot_be_joined(viewer, room_id, execute_statement):
+    await execute_statement(update(Chatroom).where(Chatroom.id == UUID(room_id)).values(is_active=False))
     socket = await viewer.connect()
 
     await socket.send("room.join", roomId=room_id)

@@ -7,14 +7,14 @@ from porchlight.jobs.scheduler import Job, create_scheduler, list_jobs, run_excl
 
 
 async def test_job_that_one_worker_runs_is_skipped_by_another(context):
-    has_started, may_finish = asyncio.Event(), asyncio.Event()
+    has_started, finish_event = asyncio.Event(), asyncio.Event()
     run_count = 0
 
     async def run_job(_context):
         nonlocal run_count
         run_count += 1
         has_started.set()
-        await may_finish.wait()
+        await finish_event.wait()
 
     job = Job("example", timedelta(seconds=1), run_job)
     first_run = asyncio.create_task(run_exclusively(context, job))
@@ -22,7 +22,7 @@ async def test_job_that_one_worker_runs_is_skipped_by_another(context):
 
     await run_exclusively(context, job)
 
-    may_finish.set()
+    finish_event.set()
     await first_run
     assert run_count == 1
 

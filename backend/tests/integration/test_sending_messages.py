@@ -144,7 +144,7 @@ async def test_free_member_cannot_send_image(sender, recipient):
 
 async def test_image_of_another_member_cannot_be_sent(recipient, create_member):
     sender = await create_member(is_upgraded=True)
-    [photo_key] = (await recipient.get_me())["profile"]["photoKeys"]
+    photo_key = await recipient.get_photo_key()
 
     event = await sender.send_message(recipient, "", kind="image", mediaKey=photo_key)
 

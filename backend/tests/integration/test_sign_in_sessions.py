@@ -57,11 +57,11 @@ async def test_simultaneous_first_sign_ins_both_succeed(create_attempt):
 
 
 async def test_sign_out_revokes_only_its_own_token(sign_in):
-    phone, tablet = await sign_in("email", ADDRESS), await sign_in("email", ADDRESS)
+    first_device, second_device = await sign_in("email", ADDRESS), await sign_in("email", ADDRESS)
 
-    await phone.client.delete("/auth/sessions/current")
+    await first_device.client.delete("/auth/sessions/current")
 
-    assert [(await device.client.get("/me")).status_code for device in (phone, tablet)] == [401, 200]
+    assert [(await device.client.get("/me")).status_code for device in (first_device, second_device)] == [401, 200]
 
 
 async def test_sign_out_closes_the_socket(create_member):

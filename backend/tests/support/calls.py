@@ -11,7 +11,7 @@ async def send_event(member, event_type, **fields):
     return errors[-1]["error"]["code"] if errors else None
 
 
-async def try_call(caller, callee, call_id=None):
+async def send_invite(caller, callee, call_id=None):
     return await send_event(
         caller, "call.invite", clientId=call_id or str(uuid4()), calleeId=callee.user_id, mode="video"
     )
@@ -19,7 +19,7 @@ async def try_call(caller, callee, call_id=None):
 
 async def place_call(caller, callee):
     call_id = str(uuid4())
-    assert await try_call(caller, callee, call_id) is None
+    assert await send_invite(caller, callee, call_id) is None
     return call_id
 
 

@@ -5,6 +5,19 @@ import httpx
 
 from tests.support.sockets import Socket
 
+# A valid body of `PUT /me/profile`, except for `photoKeys`.
+PROFILE_FIELDS = {
+    "displayName": "Daniel",
+    "birthDate": "1994-05-15",
+    "gender": "man",
+    "seeking": ["woman"],
+    "leaning": "conservative",
+    "religion": "catholic",
+    "education": "bachelor",
+    "hobbies": ["hiking"],
+    "bio": "Builds bookshelves.",
+}
+
 
 def create_client(server_url, token=None):
     headers = {"Authorization": f"Bearer {token}"} if token else {}
@@ -41,6 +54,12 @@ class MemberClient:
 
     async def get_me(self):
         return (await self.client.get("/me")).raise_for_status().json()
+
+    async def get_profile(self):
+        return (await self.get_me())["profile"]
+
+    async def get_photo_key(self):
+        return (await self.get_profile())["photoKeys"][0]
 
     async def delete_account(self):
         assert (await self.client.delete("/me")).status_code == 204

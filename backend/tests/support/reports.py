@@ -21,7 +21,3 @@ async def create_reports(create_member, target_type, target_id, count=3):
 async def get_report(context, report_id):
     async with context.database.read() as session:
         return await session.get_one(Report, UUID(report_id))
-
-
-async def get_own_profile(member):
-    return (await member.get_me())["profile"]

@@ -1,4 +1,4 @@
-"""These fail when a new table refers to users and deletion or export has not been told about it."""
+"""These fail when a new table refers to users and deletion or export does not handle it."""
 
 from sqlalchemy import Table
 from sqlalchemy.sql.visitors import iterate

@@ -12,7 +12,7 @@ from porchlight.modules.moderation.service import Case
 _INVALID_ACTION = FieldError(field="action", reason="not an action of this page")
 
 
-async def _call_service(context: Context, case: Case, target: Target, action: object, form: FormState) -> None:
+async def _dispatch_action(context: Context, case: Case, target: Target, action: object, form: FormState) -> None:
     match action:
         case AuditAction.DISMISS if case.report is not None:
             if decision := form.validate(Decision):
@@ -37,7 +37,7 @@ async def apply_action(context: Context, case: Case, target: Target, form: FormS
     """Return the action that was applied, or None after recording on `form` why it was not."""
     action = form.values.get("action")
     try:
-        await _call_service(context, case, target, action, form)
+        await _dispatch_action(context, case, target, action, form)
     except ApiError as error:
         form.add_refusal(error)
     return None if form.errors else AuditAction(str(action))

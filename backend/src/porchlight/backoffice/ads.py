@@ -15,6 +15,7 @@ from porchlight.backoffice.records import get_or_create_record, load_form_values
 from porchlight.backoffice.session import CurrentModerator
 from porchlight.core.context import AppContext
 from porchlight.core.errors import ApiError, NotFoundError
+from porchlight.core.responses import JpegResponse
 from porchlight.core.schemas import Text
 from porchlight.models.ads import Ad
 from porchlight.models.moderation import AuditAction
@@ -110,4 +111,4 @@ async def get_ad_image(context: AppContext, ad_id: UUID) -> Response:
         image = await session.scalar(select(Ad.image).where(Ad.id == ad_id))
     if image is None:
         raise NotFoundError("ad")
-    return Response(image, media_type="image/jpeg")
+    return JpegResponse(image)

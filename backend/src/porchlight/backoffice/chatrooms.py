@@ -17,11 +17,7 @@ from porchlight.models.chatrooms import Chatroom
 from porchlight.models.moderation import AuditAction
 from porchlight.modules.chatrooms.events import publish_room_closure
 from porchlight.modules.moderation.decisions import Decision
-from porchlight.policies.chatrooms import RoomBanner
-
-MAX_ROOM_NAME_LENGTH = 24
-MAX_ROOM_TOPIC_LENGTH = 40
-MAX_SORT_INDEX = 999
+from porchlight.policies.chatrooms import MAX_ROOM_NAME_LENGTH, MAX_ROOM_SORT_INDEX, MAX_ROOM_TOPIC_LENGTH, RoomBanner
 
 router = create_moderator_router()
 
@@ -30,7 +26,7 @@ class ChatroomForm(Decision):
     name: Annotated[Text, Field(min_length=1, max_length=MAX_ROOM_NAME_LENGTH)]
     topic: Annotated[Text, Field(min_length=1, max_length=MAX_ROOM_TOPIC_LENGTH)]
     banner: RoomBanner
-    sort_index: int = Field(ge=0, le=MAX_SORT_INDEX)
+    sort_index: int = Field(ge=0, le=MAX_ROOM_SORT_INDEX)
     is_active: bool = False
 
 

@@ -5,6 +5,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
+from email_validator import EmailNotValidError
 from fastapi import Request, Response
 from pydantic import BaseModel, Field
 from sqlalchemy import ColumnElement, Select, func, or_, select
@@ -17,6 +18,7 @@ from porchlight.backoffice.paging import PageNumber, fetch_numbered_page
 from porchlight.backoffice.session import CurrentModerator
 from porchlight.core.context import AppContext, Context
 from porchlight.core.errors import NotFoundError
+from porchlight.core.responses import JpegResponse
 from porchlight.core.schemas import Text
 from porchlight.models.media import Media, MediaUsage
 from porchlight.models.profiles import Profile
@@ -25,10 +27,8 @@ from porchlight.models.sign_in import Identity
 from porchlight.models.users import User
 from porchlight.modules.moderation.content import Target
 from porchlight.modules.moderation.service import Case
-from porchlight.policies.moderation import ReportStatus, ReportTargetType, SuspensionReason
-from porchlight.policies.sign_in import Provider
-
-MAX_QUERY_LENGTH = 254
+from porchlight.policies.moderation import MAX_MEMBER_QUERY_LENGTH, ReportStatus, ReportTargetType, SuspensionReason
+from porchlight.policies.sign_in import Provider, normalize_address
 
 router = create_moderator_router()
 
@@ -47,7 +47,7 @@ _FILTER_CONDITIONS: dict[MemberFilter, ColumnElement[bool]] = {
 
 
 class MemberSearch(BaseModel):
-    query: Annotated[Text, Field(max_length=MAX_QUERY_LENGTH)] = ""
+    query: Annotated[Text, Field(max_length=MAX_MEMBER_QUERY_LENGTH)] = ""
     member_filter: MemberFilter | Literal[""] = ""
     page: PageNumber = 1
 
@@ -58,13 +58,16 @@ class ContentChoice(BaseModel):
     photo_key: UUID | None = None
 
 
-def _match_query(query: str) -> ColumnElement[bool]:
+def _build_query_condition(query: str) -> ColumnElement[bool]:
     with suppress(ValueError):
         return User.id == UUID(query)
-    address_owner_ids = select(Identity.user_id).where(
-        Identity.provider == Provider.EMAIL, Identity.subject == query.lower()
-    )
-    return or_(Profile.display_name.icontains(query, autoescape=True), User.id.in_(address_owner_ids))
+    is_name_match = Profile.display_name.icontains(query, autoescape=True)
+    try:
+        address = normalize_address(query)
+    except EmailNotValidError:
+        return is_name_match
+    address_owner_ids = select(Identity.user_id).where(Identity.provider == Provider.EMAIL, Identity.subject == address)
+    return or_(is_name_match, User.id.in_(address_owner_ids))
 
 
 def _select_members(moderator_id: UUID, search: MemberSearch) -> Select[*tuple[Any, ...]]:
@@ -76,7 +79,7 @@ def _select_members(moderator_id: UUID, search: MemberSearch) -> Select[*tuple[A
         .order_by(User.created_at.desc(), User.id)
     )
     if search.query:
-        statement = statement.where(_match_query(search.query))
+        statement = statement.where(_build_query_condition(search.query))
     if search.member_filter:
         statement = statement.where(_FILTER_CONDITIONS[search.member_filter])
     return statement
@@ -109,7 +112,7 @@ async def show_member(context: AppContext, request: Request, moderator: CurrentM
 
 
 @router.post("/members/{member_id}")
-async def decide_about_member(
+async def apply_member_action(
     context: AppContext, request: Request, moderator: CurrentModerator, member_id: UUID
 ) -> Response:
     check_not_own_account(moderator.id, member_id)
@@ -130,4 +133,4 @@ async def get_profile_photo(context: AppContext, key: UUID) -> Response:
         )
     if content is None:
         raise NotFoundError("photo")
-    return Response(content, media_type="image/jpeg")
+    return JpegResponse(content)

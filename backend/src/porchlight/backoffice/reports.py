@@ -14,6 +14,7 @@ from porchlight.backoffice.queue import find_next_report_id
 from porchlight.backoffice.session import CurrentModerator, Moderator
 from porchlight.core.context import AppContext, Context
 from porchlight.core.errors import NotFoundError
+from porchlight.core.responses import JpegResponse
 from porchlight.models.moderation import AuditAction
 from porchlight.models.profiles import Profile
 from porchlight.models.reports import Report, SnapshotImage
@@ -99,4 +100,4 @@ async def get_snapshot_image(context: AppContext, moderator: CurrentModerator, r
         content = await session.scalar(select(SnapshotImage.content).where(SnapshotImage.key == key))
     if content is None or key not in report.image_keys:
         raise NotFoundError("image")
-    return Response(content, media_type="image/jpeg")
+    return JpegResponse(content)

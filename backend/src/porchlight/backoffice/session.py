@@ -11,13 +11,13 @@ from sqlalchemy import delete
 
 from porchlight.core.context import AppContext, Context
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.keys import derive_key
+from porchlight.core.keys import compute_keyed_hash
 from porchlight.models.users import AuthSession, User, UserStatus
 from porchlight.modules.sessions.queries import get_session_account
+from porchlight.policies.sign_in import MODERATOR_SESSION_LIFETIME
 
 ROOT_PATH = "/backoffice"
 SESSION_COOKIE = "backoffice_session"
-SESSION_LIFETIME = timedelta(hours=12)
 
 
 @dataclass(frozen=True)
@@ -27,8 +27,8 @@ class Moderator:
     csrf_token: str
 
 
-def _sign(context: Context, purpose: str, session_id: str) -> str:
-    return hmac.digest(derive_key(context.settings, purpose), session_id.encode(), "sha256").hex()
+def _sign_session_id(context: Context, purpose: str, session_id: str) -> str:
+    return compute_keyed_hash(context.settings, purpose, session_id).hex()
 
 
 def _is_equal(first: str, second: str) -> bool:
@@ -54,9 +54,11 @@ async def start_session(context: Context, request: Request, response: Response, 
     session_id = uuid4()
     async with context.database.begin() as session:
         _require_role(await session.get_one(User, user_id))
-        session.add(AuthSession(id=session_id, user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME))
-    cookie = f"{session_id}.{_sign(context, SESSION_COOKIE, str(session_id))}"
-    set_cookie(context, request, response, SESSION_COOKIE, cookie, SESSION_LIFETIME)
+        session.add(
+            AuthSession(id=session_id, user_id=user_id, created_at=now, expires_at=now + MODERATOR_SESSION_LIFETIME)
+        )
+    cookie = f"{session_id}.{_sign_session_id(context, SESSION_COOKIE, str(session_id))}"
+    set_cookie(context, request, response, SESSION_COOKIE, cookie, MODERATOR_SESSION_LIFETIME)
 
 
 async def end_session(context: Context, response: Response, moderator: Moderator) -> None:
@@ -68,12 +70,12 @@ async def end_session(context: Context, response: Response, moderator: Moderator
 async def get_moderator(context: AppContext, request: Request) -> Moderator:
     """Check the cookie, the role and, for a POST, the form's CSRF token."""
     session_id, _, signature = request.cookies.get(SESSION_COOKIE, "").partition(".")
-    if not _is_equal(signature, _sign(context, SESSION_COOKIE, session_id)):
+    if not _is_equal(signature, _sign_session_id(context, SESSION_COOKIE, session_id)):
         raise ApiError(401, ErrorCode.UNAUTHORIZED, f"cookie {SESSION_COOKIE} is missing or invalid")
     async with context.database.read() as session:
         account = await get_session_account(session, UUID(session_id), context.now())
     _require_role(account.user)
-    moderator = Moderator(account.id, UUID(session_id), _sign(context, "backoffice_csrf", session_id))
+    moderator = Moderator(account.id, UUID(session_id), _sign_session_id(context, "backoffice_csrf", session_id))
     request.state.moderator = moderator
     if request.method == "POST":
         form = await request.form()

@@ -1,7 +1,6 @@
 """Signs a moderator in through the members' e-mail pages, as one more client of their authorization flow."""
 
 import secrets
-from datetime import timedelta
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
@@ -12,9 +11,9 @@ from porchlight.core.context import AppContext
 from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.modules.sign_in.authorization import BACK_OFFICE_REDIRECT_URI, build_email_sign_in_url
 from porchlight.modules.sign_in.queries import find_user, redeem_authorization_code
+from porchlight.policies.sign_in import MODERATOR_ATTEMPT_LIFETIME
 
 ATTEMPT_COOKIE = "backoffice_sign_in"
-ATTEMPT_LIFETIME = timedelta(hours=1)
 
 router = APIRouter(prefix=ROOT_PATH, route_class=PageRoute)
 
@@ -28,7 +27,7 @@ async def show_sign_in(request: Request) -> Response:
 async def start_sign_in(context: AppContext, request: Request) -> Response:
     state, verifier = secrets.token_urlsafe(), secrets.token_urlsafe(48)
     response = RedirectResponse(build_email_sign_in_url(BACK_OFFICE_REDIRECT_URI, state, verifier), 303)
-    set_cookie(context, request, response, ATTEMPT_COOKIE, f"{state}.{verifier}", ATTEMPT_LIFETIME)
+    set_cookie(context, request, response, ATTEMPT_COOKIE, f"{state}.{verifier}", MODERATOR_ATTEMPT_LIFETIME)
     return response
 
 

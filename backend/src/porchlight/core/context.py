@@ -10,7 +10,7 @@ from porchlight.core.adapters import Adapters
 from porchlight.core.broker import get_connection_channel, get_member_channel
 from porchlight.core.config import Settings
 from porchlight.core.database import Database
-from porchlight.core.keys import derive_key
+from porchlight.core.keys import create_cipher
 from porchlight.core.pagination import Paginator
 from porchlight.core.rate_limits import RateLimiter
 from porchlight.core.schemas import ApiModel
@@ -25,7 +25,7 @@ class Context:
         self.settings = settings
         self.adapters = adapters
         self.database = Database(settings)
-        self.paginator = Paginator(derive_key(settings, "cursor"))
+        self.paginator = Paginator(create_cipher(settings, "cursor"))
         self.rate_limiter = RateLimiter(adapters.rate_limit_storage)
         self._worker_states: dict[object, Any] = {}
 

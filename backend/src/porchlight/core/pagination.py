@@ -1,6 +1,5 @@
 """Keyset pagination. Cursors are encrypted, because a sort key can be another member's activity time."""
 
-import base64
 from collections.abc import Sequence
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
@@ -35,17 +34,17 @@ def _get_type_adapter(python_type: type) -> TypeAdapter[Any]:
 
 
 class Paginator:
-    def __init__(self, key: bytes) -> None:
-        self._fernet = Fernet(base64.urlsafe_b64encode(key))
+    def __init__(self, cipher: Fernet) -> None:
+        self._cipher = cipher
 
     def encode_cursor(self, list_name: str, sort_key: Sequence[object]) -> str:
-        return self._fernet.encrypt(to_json([list_name, *sort_key])).decode()
+        return self._cipher.encrypt(to_json([list_name, *sort_key])).decode()
 
     def decode_cursor(self, list_name: str, cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
         """Return the sort key in `cursor`, which must come from the list `list_name`."""
         error = InvalidRequestError(FieldError(field="cursor", reason=f"not a cursor of {list_name}"))
         try:
-            cursor_list_name, *values = from_json(self._fernet.decrypt(cursor))
+            cursor_list_name, *values = from_json(self._cipher.decrypt(cursor))
         except InvalidToken:
             raise error from None
         if cursor_list_name != list_name:

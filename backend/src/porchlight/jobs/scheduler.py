@@ -3,17 +3,16 @@
 import asyncio
 import importlib
 import pkgutil
-import zlib
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import func, select
 
 from porchlight import jobs
 from porchlight.core.context import Context
+from porchlight.core.locks import try_acquire_lock
 
 # A running job holds one pooled connection for its lock and needs a second for its work.
 MAX_CONCURRENT_JOB_COUNT = 3
@@ -40,7 +39,7 @@ def create_job_slots() -> asyncio.Semaphore:
 async def run_exclusively(context: Context, job: Job) -> None:
     """Run `job` unless another worker is running it."""
     async with context.get_worker_state(create_job_slots), context.database.begin() as session:
-        if await session.scalar(select(func.pg_try_advisory_xact_lock(zlib.crc32(job.name.encode())))):
+        if await try_acquire_lock(session, job.name):
             await job.run(context)
 
 

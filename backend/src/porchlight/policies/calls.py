@@ -13,6 +13,10 @@ MAX_CALL_DURATION = timedelta(hours=4)
 MAX_UNANSWERED_CALL_COUNT = 3
 UNANSWERED_CALL_COOLDOWN = DAY
 TURN_CREDENTIAL_LIFETIME = timedelta(hours=1)
+MAX_SDP_LENGTH = 32_000
+MAX_CANDIDATE_LENGTH = 1000
+MAX_SDP_MID_LENGTH = 32
+MAX_SDP_LINE_INDEX = 32
 
 
 class CallMode(StrEnum):
@@ -29,7 +33,7 @@ class CallState(StrEnum):
 
 
 class EndReason(StrEnum):
-    """A block or a suspension is reported as `HUNG_UP`, so that the other member cannot tell."""
+    """A block or a suspension is reported as `HUNG_UP`, which does not reveal it to the other member."""
 
     HUNG_UP = auto()
     DECLINED = auto()

@@ -3,6 +3,9 @@ from enum import StrEnum, auto
 
 from porchlight.policies.quotas import MINUTE, Quota
 
+MAX_ROOM_NAME_LENGTH = 24
+MAX_ROOM_TOPIC_LENGTH = 40
+MAX_ROOM_SORT_INDEX = 999
 ROOM_MESSAGE_QUOTA = Quota(count=20, window=MINUTE)
 
 # A worker renews the presence rows of its sockets. The rows of a worker that has died expire.

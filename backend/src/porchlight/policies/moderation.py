@@ -7,6 +7,8 @@ from porchlight.policies.quotas import DAY, Quota
 
 MAX_REPORT_NOTE_LENGTH = 500
 MAX_DECISION_REASON_LENGTH = 500
+# The longest e-mail address.
+MAX_MEMBER_QUERY_LENGTH = 254
 REPORT_QUOTA = Quota(count=20, window=DAY)
 AUTO_HIDE_REPORTER_COUNT = 3
 # A snapshot holds this many messages on each side of the reported one.

@@ -2,6 +2,8 @@ from collections.abc import Mapping
 from datetime import timedelta
 from enum import StrEnum, auto
 
+from email_validator import EmailNotValidError, validate_email
+
 from porchlight.policies.quotas import DAY, HOUR, Quota
 
 EMAIL_CODE_LENGTH = 6
@@ -14,6 +16,9 @@ CLIENT_ATTEMPT_QUOTA = Quota(count=60, window=HOUR)
 
 SOCIAL_ATTEMPT_LIFETIME = timedelta(minutes=30)
 AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=2)
+SESSION_LIFETIME = timedelta(days=365)
+MODERATOR_ATTEMPT_LIFETIME = HOUR
+MODERATOR_SESSION_LIFETIME = timedelta(hours=12)
 
 
 class Provider(StrEnum):
@@ -22,12 +27,18 @@ class Provider(StrEnum):
     EMAIL = auto()
 
 
+def normalize_address(text: str) -> str:
+    """Return the stored form of an e-mail address, or raise `EmailNotValidError`, which is a `ValueError`."""
+    email = validate_email(text.strip().lower(), check_deliverability=False, allow_smtputf8=False)
+    return email.ascii_email or email.normalized
+
+
 def get_vouched_email(provider: Provider, claims: Mapping[str, object]) -> str | None:
     """Return the `email` claim of an ID token if `provider` is the authority on who owns that address."""
-    email = claims.get("email")
-    if not isinstance(email, str):
+    try:
+        email = normalize_address(str(claims.get("email")))
+    except EmailNotValidError:
         return None
-    email = email.strip().lower()
     # Apple sends this claim as a boolean or as a string.
     is_verified = claims.get("email_verified") in (True, "true")
     if provider is Provider.GOOGLE:

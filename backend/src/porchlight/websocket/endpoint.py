@@ -1,4 +1,4 @@
-"""The life of a socket: authenticate, subscribe, dispatch frames, clean up."""
+"""The lifecycle of a socket: authenticate, subscribe, dispatch frames, clean up."""
 
 import asyncio
 from collections import Counter
@@ -18,14 +18,14 @@ from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.modules.members.account import require_active
 from porchlight.modules.sessions.dependencies import authenticate
 from porchlight.modules.sessions.tokens import SessionClaims, decode_token
-from porchlight.policies.request_limits import MAX_SOCKETS_PER_MEMBER
+from porchlight.policies.request_limits import (
+    MAX_SOCKETS_PER_MEMBER,
+    SOCKET_AUTH_TIMEOUT_SECONDS,
+    SOCKET_IDLE_TIMEOUT_SECONDS,
+)
 from porchlight.websocket.dispatch import handle_disconnect, handle_frame
 from porchlight.websocket.events import AuthEvent, AuthOkEvent
 from porchlight.websocket.transport import CloseCode, Transport
-
-AUTH_TIMEOUT_SECONDS = 10
-# The app sends `ping` well within this time.
-IDLE_TIMEOUT_SECONDS = 120
 
 _CLOSE_CODE_BY_STATUS = {401: CloseCode.UNAUTHORIZED, 403: CloseCode.FORBIDDEN, 429: CloseCode.LIMIT_EXCEEDED}
 
@@ -53,7 +53,7 @@ async def serve_socket(context: AppContext, websocket: WebSocket) -> None:
     transport = Transport(websocket)
     writer = asyncio.create_task(transport.write_until_closed())
     try:
-        if frame := await transport.receive_frame(AUTH_TIMEOUT_SECONDS):
+        if frame := await transport.receive_frame(SOCKET_AUTH_TIMEOUT_SECONDS):
             await serve_member(context, transport, read_claims(context, frame))
     except Exception as exception:
         status_code = convert_exception(exception).status_code
@@ -94,5 +94,5 @@ async def serve_member(context: Context, transport: Transport, claims: SessionCl
         cleanup.push_async_callback(handle_disconnect, context, connection)
 
         connection.send_event(AuthOkEvent())
-        while (frame := await transport.receive_frame(IDLE_TIMEOUT_SECONDS)) is not None:
+        while (frame := await transport.receive_frame(SOCKET_IDLE_TIMEOUT_SECONDS)) is not None:
             await handle_frame(context, connection, frame)

@@ -45,15 +45,7 @@ class ErrorEvent(ApiModel):
     client_id: UUID | None
 
 
-# fmt: off
-AnyClientEvent = (
-    AuthEvent
-    | PingEvent
-    | CityClientEvent
-    | ConversationClientEvent
-    | CallClientEvent
-    | RoomClientEvent
-)
+AnyClientEvent = AuthEvent | PingEvent | CityClientEvent | ConversationClientEvent | CallClientEvent | RoomClientEvent
 AnyServerEvent = (
     AuthOkEvent
     | PongEvent
@@ -67,7 +59,6 @@ AnyServerEvent = (
     | CallServerEvent
     | RoomServerEvent
 )
-# fmt: on
 
 
 class ClientEvent(RootModel[Annotated[AnyClientEvent, Field(discriminator="type")]]):

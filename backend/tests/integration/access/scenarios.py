@@ -12,7 +12,7 @@ from tests.support.calls import OFFER, connect_call, place_call, send_event
 from tests.support.gifts import send_gift
 from tests.support.likes import create_match, rate_member, visit_member
 from tests.support.members import MemberClient
-from tests.support.reports import get_own_profile, send_report
+from tests.support.reports import send_report
 from tests.support.rooms import join_room, list_room_ids, send_room_message
 
 
@@ -70,14 +70,14 @@ async def list_after(send_to_caller, path, pair):
 
 
 async def get_photo(pair):
-    return await pair.is_accepted("GET", f"/media/{(await get_own_profile(pair.target))['photoKeys'][0]}")
+    return await pair.is_accepted("GET", f"/media/{(await pair.target.get_profile())['photoKeys'][0]}")
 
 
 async def record_visit(pair):
     return await pair.is_accepted("POST", "/visits", {"visitedId": pair.target.user_id})
 
 
-async def give_gift(pair):
+async def deliver_gift(pair):
     await pair.separate()
     return (await send_gift(pair.caller, pair.target)).is_success
 
@@ -184,7 +184,7 @@ BLOCKABLE_SCENARIOS = {
     "PUT /matches/{id}/seen": mark_match_seen,
     "GET /media/{key}": get_photo,
     "POST /visits": record_visit,
-    "POST /gifts": give_gift,
+    "POST /gifts": deliver_gift,
     "POST /discover/search": partial(search_members, "/discover/search"),
     "POST /swipe/candidates": partial(search_members, "/swipe/candidates"),
     "GET /conversations": partial(list_after, MemberClient.send_message, "/conversations"),

@@ -5,7 +5,6 @@ import pytest
 
 from tests.integration.access import catalog
 from tests.integration.access.scenarios import BLOCKABLE_SCENARIOS, UNBLOCKABLE_SCENARIOS, Pair
-from tests.support.reports import get_own_profile
 from tests.support.sockets import Socket
 
 
@@ -58,7 +57,7 @@ async def test_suspended_caller_is_refused_by_every_route(suspended_member):
 
 
 async def test_suspended_caller_gets_no_photo_of_another_member(suspended_member, create_member):
-    [photo_key] = (await get_own_profile(await create_member()))["photoKeys"]
+    photo_key = await (await create_member()).get_photo_key()
 
     assert (await suspended_member.client.get(f"/media/{photo_key}")).status_code == 404
 

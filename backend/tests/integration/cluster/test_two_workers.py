@@ -9,17 +9,17 @@ from tests.support.members import create_client
 from tests.support.responses import get_error_code, get_items
 
 
-async def receive(member, event_type):
+async def receive_event(member, event_type):
     return await (await member.get_socket()).receive(event_type)
 
 
 async def receive_until(member, event_type, predicate):
-    while not predicate(event := await receive(member, event_type)):
+    while not predicate(event := await receive_event(member, event_type)):
         pass
     return event
 
 
-async def join_room(*members):
+async def join_first_room(*members):
     room_id = get_items(await members[0].client.get("/chatrooms"))[0]["id"]
     for member in members:
         await send_event(member, "room.join", roomId=room_id)
@@ -31,7 +31,7 @@ async def test_message_crosses_workers(first_member, second_member):
 
     await send_event(first_member, "message.send", **fields)
 
-    assert (await receive(second_member, "message.new"))["message"]["body"] == "Hello"
+    assert (await receive_event(second_member, "message.new"))["message"]["body"] == "Hello"
 
 
 async def test_simultaneous_likes_on_two_workers_make_one_match(first_member, second_member):
@@ -40,20 +40,20 @@ async def test_simultaneous_likes_on_two_workers_make_one_match(first_member, se
         second_member.client.put(f"/likes/{first_member.user_id}", json={"verdict": "hot"}),
     )
 
-    matches = [(await receive(member, "match.new"))["match"] for member in (first_member, second_member)]
+    matches = [(await receive_event(member, "match.new"))["match"] for member in (first_member, second_member)]
     assert matches[0]["id"] == matches[1]["id"]
 
 
 async def test_room_message_crosses_workers(first_member, second_member):
-    room_id = await join_room(first_member, second_member)
+    room_id = await join_first_room(first_member, second_member)
 
     await send_event(first_member, "room.send", clientId=str(uuid4()), roomId=room_id, body="Evening, all")
 
-    assert (await receive(second_member, "room.message"))["message"]["body"] == "Evening, all"
+    assert (await receive_event(second_member, "room.message"))["message"]["body"] == "Evening, all"
 
 
 async def test_block_removes_room_member_on_other_worker(first_member, second_member):
-    await join_room(first_member, second_member)
+    await join_first_room(first_member, second_member)
 
     await first_member.client.put(f"/blocks/{second_member.user_id}")
 
@@ -65,7 +65,7 @@ async def test_call_signal_crosses_workers(first_member, second_member):
 
     await send_event(first_member, "call.signal", callId=call_id, signal=OFFER)
 
-    assert (await receive(second_member, "call.signal"))["signal"] == OFFER
+    assert (await receive_event(second_member, "call.signal"))["signal"] == OFFER
 
 
 async def test_city_movement_crosses_workers(first_member, second_member):

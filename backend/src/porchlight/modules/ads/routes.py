@@ -1,9 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Response
+from fastapi import APIRouter, Depends, Path
 
 from porchlight.core.context import AppContext
+from porchlight.core.responses import JpegResponse
 from porchlight.modules.ads import service
 from porchlight.modules.ads.schemas import AdPage
 from porchlight.modules.sessions.dependencies import CurrentMember, get_current_member
@@ -17,11 +18,6 @@ async def list_ads(context: AppContext, viewer: CurrentMember) -> AdPage:
     return await service.list_ads(context, viewer)
 
 
-@router.get(
-    "/ads/{id}/image",
-    dependencies=[Depends(get_current_member)],
-    response_class=Response,
-    responses={200: {"content": {"image/jpeg": {}}}},
-)
-async def get_ad_image(context: AppContext, ad_id: Annotated[UUID, Path(alias="id")]) -> Response:
-    return Response(await service.get_ad_image(context, ad_id), media_type="image/jpeg")
+@router.get("/ads/{id}/image", dependencies=[Depends(get_current_member)], response_class=JpegResponse)
+async def get_ad_image(context: AppContext, ad_id: Annotated[UUID, Path(alias="id")]) -> JpegResponse:
+    return JpegResponse(await service.get_ad_image(context, ad_id))

@@ -39,8 +39,8 @@ async def publish_call(context: Context, change: CallChange) -> None:
             await notify_member(context, NotificationKind.MISSED_CALL, recipient_id=callee.id, actor_id=caller.id)
 
 
-async def publish_start(context: Context, call: CallLog) -> None:
-    """Tell the two devices of a connected call to connect. The callee comes first, to be ready for the offer."""
+async def publish_call_start(context: Context, call: CallLog) -> None:
+    """Send `call.started` to the two devices of a connected call. The callee comes first, to be ready for the offer."""
     transport = context.adapters.call_transport
     if transport is None or call.callee_connection_id is None:
         return

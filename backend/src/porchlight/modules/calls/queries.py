@@ -30,13 +30,13 @@ class CallChange:
     sole_recipient_id: UUID | None = None
 
 
-def is_known_to(user_id: UUID) -> ColumnElement[bool]:
+def is_call_visible(user_id: UUID) -> ColumnElement[bool]:
     """The member placed the call, or it rang for them."""
     return or_(CallLog.caller_id == user_id, and_(CallLog.callee_id == user_id, ~CallLog.is_silenced))
 
 
 async def get_call(session: AsyncSession, viewer_id: UUID, call_id: UUID) -> CallLog:
-    call = await session.scalar(select(CallLog).where(CallLog.id == call_id, is_known_to(viewer_id)))
+    call = await session.scalar(select(CallLog).where(CallLog.id == call_id, is_call_visible(viewer_id)))
     if call is None:
         raise NotFoundError("call")
     return call
@@ -56,7 +56,7 @@ async def lock_call(session: AsyncSession, call: CallLog, now: datetime) -> Call
 
 
 async def is_in_call(session: AsyncSession, user_id: UUID) -> bool:
-    return bool(await session.scalar(select(exists().where(IS_ACTIVE, is_known_to(user_id)))))
+    return bool(await session.scalar(select(exists().where(IS_ACTIVE, is_call_visible(user_id)))))
 
 
 async def is_caller_silenced(session: AsyncSession, caller_id: UUID, callee_id: UUID) -> bool:

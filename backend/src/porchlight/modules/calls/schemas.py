@@ -6,9 +6,15 @@ from pydantic import Field
 from porchlight.core.call_transport import IceConfiguration
 from porchlight.core.schemas import ApiModel
 from porchlight.modules.members.schemas import ProfileCard
-from porchlight.policies.calls import CallMode, CallState, EndReason
-
-MAX_SDP_LENGTH = 32_000
+from porchlight.policies.calls import (
+    MAX_CANDIDATE_LENGTH,
+    MAX_SDP_LENGTH,
+    MAX_SDP_LINE_INDEX,
+    MAX_SDP_MID_LENGTH,
+    CallMode,
+    CallState,
+    EndReason,
+)
 
 
 class CallPreferences(ApiModel):
@@ -22,9 +28,9 @@ class DescriptionSignal(ApiModel):
 
 class CandidateSignal(ApiModel):
     kind: Literal["candidate"]
-    candidate: str = Field(max_length=1000)
-    sdp_mid: str | None = Field(max_length=32)
-    sdp_m_line_index: int | None = Field(ge=0, le=32)
+    candidate: str = Field(max_length=MAX_CANDIDATE_LENGTH)
+    sdp_mid: str | None = Field(max_length=MAX_SDP_MID_LENGTH)
+    sdp_m_line_index: int | None = Field(ge=0, le=MAX_SDP_LINE_INDEX)
 
 
 class MediaSignal(ApiModel):

@@ -10,7 +10,7 @@ from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode, NotFoundError
 from porchlight.models.calls import CallLog, CallPreference
 from porchlight.modules.calls import queries
-from porchlight.modules.calls.events import build_updated_event, publish_call, publish_start
+from porchlight.modules.calls.events import build_updated_event, publish_call, publish_call_start
 from porchlight.modules.calls.queries import CallChange
 from porchlight.modules.calls.schemas import CallInviteEvent, CallPreferences, CallSignalEvent, Signal
 from porchlight.modules.conversations.queries import check_can_write, get_or_create_conversation, lock_correspondents
@@ -106,7 +106,7 @@ async def accept_call(context: Context, viewer: Member, connection: Connection, 
             call.callee_session_id, call.callee_connection_id = connection.session_id, connection.id
             call.deadline = get_connected_deadline(now, now, now)
     if is_accepted:
-        await publish_start(context, call)
+        await publish_call_start(context, call)
     await publish_call(context, change)
 
 
@@ -147,7 +147,7 @@ async def keep_call_alive(context: Context, viewer: Member, connection: Connecti
     if call.state is not CallState.CONNECTED:
         await publish_call(context, change)
     elif has_reconnected:
-        await publish_start(context, call)
+        await publish_call_start(context, call)
 
 
 async def sync_incoming_call(context: Context, viewer: Member, connection: Connection) -> None:

@@ -24,7 +24,7 @@ from porchlight.modules.chatrooms.schemas import (
     RoomSendEvent,
     RoomSummary,
 )
-from porchlight.modules.members.account import Member, require_member
+from porchlight.modules.members.account import Member, require_member, require_not_under_review
 from porchlight.modules.members.queries import lock_account
 from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
@@ -95,8 +95,7 @@ async def _check_can_write(session: AsyncSession, connection: Connection, sender
     presence = await session.get(RoomPresence, connection.id)
     if presence is None or presence.room_id != room_id:
         raise ApiError(409, ErrorCode.CONFLICT, "socket is not in the room; send room.join first")
-    if sender.profile.is_under_review:
-        raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a profile under review cannot write in a room")
+    require_not_under_review(sender, "room.send")
 
 
 async def _store_message(session: AsyncSession, sender: Member, event: RoomSendEvent, now: datetime) -> RoomMessage:

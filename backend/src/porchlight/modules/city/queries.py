@@ -1,4 +1,3 @@
-import zlib
 from collections.abc import Iterable, Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime
@@ -8,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, delete, func, select, upd
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from porchlight.core.locks import acquire_lock
 from porchlight.models.city import CityPresence
 from porchlight.models.profiles import Profile
 from porchlight.modules.city.scenes import Occupant, SceneKey
@@ -55,7 +55,7 @@ async def count_members_by_location(session: AsyncSession, viewer_id: UUID, now:
 
 async def lock_instance_counts(session: AsyncSession, location: CityLocation, now: datetime) -> dict[int, int]:
     """Return the member count of each instance. No other join of `location` proceeds until the transaction ends."""
-    await session.execute(select(func.pg_advisory_xact_lock(zlib.crc32(f"city:{location}".encode()))))
+    await acquire_lock(session, f"city:{location}")
     statement = select(CityPresence.instance_index, func.count()).group_by(CityPresence.instance_index)
     rows = await session.execute(statement.where(CityPresence.location == location, is_present(now)))
     return dict(rows.all())

@@ -21,7 +21,13 @@ from porchlight.modules.city.schemas import (
     CitySayEvent,
 )
 from porchlight.modules.city.ticks import remove_occupant, run_ticks
-from porchlight.modules.members.account import Account, Member, require_member, require_upgrade
+from porchlight.modules.members.account import (
+    Account,
+    Member,
+    require_member,
+    require_not_under_review,
+    require_upgrade,
+)
 from porchlight.modules.members.queries import lock_account
 from porchlight.policies import city as policy
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
@@ -97,8 +103,7 @@ async def send_bubble(context: Context, viewer: Member, connection: Connection, 
     now = context.now()
     async with context.database.begin() as session:
         sender = _require_city_access(await lock_account(session, viewer.id, now))
-        if sender.profile.is_under_review:
-            raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a profile under review cannot write in the city")
+        require_not_under_review(sender, "city.say")
         await enforce_quota(
             session,
             ROOM_MESSAGE_QUOTA,

@@ -14,7 +14,7 @@ from porchlight.models.media import Media
 from porchlight.modules.conversations.inbox_queries import find_summary
 from porchlight.modules.conversations.responses import build_chat_message
 from porchlight.modules.conversations.schemas import MessageNewEvent
-from porchlight.modules.members.account import Member
+from porchlight.modules.members.account import Member, require_not_under_review
 from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import NEW_ACCOUNT_CONTACT_QUOTA, MessageKind, is_new_account
@@ -42,8 +42,7 @@ async def check_can_write(session: AsyncSession, sender: Member, recipient_id: U
             raise ApiError(409, ErrorCode.CONVERSATION_READ_ONLY, "conversation is read-only until the pair matches")
         return
     await get_visible_profile(session, sender.id, recipient_id)
-    if sender.profile.is_under_review:
-        raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a member under review cannot start a conversation")
+    require_not_under_review(sender, "starting a conversation")
     if is_new_account(sender.user.created_at, now):
         await enforce_quota(
             session,

@@ -10,6 +10,7 @@ from porchlight.modules.media.queries import attach_media, delete_media
 from porchlight.modules.members.account import Account, Member, require_active, require_member
 from porchlight.modules.members.queries import lock_account
 from porchlight.modules.members.schemas import MeUpdatedEvent
+from porchlight.modules.moderation.identities import has_inherited_auto_hide
 from porchlight.policies.age import MIN_AGE, is_adult
 from porchlight.policies.distance import LOCATION_CHANGE_QUOTA
 from porchlight.policies.quotas import get_next_available_at
@@ -26,7 +27,8 @@ async def save_profile(context: Context, viewer: Account, update: ProfileUpdate)
         await attach_media(session, viewer.id, update.photo_keys, MediaUsage.PROFILE)
         profile = account.profile
         if profile is None:
-            profile = Profile(user_id=viewer.id, created_at=now, last_active_at=now)
+            is_under_review = await has_inherited_auto_hide(session, viewer.id)
+            profile = Profile(user_id=viewer.id, created_at=now, last_active_at=now, is_under_review=is_under_review)
             session.add(profile)
         elif profile.birth_date != update.birth_date:
             raise ApiError(409, ErrorCode.BIRTH_DATE_LOCKED, "birthDate can be changed only by a moderator")

@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Request
 from starlette.datastructures import UploadFile
 
 from porchlight.core.context import AppContext
 from porchlight.core.errors import FieldError, InvalidRequestError
+from porchlight.core.responses import JpegResponse
 from porchlight.modules.media import service
 from porchlight.modules.media.schemas import MediaSize, UploadedMedia
 from porchlight.modules.sessions.dependencies import ActiveAccount, CurrentAccount
@@ -14,10 +15,6 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": {"type": "string", "format": "binary"}}}
 
 router = APIRouter(tags=["media"])
-
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
 
 
 @router.post(

@@ -54,3 +54,10 @@ def require_member(account: Account) -> Member:
 def require_upgrade(account: Account, feature_name: str) -> None:
     if not account.is_upgraded:
         raise UpgradeRequiredError(feature_name)
+
+
+def require_not_under_review(member: Member, action_name: str) -> None:
+    if member.profile.is_under_review:
+        raise ApiError(
+            403, ErrorCode.PROFILE_UNDER_REVIEW, f"{action_name} requires a profile that is not under review"
+        )

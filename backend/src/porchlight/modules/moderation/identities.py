@@ -1,6 +1,5 @@
 """Carries open reports and suspensions across deleting an account and joining again."""
 
-import hmac
 from collections.abc import Iterable
 from uuid import UUID
 
@@ -9,17 +8,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.config import Settings
-from porchlight.core.keys import derive_key
+from porchlight.core.keys import compute_keyed_hash
 from porchlight.models.moderation import AuditAction, AuditEntry, RetainedIdentity
 from porchlight.models.reports import Report
 from porchlight.models.users import User, UserStatus
 from porchlight.modules.members.queries import lock_users
-from porchlight.policies.moderation import ReportStatus
+from porchlight.policies.moderation import ReportStatus, ReportTargetType
 
 
 def hash_identities(settings: Settings, identities: Iterable[str]) -> set[bytes]:
-    key = derive_key(settings, "retained_identity")
-    return {hmac.digest(key, identity.encode(), "sha256") for identity in identities}
+    return {compute_keyed_hash(settings, "retained_identity", identity) for identity in identities}
 
 
 def is_under_moderation(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -68,3 +66,14 @@ async def _transfer_moderation(session: AsyncSession, previous_user: User, user:
             created_at=user.created_at,
         )
     )
+
+
+async def has_inherited_auto_hide(session: AsyncSession, user_id: UUID) -> bool:
+    """For a user without a profile: whether their inherited open reports had hidden the deleted account's profile."""
+    is_auto_hidden = exists().where(
+        Report.reported_id == user_id,
+        Report.status == ReportStatus.OPEN,
+        Report.target_type == ReportTargetType.PROFILE,
+        Report.has_auto_hidden_target,
+    )
+    return bool(await session.scalar(select(is_auto_hidden)))

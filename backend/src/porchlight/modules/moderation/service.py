@@ -96,8 +96,8 @@ async def suspend_member(context: Context, case: Case, decision: SuspensionDecis
     now = context.now()
     room_messages: list[RoomMessage] = []
     warned_ids: Sequence[UUID] = []
-    async with _begin_decision(context, case, AuditAction.SUSPEND, decision, decision.suspension_reason) as opened:
-        session, account = opened
+    async with _begin_decision(context, case, AuditAction.SUSPEND, decision, decision.suspension_reason) as transaction:
+        session, account = transaction
         if account.user.suspension_reason is not None and case.report is None:
             raise ApiError(409, ErrorCode.CONFLICT, f"member {account.id} is already suspended")
         is_scam = decision.suspension_reason is SuspensionReason.SCAM

@@ -33,7 +33,7 @@ _PUSH_TOKENS = (
     .scalar_subquery()
 )
 # One statement, because it runs for every direct message. `Profile` is the actor's.
-_SELECT_DELIVERY_FACTS = (
+_SELECT_DELIVERY_STATE = (
     select(
         Profile.display_name,
         Profile.is_under_review,
@@ -51,12 +51,12 @@ async def notify_member(context: Context, kind: NotificationKind, *, recipient_i
     """Send `recipient_id` a banner and a push about an action of `actor_id`. Call it once, after the commit."""
     async with context.database.read() as session:
         parameters = {"recipient_id": recipient_id, "actor_id": actor_id}
-        facts = (await session.execute(_SELECT_DELIVERY_FACTS, parameters)).one_or_none()
-    if facts is None or not should_notify(
+        row = (await session.execute(_SELECT_DELIVERY_STATE, parameters)).one_or_none()
+    if row is None or not should_notify(
         kind,
-        disabled_kinds=facts.disabled_kinds or [],
-        is_conversation_muted=facts.is_muted,
-        is_actor_under_review=facts.is_under_review,
+        disabled_kinds=row.disabled_kinds or [],
+        is_conversation_muted=row.is_muted,
+        is_actor_under_review=row.is_under_review,
     ):
         return
     if kind is NotificationKind.LIKE and await _is_repeated_like(context, recipient_id, actor_id):
@@ -66,11 +66,11 @@ async def notify_member(context: Context, kind: NotificationKind, *, recipient_i
         id=uuid4(),
         kind=kind,
         actor_id=actor_id if is_disclosed else None,
-        actor_name=facts.display_name if is_disclosed else None,
+        actor_name=row.display_name if is_disclosed else None,
     )
     await context.publish_to_member(recipient_id, event)
-    if facts.push_tokens:
-        await _send_push(context, facts.push_tokens, event)
+    if row.push_tokens:
+        await _send_push(context, row.push_tokens, event)
 
 
 async def _is_repeated_like(context: Context, recipient_id: UUID, actor_id: UUID) -> bool:

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select, union
+from sqlalchemy import delete, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchlight.core.locks import acquire_lock
 from porchlight.models.blocks import Block
 from porchlight.models.calls import CallLog, CallPreference
 from porchlight.models.chatrooms import RoomMessage, RoomPresence
@@ -69,7 +70,7 @@ RETAINED_REFERENCES = (
     Report.reporter_id,
     RetainedIdentity.user_id,
     ScamWarning.suspended_id,
-    # The disconnect handlers of the closed sockets delete these, and tell the others who are present.
+    # The disconnect handlers of the closed sockets delete these, and notify the other members who are present.
     CityPresence.user_id,
     RoomPresence.user_id,
 )
@@ -77,7 +78,7 @@ RETAINED_REFERENCES = (
 
 async def lock_deletions(session: AsyncSession) -> None:
     """Run one deletion at a time. Two members who share rows would otherwise deadlock on them."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("account_deletion", 0))))
+    await acquire_lock(session, "account_deletion")
 
 
 async def delete_pending_sign_ins(session: AsyncSession, user_id: UUID) -> None:

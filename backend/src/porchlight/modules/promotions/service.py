@@ -7,7 +7,7 @@ from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.core.quotas import enforce_quota
 from porchlight.models.promotions import Promotion
-from porchlight.modules.members.account import Member, require_member
+from porchlight.modules.members.account import Member, require_member, require_not_under_review
 from porchlight.modules.members.queries import lock_account
 from porchlight.modules.promotions.queries import add_promotion, list_recent_promotions
 from porchlight.modules.promotions.schemas import PromotionOverview, PromotionStatus
@@ -44,8 +44,7 @@ async def start_promotion(context: Context, viewer: Member, kind: PromotionKind)
         member = require_member(await lock_account(session, viewer.id, now))
         if member.profile.hide_profile:
             raise ApiError(409, ErrorCode.PROFILE_HIDDEN, "a profile with hideProfile cannot be promoted")
-        if member.profile.is_under_review:
-            raise ApiError(403, ErrorCode.PROFILE_UNDER_REVIEW, "a profile under review cannot be promoted")
+        require_not_under_review(member, "a promotion")
         await enforce_quota(
             session,
             get_promotion_quota(kind, member.is_upgraded),

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete
@@ -10,8 +10,7 @@ from porchlight.models.users import AuthSession, User
 from porchlight.modules.members.account import Account, build_account
 from porchlight.modules.members.queries import SELECT_ACCOUNTS
 from porchlight.modules.sessions.tokens import SessionClaims
-
-SESSION_LIFETIME = timedelta(days=365)
+from porchlight.policies.sign_in import SESSION_LIFETIME
 
 _SELECT_SESSION_ACCOUNT = SELECT_ACCOUNTS.join(AuthSession, AuthSession.user_id == User.id).where(
     AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now")

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 
 import structlog
-from email_validator import EmailNotValidError, validate_email
+from email_validator import EmailNotValidError
 from fastapi import APIRouter, Form, Request, Response
 
 from porchlight.core.context import AppContext
@@ -23,7 +23,7 @@ from porchlight.modules.sign_in.authorization import (
 from porchlight.modules.sign_in.email_codes import CodeRefusal
 from porchlight.modules.sign_in.schemas import AuthorizationRequest
 from porchlight.policies.quotas import HOUR, MINUTE
-from porchlight.policies.sign_in import EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME
+from porchlight.policies.sign_in import EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME, normalize_address
 
 Step = Literal["address", "code"]
 FormText = Annotated[str, Form()]
@@ -43,11 +43,11 @@ router = APIRouter(prefix="/auth/email", include_in_schema=False)
 
 
 def format_limit_text(error: LimitError, now: datetime) -> str:
-    wait = (error.body.details.available_at or now) - now
-    if wait > HOUR:
-        return f"That’s too many tries. Try again in {math.ceil(wait / HOUR)} hours."
-    if wait > MINUTE:
-        return f"That’s too many tries. Try again in {math.ceil(wait / MINUTE)} minutes."
+    remaining_time = (error.body.details.available_at or now) - now
+    if remaining_time > HOUR:
+        return f"That’s too many tries. Try again in {math.ceil(remaining_time / HOUR)} hours."
+    if remaining_time > MINUTE:
+        return f"That’s too many tries. Try again in {math.ceil(remaining_time / MINUTE)} minutes."
     return "That’s too many tries. Try again in a minute."
 
 
@@ -95,9 +95,9 @@ async def send_code(
     step: Annotated[Step, Form()] = "address",
 ) -> Response:
     try:
-        email = validate_email(address.strip().lower(), check_deliverability=False, allow_smtputf8=False)
+        normalized_address = normalize_address(address)
         await consume_client_quota(context, request)
-        await email_codes.send_code(context, authorization.code_challenge, email.ascii_email or email.normalized)
+        await email_codes.send_code(context, authorization.code_challenge, normalized_address)
     except EmailNotValidError:
         status_code, error = 422, INVALID_ADDRESS_TEXT
     except LimitError as limit_error:

@@ -1,6 +1,5 @@
 """The OpenID Connect client for Google and Apple."""
 
-import base64
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -10,13 +9,12 @@ import httpx2
 from authlib.integrations.httpx_client import AsyncOAuth2Client
 from authlib.integrations.starlette_client import OAuth, OAuthError, StarletteOAuth1App, StarletteOAuth2App
 from authlib.oauth2.claims import ClaimsOption
-from cryptography.fernet import Fernet
 from joserfc import jwt
 from joserfc.jwk import ECKey
 
 from porchlight.core.config import Settings
 from porchlight.core.context import Context
-from porchlight.core.keys import derive_key
+from porchlight.core.keys import create_cipher
 from porchlight.modules.sign_in.schemas import VerifiedIdentity
 from porchlight.policies.sign_in import Provider, get_vouched_email
 
@@ -71,7 +69,7 @@ class OpenIdClient:
         self._client_id = client_id
         # Google's `iss` claim comes with or without the scheme.
         self._issuers = [issuer, issuer.split("://")[-1]] if provider is Provider.GOOGLE else [issuer]
-        self._cipher = Fernet(base64.urlsafe_b64encode(derive_key(context.settings, "refresh_token")))
+        self._cipher = create_cipher(context.settings, "refresh_token")
         registry = context.get_worker_state(create_registry)
         self._client = registry.register(
             provider,

@@ -1,16 +1,16 @@
-import hmac
 import secrets
 from datetime import datetime
 from uuid import UUID
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.config import Settings
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.keys import derive_key
+from porchlight.core.keys import compute_keyed_hash
+from porchlight.core.locks import acquire_lock
 from porchlight.models.sign_in import AuthorizationCode, Identity
 from porchlight.models.users import User, UserStatus
 from porchlight.modules.sign_in.schemas import VerifiedIdentity
@@ -19,7 +19,7 @@ from porchlight.policies.sign_in import AUTHORIZATION_CODE_LIFETIME, Provider
 
 def compute_hash(settings: Settings, value: str) -> bytes:
     """Return a keyed hash. Codes and addresses are too easy to guess for an unkeyed one."""
-    return hmac.digest(derive_key(settings, "sign_in"), value.encode(), "sha256")
+    return compute_keyed_hash(settings, "sign_in", value)
 
 
 def format_auth_subject(provider: Provider, subject: str) -> str:
@@ -28,7 +28,7 @@ def format_auth_subject(provider: Provider, subject: str) -> str:
 
 async def lock_subject(session: AsyncSession, subject: str) -> None:
     """Serialize the transactions for one address or provider subject, which need not have a row yet."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(subject, 0))))
+    await acquire_lock(session, f"subject:{subject}")
 
 
 def create_authorization_code(

@@ -35,15 +35,17 @@ async def record_visit(context: Context, viewer: Member, visited_id: UUID) -> No
 
 
 async def list_visits(context: Context, viewer: Member, cursor: str | None) -> ReceivedVisitPage:
-    is_listed = (Visit.visited_id == viewer.id) & is_visible_contact(viewer.id, Visit.visitor_id)
+    is_visible_visit = (Visit.visited_id == viewer.id) & is_visible_contact(viewer.id, Visit.visitor_id)
     async with context.database.read() as session:
-        total_count = (await session.execute(select(func.count()).select_from(Visit).where(is_listed))).scalar_one()
+        total_count = (
+            await session.execute(select(func.count()).select_from(Visit).where(is_visible_visit))
+        ).scalar_one()
         if not viewer.is_upgraded:
             return ReceivedVisitPage(items=[], next_cursor=None, total_count=total_count)
         statement = (
             select(Visit.id, Visit.at, Profile, has_liked(Visit.visitor_id, viewer.id))
             .join_from(Visit, Profile, Profile.user_id == Visit.visitor_id)
-            .where(is_listed)
+            .where(is_visible_visit)
         )
         rows, next_cursor = await context.paginator.fetch_page(
             session, "visits", statement, (Visit.at, Visit.id), cursor

@@ -1,0 +1,5 @@
+from fastapi import Response
+
+
+class JpegResponse(Response):
+    media_type = "image/jpeg"
