@@ -74,3 +74,13 @@ async def test_suspended_member_can_export(mark_suspended, create_member):
     await mark_suspended(member)
 
     assert (await get_export(member))["account"]["status"] == "suspended"
+
+
+async def test_export_does_not_reveal_a_block_by_listing_the_match(create_member, create_block):
+    member, blocker, partner = await create_member(), await create_member(), await create_member()
+    await create_match(member, blocker)
+    await create_match(member, partner)
+
+    await create_block(blocker, member)
+
+    assert len((await get_export(member))["matches"]) == 1

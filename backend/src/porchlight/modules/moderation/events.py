@@ -2,18 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, union
-
 from porchlight.core.broadcast import BROADCAST_CHANNEL, Broadcast
 from porchlight.core.context import Context
 from porchlight.core.schemas import ApiModel
-from porchlight.models.blocks import Block
 from porchlight.models.chatrooms import RoomMessage
-from porchlight.models.conversations import Conversation, Message, Participant
-from porchlight.models.likes import Like, Verdict
+from porchlight.models.conversations import Conversation, Message
 from porchlight.models.profiles import Profile
 from porchlight.models.users import UserStatus
-from porchlight.models.visits import Visit
 from porchlight.modules.chatrooms.events import publish_message_removal
 from porchlight.modules.conversations.inbox_queries import find_summary
 from porchlight.modules.conversations.responses import build_chat_message
@@ -23,29 +18,21 @@ from porchlight.modules.members.queries import get_account
 from porchlight.modules.members.schemas import MeUpdatedEvent
 from porchlight.modules.moderation.content import Target
 from porchlight.modules.moderation.schemas import MemberRemovedEvent, PhotoUpdatedEvent, RemovalScope
+from porchlight.modules.visibility.audience import list_blocked_pair_ids, list_hidden_profile_viewer_ids
 from porchlight.policies.moderation import ReportTargetType
 
 
 async def publish_to_viewers(context: Context, member_id: UUID, event: ApiModel) -> None:
     """Send `event` to the members who could see `member_id`, so that it reveals the id to nobody else."""
-    select_blocked_ids = union(
-        select(Block.blocked_id).where(Block.blocker_id == member_id),
-        select(Block.blocker_id).where(Block.blocked_id == member_id),
-    )
-    select_contact_ids = union(
-        select(Like.to_id).where(Like.from_id == member_id, Like.verdict == Verdict.HOT),
-        select(Visit.visited_id).where(Visit.visitor_id == member_id),
-        select(Participant.other_id).where(Participant.user_id == member_id),
-    )
     async with context.database.read() as session:
         profile = await session.get(Profile, member_id)
         if profile is None:
             return
-        excluded_ids = {member_id, *await session.scalars(select_blocked_ids)}
-        contact_ids = set(await session.scalars(select_contact_ids)) if profile.hide_profile else set()
+        excluded_ids = {member_id, *await list_blocked_pair_ids(session, member_id)}
+        viewer_ids = await list_hidden_profile_viewer_ids(session, member_id) if profile.hide_profile else set()
     if profile.hide_profile:
-        for contact_id in contact_ids - excluded_ids:
-            await context.publish_to_member(contact_id, event)
+        for viewer_id in viewer_ids - excluded_ids:
+            await context.publish_to_member(viewer_id, event)
     else:
         broadcast = Broadcast(payload=event.model_dump_json(), excluded_user_ids=excluded_ids)
         await context.adapters.broker.publish(BROADCAST_CHANNEL, broadcast.model_dump_json())

@@ -1,7 +1,7 @@
 """The sections of a data export. A test fails for a table that refers to users and is neither here nor exempt.
 
 The file leaves the app, so it names no other member and holds none of their words. It also omits what the member
-could not see in the app: who liked or visited them, and when their messages were read.
+could not see in the app: who liked or visited them, a match that is hidden, and when their messages were read.
 """
 
 from typing import Any
@@ -18,7 +18,7 @@ from porchlight.models.city import CityBubble
 from porchlight.models.conversations import Message, Participant
 from porchlight.models.games import GameRun, GameScore
 from porchlight.models.gifts import Gift
-from porchlight.models.likes import Like, Match
+from porchlight.models.likes import Like
 from porchlight.models.media import Media
 from porchlight.models.notifications import NotificationPreference
 from porchlight.models.profiles import Profile
@@ -28,6 +28,8 @@ from porchlight.models.sign_in import Identity
 from porchlight.models.subscriptions import Subscription
 from porchlight.models.users import AuthSession, User
 from porchlight.models.visits import Visit
+from porchlight.modules.likes.queries import MATCH_SIDES
+from porchlight.modules.visibility.queries import is_visible_contact
 
 _USER_ID = bindparam("user_id", type_=User.id.type)
 
@@ -59,9 +61,9 @@ LIST_SECTIONS: dict[str, Executable] = {
     .where(Media.owner_id == _USER_ID)
     .order_by(Media.created_at),
     "verdicts": select(Like.verdict, Like.created_at).where(Like.from_id == _USER_ID).order_by(Like.created_at),
-    "matches": select(Match.created_at)
-    .where(or_(Match.user_a == _USER_ID, Match.user_b == _USER_ID))
-    .order_by(Match.created_at),
+    "matches": select(MATCH_SIDES.c.created_at)
+    .where(MATCH_SIDES.c.viewer_id == _USER_ID, is_visible_contact(_USER_ID, MATCH_SIDES.c.other_id))
+    .order_by(MATCH_SIDES.c.created_at),
     "visits": select(Visit.at).where(Visit.visitor_id == _USER_ID).order_by(Visit.at),
     "conversations": select(Participant.conversation_id, Participant.is_muted)
     .where(Participant.user_id == _USER_ID)
