@@ -35,12 +35,14 @@ async def test_export_names_no_other_member(create_member):
     await visit_member(member, partner)
     await place_call(member, partner)
     await create_report(member, "profile", partner.user_id)
-    await member.client.put(f"/blocks/{partner.user_id}")
+    blocked_member = await create_member(display_name="Zebulon")
+    await member.client.put(f"/blocks/{blocked_member.user_id}")
 
     export = await get_export(member)
 
     assert all(export[name] for name in ("verdicts", "matches", "visits", "calls", "reports", "blocks"))
     assert partner.user_id not in json.dumps(export)
+    assert blocked_member.user_id not in json.dumps(export)
     assert "Zebulon" not in json.dumps(export)
 
 
