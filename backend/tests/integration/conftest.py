@@ -1,4 +1,4 @@
-"""Each test gets its own app, on a real HTTP server and a PostgreSQL database built by the migrations."""
+"""Each test gets its own context and stand-ins, on a real HTTP server and a database built by the migrations."""
 
 from datetime import timedelta
 from functools import partial
@@ -13,7 +13,8 @@ from dev.database import create_database, drop_database, replace_database_name
 from dev.settings import DevSettings
 from dev.snapshot import restore_snapshot, take_snapshot
 from dev.stand_ins import StandIns
-from porchlight.core.database import Database
+from porchlight.adapters.factory import create_adapters
+from porchlight.core.context import Context
 from porchlight.jobs.scheduler import list_jobs
 from porchlight.models.blocks import Block
 from porchlight.models.profiles import Profile
@@ -35,17 +36,24 @@ async def database_url():
 
 
 @pytest.fixture(scope="session")
-async def reset_database(database_url):
-    """A function that restores the rows that the migrations left."""
-    database = Database(DevSettings(database_url=database_url))
-    yield partial(restore_snapshot, database, await take_snapshot(database))
+async def shared_server(database_url):
+    async with SharedServer(
+        create_dev_app(DevSettings(database_url=database_url, redis_url=None), StandIns())
+    ).run() as server:
+        yield server
+
+
+@pytest.fixture(scope="session")
+async def database(shared_server):
+    """One pool for all tests, which keeps its connections and compiled statements."""
+    database = shared_server.app.state.context.database
+    yield database
     await database.engine.dispose()
 
 
 @pytest.fixture(scope="session")
-async def shared_server():
-    async with SharedServer().run() as server:
-        yield server
+async def migrated_rows(database):
+    return await take_snapshot(database)
 
 
 @pytest.fixture
@@ -60,12 +68,14 @@ def stand_ins():
 
 
 @pytest.fixture
-async def app(settings, stand_ins, shared_server, reset_database):
-    await reset_database()
-    shared_server.app = create_dev_app(settings, stand_ins)
+async def app(settings, stand_ins, shared_server, database, migrated_rows):
+    await restore_snapshot(database, migrated_rows)
+    state = shared_server.app.state
+    state.stand_ins = stand_ins
+    state.context = Context(settings, stand_ins.replace_adapters(create_adapters(settings)))
+    state.context.database = database
     yield shared_server.app
     await shared_server.wait_until_idle()
-    await shared_server.app.state.context.database.engine.dispose()
 
 
 @pytest.fixture
@@ -192,7 +202,8 @@ def executed_statements(context):
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
-    return statements
+    yield statements
+    event.remove(context.database.engine.sync_engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

@@ -33,8 +33,7 @@ async def second_worker_url(settings, stand_ins, context):
     """Another server that shares only the database and the adapters, the broker among them."""
     app = create_dev_app(settings, stand_ins)
     app.state.context = Context(settings, context.adapters)
-    async with SharedServer().run() as server:
-        server.app = app
+    async with SharedServer(app).run() as server:
         yield server.url
     await app.state.context.database.engine.dispose()
 

@@ -8,18 +8,15 @@ from porchlight.core.server import UVICORN_OPTIONS
 
 
 class SharedServer:
-    """One uvicorn server for the test run, which serves each test's own `app`. A restart would take 200 ms a test."""
+    """A uvicorn server in the tests' own event loop."""
 
-    def __init__(self):
-        self.app = None
+    def __init__(self, app):
+        self.app = app
         self._listener = socket.create_server(("127.0.0.1", 0))
         self._listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         self.url = f"http://127.0.0.1:{self._listener.getsockname()[1]}"
-        config = uvicorn.Config(self._call_app, interface="asgi3", lifespan="off", **UVICORN_OPTIONS)
+        config = uvicorn.Config(app, lifespan="off", **UVICORN_OPTIONS)
         self._server = uvicorn.Server(config)
-
-    async def _call_app(self, scope, receive, send):
-        await self.app(scope, receive, send)
 
     @asynccontextmanager
     async def run(self):
