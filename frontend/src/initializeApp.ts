@@ -1,5 +1,6 @@
 import { setCredentials } from './api/credentials';
 import { setServices, type Services } from './services/services';
+import { subscribeToDeletionOutcome } from './store/accountDeletion';
 import { subscribeToPurchaseRecovery } from './store/billingStore';
 import { subscribeToChatroomEvents } from './store/chatroomStore';
 import { subscribeToCityEvents } from './store/cityStore';
@@ -20,6 +21,7 @@ import { subscribeToProfileDetailEvents } from './store/profileDetailStore';
 import { subscribeToSafetyEvents } from './store/safetyStore';
 import { subscribeToScamWarnings } from './store/scamWarningStore';
 import { subscribeToServerClock } from './store/serverClock';
+import { subscribeRevocationsToConnectivity } from './store/sessionRevocation';
 import { getToken, pauseSession, refreshMe, restoreSession, subscribeToAccountEvents } from './store/sessionStore';
 import { subscribeToSwipeEvents } from './store/swipeStore';
 
@@ -30,7 +32,9 @@ export function initializeApp(services: Services): Promise<void> {
 
   subscribeToConnectivity();
   subscribeOutboxToConnectivity();
+  subscribeRevocationsToConnectivity();
   subscribeToAccountEvents();
+  subscribeToDeletionOutcome();
   subscribeToDiscoverEvents();
   subscribeToSwipeEvents();
   subscribeToMatchEvents();

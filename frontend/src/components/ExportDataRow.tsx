@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../store/connectivityStore';
-import { shareExport, useExportStore } from '../store/personalDataStore';
+import { shareExport, useExportStore } from '../store/exportStore';
 import { SettingsRow } from './SettingsRow';
 
 export function ExportDataRow(): ReactElement {

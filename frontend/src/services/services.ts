@@ -17,6 +17,9 @@ export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   removeToken(): Promise<void>;
+  /** The tokens of sessions that ended on this device and that the server has not revoked yet. */
+  getUnrevokedTokens(): Promise<string[]>;
+  setUnrevokedTokens(tokens: string[]): Promise<void>;
 }
 
 export interface SocketHandlers {

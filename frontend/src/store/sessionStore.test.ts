@@ -2,7 +2,15 @@ import { fetchMe } from '../api/account';
 import type { Me } from '../api/generated/schema';
 import { createDeferred } from '../test-utils/createDeferred';
 import { createHttpError, mockRoute, resetMockServer, socketServer } from '../test-utils/mockServer';
-import { advanceTime, restartApp, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
+import {
+  advanceTime,
+  goOffline,
+  goOnline,
+  restartApp,
+  runAndSettle,
+  setUpTestApp,
+  signIn,
+} from '../test-utils/testApp';
 import { storedItems, testServices } from '../test-utils/testServices';
 import { getMe, refreshMe, restoreSession, signOut, useSessionStore } from './sessionStore';
 
@@ -61,6 +69,18 @@ test('sign-out revokes the token and leaves nothing on disk', async () => {
   const requests = mockRoute('delete', '/auth/sessions/current', () => undefined);
 
   await signOut();
+
+  expect(requests).toMatchObject([{ token: `token-${me.userId}` }]);
+  expect([...storedItems.keys()]).toEqual([]);
+});
+
+test('a sign-out while offline is revoked when the connection returns', async () => {
+  const me = await signIn();
+  const requests = mockRoute('delete', '/auth/sessions/current', () => undefined);
+  await goOffline();
+  await signOut();
+
+  await goOnline();
 
   expect(requests).toMatchObject([{ token: `token-${me.userId}` }]);
   expect([...storedItems.keys()]).toEqual([]);

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { create } from 'zustand';
 
-import { fetchMe, revokeSession } from '../api/account';
+import { fetchMe } from '../api/account';
 import { ApiError } from '../api/ApiError';
 import { abortRequests } from '../api/client';
 import type { Me } from '../api/generated/schema';
@@ -11,6 +11,7 @@ import { closeDialog } from '../utils/dialog';
 import { hideToast } from '../utils/toast';
 import { onResync } from './connectivityStore';
 import { clearMemberStores, createMemberStore, hydrateMemberStores, waitForPersistence } from './memberStore';
+import { queueRevocation } from './sessionRevocation';
 
 interface SessionState {
   /** `unreachable`: a token is stored, but no account is cached and the server does not answer. */
@@ -99,16 +100,11 @@ export async function completeSignIn(token: string): Promise<void> {
   beginSession(token);
 }
 
-/** Signs out at once, also offline: the token is then gone from the device, although the server cannot revoke it. */
+/** Signs out at once, also offline. */
 export async function signOut(): Promise<void> {
   const token = getToken();
   await clearSession();
-  if (token === null) return;
-  try {
-    await revokeSession(token);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-  }
+  if (token !== null) await queueRevocation(token);
 }
 
 /** Resumes the stored session, from the cache when there is one, so that a cold start needs no network. */

@@ -41,6 +41,17 @@ test('the cached account is removed when the session ends before the response ar
   expect(getMe()).toBeNull();
 });
 
+test('the cached account is removed when the response is lost and the session then ends', async () => {
+  await signIn();
+  await renderScreen(SignedInScreen);
+  await press('Delete my account');
+  await press('Delete forever');
+
+  await runAndSettle(pauseSession);
+
+  expect(getMe()).toBeNull();
+});
+
 test('a cancelled deletion sends nothing', async () => {
   await signIn();
   const requests = mockRoute('delete', '/me', () => undefined);

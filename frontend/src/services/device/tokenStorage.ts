@@ -4,7 +4,9 @@ import * as SecureStore from 'expo-secure-store';
 import type { TokenStorage } from '../services';
 
 const TOKEN_KEY = 'sessionToken';
+const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
 const INSTALL_MARKER_KEY = 'installMarker';
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {
   async getToken() {
@@ -17,11 +19,12 @@ export const tokenStorage: TokenStorage = {
   },
 
   async setToken(token) {
-    await SecureStore.setItemAsync(TOKEN_KEY, token, {
-      keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-    });
+    await SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS);
     await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
   },
 
   removeToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  getUnrevokedTokens: async () => JSON.parse((await SecureStore.getItemAsync(UNREVOKED_TOKENS_KEY)) ?? '[]'),
+  setUnrevokedTokens: (tokens) =>
+    SecureStore.setItemAsync(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
 };

@@ -1,8 +1,8 @@
-import { deleteMe, downloadExport } from '../api/personalData';
+import { downloadExport } from '../api/personalData';
 import { getServices } from '../services/services';
 import { showToast } from '../utils/toast';
 import { createMemberStore } from './memberStore';
-import { clearSession, getToken } from './sessionStore';
+import { getToken } from './sessionStore';
 
 export const useExportStore = createMemberStore({ isExporting: false });
 
@@ -20,11 +20,4 @@ export async function shareExport(): Promise<void> {
   } finally {
     useExportStore.setState({ isExporting: false });
   }
-}
-
-/** Deletes the account and everything on this device. Rejects with an `ApiError` if the server refuses. */
-export async function deleteAccount(): Promise<void> {
-  await deleteMe();
-  await clearSession();
-  showToast('Your account is deleted', { detail: 'Thank you for stopping by.' });
 }
