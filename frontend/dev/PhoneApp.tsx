@@ -1,10 +1,12 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
 import { initializeApp } from '../src/initializeApp';
 import { startCrashReports } from '../src/services/device/crashReports';
+import { colors } from '../src/theme';
 import { DevMenu } from './menu/DevMenu';
 import { createPhoneServices } from './services/createPhoneServices';
 
@@ -26,8 +28,16 @@ export default function PhoneApp(): ReactElement {
     <>
       <App />
       <Modal visible={isMenuOpen} animationType="slide" presentationStyle="pageSheet" onRequestClose={closeMenu}>
-        <DevMenu onClose={closeMenu} />
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.menu}>
+            <DevMenu onClose={closeMenu} />
+          </SafeAreaView>
+        </SafeAreaProvider>
       </Modal>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  menu: { flex: 1, backgroundColor: colors.surface },
+});

@@ -38,7 +38,7 @@ export function App(): ReactElement | null {
           <StatusBar style="dark" />
           {/* The key unmounts every screen and sheet of a session in the render that ends it. */}
           <ErrorBoundary key={token}>
-            <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+            <NavigationContainer theme={navigationTheme}>
               <BottomSheetModalProvider>
                 <RootNavigator />
               </BottomSheetModalProvider>

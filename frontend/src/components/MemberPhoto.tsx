@@ -48,7 +48,6 @@ export function MemberPhoto({
           accessibilityLabel={accessibilityLabel}
           cachePolicy="memory-disk"
           transition={durationsMs.short}
-          draggable={false}
           onError={() => setFailedAttemptId(attemptId)}
           style={StyleSheet.absoluteFill}
           {...imageProps}

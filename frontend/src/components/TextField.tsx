@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, MAX_FONT_SCALE, typography } from '../theme';
 import { countCodePoints } from '../utils/text';
 import { Field } from './Field';
-import { inputStyles } from './inputStyles';
+import { inputStyles, inputTextStyle } from './inputStyles';
 
 const MULTILINE_MIN_HEIGHT = 88;
 
@@ -67,6 +67,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  text: { ...typography.input, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
+  text: { ...inputTextStyle, color: colors.text },
+  multiline: { ...typography.input, minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
 });

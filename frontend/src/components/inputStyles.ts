@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { borderWidths, colors, radii, sizes, spacing } from '../theme';
+import { borderWidths, colors, radii, sizes, spacing, typography } from '../theme';
 
 const BORDER_GROWTH = borderWidths.thick - borderWidths.thin;
+
+/** It has no `lineHeight`, with which iOS draws the text of a single-line input below its center. */
+export const inputTextStyle = { fontFamily: typography.input.fontFamily, fontSize: typography.input.fontSize };
 
 /** The box that text, date and picker inputs share. */
 export const inputStyles = StyleSheet.create({

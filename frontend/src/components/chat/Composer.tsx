@@ -125,8 +125,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 10,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   // The muted variant already shows the disabled state.
   sendButton: { opacity: 1 },

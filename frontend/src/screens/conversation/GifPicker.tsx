@@ -5,7 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { borderWidths, colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme';
+import { inputTextStyle } from '../../components/inputStyles';
+import { borderWidths, colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { searchGifs } from '../../utils/gifs';
 import { PickerGrid } from './PickerGrid';
 
@@ -61,12 +62,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   searchInput: {
-    ...typography.input,
+    ...inputTextStyle,
     flex: 1,
     minHeight: sizes.touchTarget,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   emptyText: { padding: spacing.xxl },
   gif: { width: '100%', height: '100%', borderRadius: radii.md },
