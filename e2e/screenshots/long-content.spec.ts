@@ -41,7 +41,7 @@ async function overrideResponseFields(page: Page, urlPattern: RegExp, fields: ob
 const test = chatTest.extend<{ pair: { viewer: Member; member: Member } }>({
   pair: async ({ createMember }, use) => {
     async function createLongMember(fields: MemberFields): Promise<Member> {
-      const member = await createMember({ isUpgraded: true, geohash5: 'dn6m9' });
+      const member = await createMember({ ...LONGEST_FIELDS, isUpgraded: true, geohash5: 'dn6m9' });
       const photoKeys = [await uploadLandscapePhoto(member)];
       await member.api.put('/me/profile', { data: { ...LONGEST_FIELDS, ...fields, photoKeys } });
       return member;

@@ -1,8 +1,10 @@
+import { Image } from 'expo-image';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '../src/App';
+import { emptyStateArt } from '../src/components/emptyStateArt';
 import { initializeApp } from '../src/initializeApp';
 import { colors, radii, shadows, spacing } from '../src/theme';
 import { DevMenu } from './menu/DevMenu';
@@ -26,6 +28,8 @@ export default function PreviewApp(): ReactElement {
 
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
+      {/* A phone bundles this picture. A browser must fetch it while it is still online. */}
+      <Image source={emptyStateArt.offline} aria-hidden style={styles.preloadedImage} />
       {isFramed && <View style={styles.spacer} />}
       <View style={isFramed ? styles.frame : styles.fullScreen}>
         <App />
@@ -50,6 +54,7 @@ const styles = StyleSheet.create({
   framedPage: { alignItems: 'center', justifyContent: 'center', gap: spacing.xxxl, padding: spacing.lg },
   // Balances the menu, so that the phone is centered under dialogs, which a browser centers in the window.
   spacer: { flexBasis: MENU_WIDTH, flexShrink: 1 },
+  preloadedImage: { position: 'absolute', width: 1, height: 1, opacity: 0 },
   fullScreen: { flex: 1, overflow: 'hidden' },
   frame: {
     width: PHONE_WIDTH,

@@ -4,6 +4,7 @@ import { Chip } from '../../src/components/Chip';
 import {
   applyStoreAction,
   useFakeBillingStore,
+  type FakePlanResponse,
   type FakePurchaseOutcome,
   type StoreAction,
 } from '../services/fakeBilling';
@@ -16,6 +17,13 @@ const OUTCOMES: { outcome: FakePurchaseOutcome; label: string }[] = [
   { outcome: 'interrupt', label: 'Loses its receipt' },
 ];
 
+const PLAN_RESPONSES: { planResponse: FakePlanResponse; label: string }[] = [
+  { planResponse: 'all', label: 'Load' },
+  { planResponse: 'none', label: 'Are unavailable' },
+  { planResponse: 'error', label: 'Fail to load' },
+  { planResponse: 'pending', label: 'Never load' },
+];
+
 const ACTIONS: { action: StoreAction; label: string }[] = [
   { action: 'cancel', label: 'Stop renewing' },
   { action: 'resume', label: 'Resume renewing' },
@@ -26,8 +34,20 @@ const ACTIONS: { action: StoreAction; label: string }[] = [
 
 export function StoreSection(): ReactElement {
   const selectedOutcome = useFakeBillingStore((state) => state.outcome);
+  const selectedPlanResponse = useFakeBillingStore((state) => state.planResponse);
   return (
     <>
+      <DevSection title="The store’s plans">
+        {PLAN_RESPONSES.map(({ planResponse, label }) => (
+          <Chip
+            key={planResponse}
+            role="radio"
+            label={label}
+            isSelected={planResponse === selectedPlanResponse}
+            onPress={() => useFakeBillingStore.setState({ planResponse })}
+          />
+        ))}
+      </DevSection>
       <DevSection title="The next purchase">
         {OUTCOMES.map(({ outcome, label }) => (
           <Chip

@@ -7,6 +7,7 @@ import { requestDev } from '../menu/devApi';
 
 /** `interrupt` charges the member and then fails, as when the app loses the store's answer. */
 export type FakePurchaseOutcome = 'succeed' | 'refuse' | 'cancel' | 'interrupt';
+export type FakePlanResponse = 'all' | 'none' | 'error' | 'pending';
 export type StoreAction = 'cancel' | 'resume' | 'fail_renewal' | 'expire' | 'refund';
 
 const OFFERS: PlanOffer[] = [
@@ -17,7 +18,10 @@ const OFFERS: PlanOffer[] = [
   { plan: 'm12', price: 119.99, currencyCode: 'USD' },
 ];
 
-export const useFakeBillingStore = create<{ outcome: FakePurchaseOutcome }>()(() => ({ outcome: 'succeed' }));
+export const useFakeBillingStore = create<{ outcome: FakePurchaseOutcome; planResponse: FakePlanResponse }>()(() => ({
+  outcome: 'succeed',
+  planResponse: 'all',
+}));
 
 /** With `isServerNotified` the server learns of the change at once, as it would from a store's webhook. */
 export function applyStoreAction(action: StoreAction, isServerNotified: boolean): Promise<void> {
@@ -44,7 +48,12 @@ async function showManagementPage(): Promise<void> {
 
 /** The app's side of the fake store in backend/dev/fake_store.py. */
 export const fakeBilling: Billing = {
-  getPlans: async () => OFFERS,
+  async getPlans() {
+    const { planResponse } = useFakeBillingStore.getState();
+    if (planResponse === 'error') throw new Error('getPlans failed: planResponse=error');
+    if (planResponse === 'pending') return new Promise(() => undefined);
+    return planResponse === 'all' ? OFFERS : [];
+  },
 
   async purchase(plan) {
     const { outcome } = useFakeBillingStore.getState();

@@ -6,6 +6,7 @@ import { colors, radii, shadows, spacing } from '../theme';
 import { closeDialog, useDialogStore } from '../utils/dialog';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { MotionView } from './MotionView';
 
 const DIALOG_MAX_WIDTH = 340;
 
@@ -20,7 +21,13 @@ export function DialogHost(): ReactElement | null {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => closeDialog()}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.backdropContent} bounces={false}>
-        <View role="alertdialog" aria-label={title} onAccessibilityEscape={() => closeDialog()} style={styles.dialog}>
+        <MotionView
+          animation="slideUp"
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={() => closeDialog()}
+          style={styles.dialog}
+        >
           <AppText variant="heading" role="heading" align="center">
             {title}
           </AppText>
@@ -37,7 +44,7 @@ export function DialogHost(): ReactElement | null {
             />
             {cancelLabel !== null && <Button label={cancelLabel} variant="secondary" onPress={() => closeDialog()} />}
           </View>
-        </View>
+        </MotionView>
       </ScrollView>
     </Modal>
   );

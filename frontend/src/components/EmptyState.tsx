@@ -7,6 +7,7 @@ import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { emptyStateArt, type EmptyStateArtName } from './emptyStateArt';
+import { MotionView } from './MotionView';
 
 const ART_WIDTH = 320;
 const ART_HEIGHT = 296;
@@ -30,7 +31,7 @@ export function EmptyState({ art, title, body, action, secondaryAction, style }:
   const { height: windowHeight } = useSafeAreaFrame();
   const artHeight = Math.max(MIN_ART_HEIGHT, Math.min(ART_HEIGHT, windowHeight - RESERVED_HEIGHT));
   return (
-    <View style={[styles.container, style]}>
+    <MotionView animation="fadeIn" style={[styles.container, style]}>
       <Image source={emptyStateArt[art]} contentFit="contain" aria-hidden style={[styles.art, { height: artHeight }]} />
       <AppText variant="heading" role="heading" align="center">
         {title}
@@ -46,7 +47,7 @@ export function EmptyState({ art, title, body, action, secondaryAction, style }:
           {secondaryAction && <Button variant="text" size="compact" {...secondaryAction} />}
         </View>
       )}
-    </View>
+    </MotionView>
   );
 }
 

@@ -31,7 +31,7 @@ test('a failed download is shown', async () => {
 
   await press('Download my data');
 
-  expect(screen.getByText('We couldn’t download your data')).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t download your data.')).toBeOnTheScreen();
 });
 
 test('a download that ends after a sign-out is not shared', async () => {

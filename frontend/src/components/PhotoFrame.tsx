@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../theme';
 
-interface PhotoFrameProps {
+export interface PhotoFrameProps {
   /** The photo and its overlays, clipped to the photo's corners. */
   children: ReactNode;
   /** Rendered inside the frame, below the photo. */

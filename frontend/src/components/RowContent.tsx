@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  rowWithSubtitle: { minHeight: sizes.rowWithSubtitle },
+  rowWithSubtitle: { minHeight: sizes.rowWithSubtitle, paddingVertical: spacing.md },
   tile: {
     width: sizes.rowTile,
     height: sizes.rowTile,

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, opacities, radii, shadows, sizes, spacing } from '../theme';
+import { colors, durationsMs, easings, opacities, radii, shadows, sizes, spacing } from '../theme';
 import type { Option } from '../utils/options';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -19,15 +20,39 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+function Thumb({ offsetX, width }: { offsetX: number; width: number }): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      style={[
+        styles.thumb,
+        {
+          width,
+          transform: [{ translateX: offsetX }],
+          transitionProperty: ['transform', 'width'],
+          transitionDuration: isMotionReduced ? 0 : durationsMs.medium,
+          transitionTimingFunction: easings.decelerate,
+        },
+      ]}
+    />
+  );
+}
+
 export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const [widthByIndex, setWidthByIndex] = useState<Record<number, number>>({});
+  const selectedIndex = segments.findIndex((segment) => segment.value === value);
+  const thumbWidth = widthByIndex[selectedIndex];
+  const thumbOffsetX = segments.slice(0, selectedIndex).reduce((sum, _, index) => sum + (widthByIndex[index] ?? 0), 0);
+
   return (
     <View role="tablist" style={[styles.track, style]}>
-      {segments.map(({ value: segmentValue, label, badgeCount = 0 }) => {
+      {thumbWidth !== undefined && <Thumb offsetX={thumbOffsetX} width={thumbWidth} />}
+      {segments.map(({ value: segmentValue, label, badgeCount = 0 }, index) => {
         const isSelected = segmentValue === value;
         return (
           <Pressable
@@ -37,7 +62,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(segmentValue)}
-            style={({ pressed }) => [styles.segment, isSelected && styles.selected, pressed && styles.pressed]}
+            onLayout={({ nativeEvent: { layout } }) => {
+              // A screen that is not displayed measures 0.
+              if (layout.width > 0) setWidthByIndex((widths) => ({ ...widths, [index]: layout.width }));
+            }}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >
             <AppText variant="smallStrong" color={isSelected ? 'heading' : 'textMuted'} style={styles.label}>
               {label}
@@ -66,9 +95,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.full,
   },
-  selected: { backgroundColor: colors.surface, ...shadows.card },
+  thumb: {
+    position: 'absolute',
+    top: TRACK_PADDING,
+    bottom: TRACK_PADDING,
+    left: TRACK_PADDING,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
   pressed: { opacity: opacities.pressed },
   label: { flexShrink: 1, textAlign: 'center' },
 });

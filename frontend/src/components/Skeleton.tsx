@@ -1,16 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
-import { colors, durationsMs, radii } from '../theme';
-
-const MIN_OPACITY = 0.55;
+import { colors, radii } from '../theme';
+import { MotionView } from './MotionView';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -19,20 +11,12 @@ interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pulsing placeholder. Reanimated disables the repetition when the system asks for reduced motion. */
 export function Skeleton({ width, height, radius = radii.sm, style }: SkeletonProps): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: durationsMs.long }), -1, true));
-    return () => cancelAnimation(opacity);
-  }, [opacity]);
-
   return (
-    <Animated.View
+    <MotionView
       aria-hidden
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.divider }, style, pulseStyle]}
+      animation="pulse"
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.divider }, style]}
     />
   );
 }

@@ -1,12 +1,14 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, iconSizes, radii, shadows, sizes, spacing } from '../theme';
-import type { ToastTone } from '../utils/toast';
+import { colors, durationsMs, iconSizes, radii, shadows, sizes, spacing } from '../theme';
+import type { ToastGraphic, ToastTone } from '../utils/toast';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { MotionView } from './MotionView';
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   success: 'checkmark-circle',
@@ -14,19 +16,22 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
   info: 'information-circle',
 };
 
-function renderToast(tone: ToastTone, params: ToastConfigParams<{ icon?: IconName }>): ReactElement | null {
+function renderToast(tone: ToastTone, params: ToastConfigParams<ToastGraphic>): ReactElement | null {
   // The library keeps a hidden toast mounted off screen, where screen readers would still reach its text.
   if (!params.isVisible) {
     return null;
   }
   const isError = tone === 'error';
+  const { art, icon = TONE_ICONS[tone] } = params.props;
   return (
     <Pressable role="alert" onPress={params.onPress} style={[styles.toast, isError && styles.error]}>
-      <Icon
-        name={params.props.icon ?? TONE_ICONS[tone]}
-        size={iconSizes.xl}
-        color={isError ? 'surface' : 'accentOnDark'}
-      />
+      {art ? (
+        <MotionView animation="scaleIn" delayMs={durationsMs.short}>
+          <Image source={art} contentFit="contain" aria-hidden style={styles.art} />
+        </MotionView>
+      ) : (
+        <Icon name={icon} size={iconSizes.xl} color={isError ? 'surface' : 'accentOnDark'} />
+      )}
       <View style={styles.text}>
         <AppText variant="label" color="surface">
           {params.text1}
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   error: { backgroundColor: colors.danger },
+  art: { width: sizes.avatar, height: sizes.avatar },
   text: { flex: 1 },
 });

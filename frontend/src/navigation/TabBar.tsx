@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon, type IconName } from '../components/Icon';
+import { MotionView } from '../components/MotionView';
 import { borderWidths, colors, iconSizes, opacities, radii, shadows, sizes, spacing, withOpacity } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -43,7 +44,11 @@ function TabButton({ label, badgeCount, isSelected, onPress }: TabButtonProps): 
     >
       <View>
         <Icon name={TAB_ICONS[label] ?? 'ellipse-outline'} size={iconSizes.xl} color={color} />
-        <Badge count={badgeCount} style={styles.badge} />
+        {badgeCount > 0 && (
+          <MotionView key={badgeCount} animation="scaleIn" style={styles.badge}>
+            <Badge count={badgeCount} />
+          </MotionView>
+        )}
       </View>
       <AppText
         variant={isSelected ? 'tabSelected' : 'tab'}
@@ -53,7 +58,9 @@ function TabButton({ label, badgeCount, isSelected, onPress }: TabButtonProps): 
       >
         {label}
       </AppText>
-      <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
+      <View style={styles.underlineSlot}>
+        {isSelected && <MotionView animation="scaleInX" style={styles.underline} />}
+      </View>
     </Pressable>
   );
 }
@@ -104,6 +111,6 @@ const styles = StyleSheet.create({
   tab: { flexGrow: 1, minWidth: 54, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
   pressed: { opacity: opacities.pressed },
   badge: { position: 'absolute', top: -spacing.xs, left: iconSizes.xl - spacing.sm },
-  underline: { width: 36, height: 2.5, borderRadius: radii.full, transform: [{ rotate: '-3deg' }] },
-  selectedUnderline: { backgroundColor: colors.primaryPressed },
+  underlineSlot: { width: 36, height: 2.5, transform: [{ rotate: '-3deg' }] },
+  underline: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primaryPressed, transformOrigin: 'left' },
 });

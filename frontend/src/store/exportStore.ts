@@ -16,7 +16,7 @@ export async function shareExport(): Promise<void> {
     // The member can sign out during the download, and the next person must not be offered the file.
     await (getToken() === token ? fileSharing.shareFile(file) : fileSharing.deleteDownloads());
   } catch {
-    showToast('We couldn’t download your data', { tone: 'error', detail: 'Check your connection and try again.' });
+    showToast('We couldn’t download your data.', { tone: 'error', detail: 'Check your connection and try again.' });
   } finally {
     useExportStore.setState({ isExporting: false });
   }

@@ -27,7 +27,8 @@ export const receivedGifts = createCachedList<ReceivedGift>({
 async function sendGift({ toId, catalogCode }: OutgoingGift, clientId: string): Promise<void> {
   const { allowance } = await postGift({ clientId, toId, catalogCode });
   giftAllowance.setValue(allowance);
-  showToast(`${GIFTS[catalogCode].name} sent.`);
+  const { name, art } = GIFTS[catalogCode];
+  showToast(`${name} sent.`, { art });
 }
 
 function handleRefusal({ id, refusal }: OutboxEntry<OutgoingGift>): void {

@@ -45,7 +45,7 @@ function handleRefusal({ id, payload }: OutboxEntry<OutgoingMessage>, error: unk
   if (hasErrorCode(error, 'media_unavailable')) messageOutbox.updatePayload(id, { ...payload, mediaKey: undefined });
   if (getOpenConversationUserId() !== payload.recipientId) {
     const displayName = getLookup(payload.recipientId)?.profile?.displayName;
-    showToast('Unable to send', {
+    showToast('Unable to send.', {
       tone: 'error',
       detail: displayName && `Your message to ${displayName} wasn’t sent.`,
     });
@@ -65,7 +65,7 @@ export function queuePhoto(recipientId: string, { uri, ...fields }: LocalPhoto):
     const photo = { ...fields, fileId: getServices().outboxFiles.saveFile(uri) };
     messageOutbox.enqueue({ recipientId, kind: 'image', body: '', photo });
   } catch {
-    showToast('We couldn’t save that photo', { tone: 'error', detail: 'Free up some space and try again.' });
+    showToast('We couldn’t save that photo.', { tone: 'error', detail: 'Free up some space and try again.' });
   }
 }
 

@@ -105,7 +105,7 @@ const blockOutbox = defineOutboxKind<BlockChange>({
   onRefused({ id, payload }, error) {
     blockOutbox.discard(id);
     const verb = payload.isBlocked ? 'block' : 'unblock';
-    showToast(`We couldn’t ${verb} ${getMemberName(payload)}`, { tone: 'error', detail: getErrorText(error) });
+    showToast(`We couldn’t ${verb} ${getMemberName(payload)}.`, { tone: 'error', detail: getErrorText(error) });
     void blockedMemberList.refresh();
     void recentSenderList.refresh();
   },
@@ -119,12 +119,12 @@ const reportOutbox = defineOutboxKind<{ target: ReportTarget; body: ReportCreate
   onRefused({ id, payload: { target, body } }, error) {
     reportOutbox.discard(id);
     if (hasErrorCode(error, 'already_reported')) {
-      showToast('You’ve already reported this', { tone: 'info', detail: getErrorText(error) });
+      showToast('You’ve already reported this.', { tone: 'info', detail: getErrorText(error) });
       return;
     }
     const draft = { target, reason: body.reason, note: body.note ?? '' };
     if (useReportStore.getState().draft?.target.targetId === target.targetId) useReportStore.setState({ draft });
-    showToast('Your report wasn’t sent', {
+    showToast('Your report wasn’t sent.', {
       tone: 'error',
       detail: getErrorText(error),
       onPress: () => useReportStore.setState({ draft, isSheetOpen: true, step: 'form' }),
@@ -136,7 +136,7 @@ function changeBlock({ userId, displayName }: MemberReference, isBlocked: boolea
   const change = { userId, displayName, isBlocked };
   blockOutbox.enqueue(change);
   applyBlockChange(change);
-  showToast(`You ${isBlocked ? 'blocked' : 'unblocked'} ${getMemberName(change)}`);
+  showToast(`You ${isBlocked ? 'blocked' : 'unblocked'} ${getMemberName(change)}.`);
 }
 
 /** Asks for confirmation, then blocks `member`. Resolves to whether it did. */
@@ -187,7 +187,7 @@ export function submitReport(target: ReportTarget, reason: ReportReason, note: s
   });
   reportOutbox.enqueue({ target, body: { targetType: target.targetType, targetId: target.targetId, reason, note } });
   const { isOnline } = useConnectivityStore.getState();
-  showToast('Thank you for your report', {
+  showToast('Thank you for your report.', {
     detail: isOnline ? 'Our moderators will take a look.' : 'We’ll send it when you’re back online.',
   });
 }

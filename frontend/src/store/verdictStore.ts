@@ -39,7 +39,7 @@ const verdictOutbox = defineOutboxKind<VerdictChange>({
     // A pass on a member who has left has the effect that it was meant to have.
     if (payload.verdict === 'not') return;
     const action = payload.verdict === 'hot' ? 'send your like to' : 'take back your choice for';
-    showToast(`We couldn’t ${action} ${payload.displayName}`, { tone: 'error', detail: getErrorText(error) });
+    showToast(`We couldn’t ${action} ${payload.displayName}.`, { tone: 'error', detail: getErrorText(error) });
   },
 });
 

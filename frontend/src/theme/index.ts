@@ -1,5 +1,6 @@
 export { colors, withOpacity, type ColorName } from './colors';
 export { fontAssets, fontFamilies } from './fonts';
-export { borderWidths, durationsMs, iconSizes, opacities, radii, sizes, spacing } from './layout';
+export { borderWidths, iconSizes, opacities, radii, sizes, spacing } from './layout';
+export { animations, durationsMs, easings, type AnimationName } from './motion';
 export { shadows } from './shadows';
 export { MAX_FONT_SCALE, typography, type TextVariant } from './typography';

@@ -8,8 +8,6 @@ export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 22, xl: 24, xxl: 32 } as 
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
 
-export const durationsMs = { short: 150, medium: 250, long: 900 } as const;
-
 /** Dimensions, in points, that several components share. */
 export const sizes = {
   gutter: 16,

@@ -19,7 +19,7 @@ interface ConversationMenuProps extends ConversationLookup {
 async function toggleMuted({ id, isMuted }: ConversationSummary): Promise<void> {
   try {
     await setMuted(id, !isMuted);
-    showToast(isMuted ? 'Conversation unmuted' : 'Conversation muted');
+    showToast(isMuted ? 'Conversation unmuted.' : 'Conversation muted.');
   } catch (error) {
     showToast(getErrorText(error), { tone: 'error' });
   }
@@ -56,8 +56,7 @@ export function ConversationMenu({
   actions.push(
     {
       label: 'Report',
-      icon: 'flag-outline',
-      isDestructive: true,
+      icon: 'alert-circle-outline',
       onPress: () => openReportSheet({ targetType: 'profile', targetId: userId, ...member }),
     },
     { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => void requestBlock(member) },

@@ -14,7 +14,7 @@ function AnswerButtons({ call }: { call: Call }): ReactElement {
   return (
     <View style={[styles.row, styles.answerRow]}>
       <CallControl label="Decline" icon="call-outline" tone="danger" size="large" onPress={declineCall} />
-      <CallControl label="Accept" icon={icon} tone="success" size="large" onPress={() => void acceptCall()} />
+      <CallControl label="Accept" icon={icon} tone="success" size="large" hasRipple onPress={() => void acceptCall()} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { MotionView } from '../../components/MotionView';
 import { colors, iconSizes, opacities, radii, spacing } from '../../theme';
 
 const DIAMETERS = { regular: 60, large: 72 } as const;
@@ -15,9 +16,18 @@ interface CallControlProps {
   isOn?: boolean;
   tone?: 'danger' | 'success';
   size?: keyof typeof DIAMETERS;
+  hasRipple?: boolean;
 }
 
-export function CallControl({ label, icon, onPress, isOn, tone, size = 'regular' }: CallControlProps): ReactElement {
+export function CallControl({
+  label,
+  icon,
+  onPress,
+  isOn,
+  tone,
+  size = 'regular',
+  hasRipple,
+}: CallControlProps): ReactElement {
   const diameter = DIAMETERS[size];
   const backgroundColor = colors[tone ?? (isOn ? 'surface' : 'fillOnDark')];
   return (
@@ -29,6 +39,7 @@ export function CallControl({ label, icon, onPress, isOn, tone, size = 'regular'
       style={({ pressed }) => [styles.control, pressed && styles.pressed]}
     >
       <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
+        {hasRipple && <MotionView animation="ripple" style={[styles.ripple, { backgroundColor }]} />}
         {/* Ionicons has no hang-up icon, so the handset is turned face down. */}
         <View style={tone === 'danger' && styles.faceDown}>
           <Icon
@@ -49,5 +60,6 @@ const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: spacing.sm },
   pressed: { opacity: opacities.pressed },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  ripple: { position: 'absolute', inset: 0, borderRadius: radii.full, opacity: 0, pointerEvents: 'none' },
   faceDown: { transform: [{ rotate: '135deg' }] },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { MemberPhoto } from '../../components/MemberPhoto';
+import { MotionView } from '../../components/MotionView';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import type { Call } from '../../store/calls/callStore';
 import { iconSizes, sizes, spacing } from '../../theme';
@@ -18,6 +19,7 @@ const LONG_NAME_LENGTH = 12;
 export function CallPortrait({ call }: { call: Call }): ReactElement {
   const { displayName, photoKey } = call.profile;
   const [frameWidth, setFrameWidth] = useState(0);
+  const isRinging = call.phase === 'incoming' || call.phase === 'outgoing';
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setFrameWidth(Math.min(MAX_FRAME_WIDTH, layout.width, layout.height * PHOTO_ASPECT_RATIO));
@@ -46,9 +48,11 @@ export function CallPortrait({ call }: { call: Call }): ReactElement {
       </AppText>
       <CallStatus call={call} align="center" />
       <View style={styles.photoArea} onLayout={handleLayout}>
-        <PhotoFrame aspectRatio={PHOTO_ASPECT_RATIO} rotationDegrees={-2} style={{ width: frameWidth }}>
-          <MemberPhoto photoKey={photoKey} style={StyleSheet.absoluteFill} />
-        </PhotoFrame>
+        <MotionView animation={isRinging ? 'swing' : null} style={styles.photo}>
+          <PhotoFrame aspectRatio={PHOTO_ASPECT_RATIO} rotationDegrees={-2} style={{ width: frameWidth }}>
+            <MemberPhoto photoKey={photoKey} style={StyleSheet.absoluteFill} />
+          </PhotoFrame>
+        </MotionView>
       </View>
     </View>
   );
@@ -57,5 +61,6 @@ export function CallPortrait({ call }: { call: Call }): ReactElement {
 const styles = StyleSheet.create({
   portrait: { flex: 1, gap: spacing.xs, paddingTop: spacing.xxxl, paddingHorizontal: sizes.sheetGutter },
   overline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  photo: { transformOrigin: 'top' },
   photoArea: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: spacing.xl },
 });

@@ -17,7 +17,7 @@ export function CallPreferenceRow(): ReactElement {
     try {
       await setIsContactsOnly(isContactsOnly);
     } catch (error) {
-      showToast('We couldn’t save that', { tone: 'error', detail: getErrorText(error) });
+      showToast('We couldn’t save that.', { tone: 'error', detail: getErrorText(error) });
     }
     setIsSaving(false);
   }

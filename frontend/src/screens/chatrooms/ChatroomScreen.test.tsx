@@ -77,12 +77,12 @@ test('queues a message offline and sends it after rejoining', async () => {
   await renderRoom();
   await goOffline();
   await sendText('Save me a seat');
-  expect(screen.getByLabelText('Waiting to send')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 
   await goOnline();
 
   expect(screen.getAllByText('Save me a seat')).toHaveLength(1);
-  expect(screen.queryByLabelText('Waiting to send')).toBeNull();
+  expect(screen.queryByLabelText('Not sent yet')).toBeNull();
 });
 
 test('fetches the messages that it missed while disconnected', async () => {

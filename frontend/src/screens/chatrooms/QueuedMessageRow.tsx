@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { QueuedMessageFooter } from '../../components/chat/MessageFooter';
 import { TextBubble } from '../../components/chat/TextBubble';
-import { Icon } from '../../components/Icon';
 import { roomMessageOutbox } from '../../store/chatroomStore';
 import type { OutboxEntry } from '../../store/outbox';
-import { iconSizes, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 /** The member's own message before the server has stored it. */
 export function QueuedMessageRow({ entry }: { entry: OutboxEntry<{ body: string }> }): ReactElement {
@@ -16,14 +16,17 @@ export function QueuedMessageRow({ entry }: { entry: OutboxEntry<{ body: string 
     <View style={styles.row}>
       <TextBubble text={payload.body} isOwn />
       {refusal === null ? (
-        <View accessible aria-label="Waiting to send">
-          <Icon name="time-outline" size={iconSizes.sm} color="textMuted" />
-        </View>
+        <QueuedMessageFooter />
       ) : (
         <>
-          <AppText role="alert" variant="small" color="danger" align="right">
-            {refusal.code === 'conflict' ? 'Not sent, because you were out of the room.' : `Not sent. ${refusal.text}`}
-          </AppText>
+          <View accessible role="alert">
+            <AppText variant="captionStrong" color="danger" align="right">
+              Unable to send
+            </AppText>
+            <AppText variant="caption" align="right">
+              {refusal.code === 'conflict' ? 'You were out of the room.' : refusal.text}
+            </AppText>
+          </View>
           <View style={styles.actions}>
             <Button label="Delete" variant="textMuted" size="compact" onPress={() => roomMessageOutbox.discard(id)} />
             <Button label="Send again" variant="tint" size="compact" onPress={() => roomMessageOutbox.retry(id)} />

@@ -9,6 +9,7 @@ import { DaySeparator } from '../../components/chat/DaySeparator';
 import { TextBubble } from '../../components/chat/TextBubble';
 import { opacities, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
+import { getDisplayName } from '../../utils/memberName';
 
 const AVATAR_SIZE = 36;
 
@@ -43,7 +44,7 @@ function OtherMemberMessage({
 }: Pick<RoomMessageRowProps, 'message' | 'onOpenMenu'>): ReactElement {
   const navigation = useNavigation();
   const { profile, senderId, body } = message;
-  const name = profile?.displayName ?? 'Deleted member';
+  const name = getDisplayName(profile);
   return (
     <View style={styles.otherMessage}>
       <Pressable

@@ -5,12 +5,12 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import type { CityLocation } from '../../api/generated/schema';
 import { Button } from '../../components/Button';
+import { SenderMenu } from '../../components/chat/SenderMenu';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { SceneView, type SceneViewHandle } from '../../components/SceneView';
 import { Screen } from '../../components/Screen';
 import { moveViewer, onSceneCommand, replaySceneState, useCityStore, type RecentBubble } from '../../store/cityStore';
 import { shadows, sizes } from '../../theme';
-import { BubbleMenu } from './BubbleMenu';
 import { CityComposer } from './CityComposer';
 import { CityCover } from './CityCover';
 import { CityHeader } from './CityHeader';
@@ -100,7 +100,15 @@ export function CityScene({ location }: { location: CityLocation }): ReactElemen
       </KeyboardAvoider>
       <NearbySheet isOpen={openSheet === 'nearby'} onClose={() => closeSheet('nearby')} onEvent={handleEvent} />
       {selectedBubble && (
-        <BubbleMenu bubble={selectedBubble} isOpen={openSheet === 'bubble'} onClose={() => closeSheet('bubble')} />
+        <SenderMenu
+          targetType="cityBubble"
+          targetId={selectedBubble.bubbleId}
+          body={selectedBubble.body}
+          senderId={selectedBubble.sender.userId}
+          profile={selectedBubble.sender}
+          isOpen={openSheet === 'bubble'}
+          onClose={() => closeSheet('bubble')}
+        />
       )}
     </Screen>
   );

@@ -253,7 +253,7 @@ describe('recovery', () => {
     const { onNavigate } = await renderCity();
 
     await emit({ type: 'city.removed', reason: 'upgrade_required' });
-    await press('See Porchlight Gold');
+    await press('Upgrade to Gold');
 
     expect(onNavigate).toHaveBeenCalledWith('Upgrade', { feature: 'city' });
   });

@@ -53,7 +53,7 @@ export function CityScreen({ navigation, route }: StackScreenProps<'City'>): Rea
         art: 'permission',
         title: 'The city is part of Gold',
         body: 'Stroll, chat and play with other members in three live 3D places.',
-        action: { label: 'See Porchlight Gold', onPress: () => navigation.navigate('Upgrade', { feature: 'city' }) },
+        action: { label: 'Upgrade to Gold', onPress: () => navigation.navigate('Upgrade', { feature: 'city' }) },
       };
     }
     if (!isOnline) return OFFLINE_NOTICE;

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { ListStateView } from '../../components/ListStateView';
@@ -8,7 +9,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { syncConversation } from '../../store/conversationStore';
 import { ConversationComposer } from './ConversationComposer';
 import { ConversationHeader } from './ConversationHeader';
-import { ConversationSkeleton, FirstMessagePrompt, ReadOnlyNotice } from './ConversationStates';
+import { FirstMessagePrompt, ReadOnlyNotice } from './ConversationStates';
 import { MessageList } from './MessageList';
 import { buildRows } from './messageRows';
 import { useConversation } from './useConversation';
@@ -48,7 +49,7 @@ export function ConversationScreen({ route, navigation }: StackScreenProps<'Conv
           hasTabBar={false}
           errorTitle="We couldn’t load your messages"
           offlineDetail="Messages send when you reconnect."
-          skeleton={<ConversationSkeleton />}
+          skeleton={<ChatSkeleton />}
           empty={lookup?.profile && <FirstMessagePrompt profile={lookup.profile} />}
         >
           <MessageList userId={userId} conversation={conversation} messages={messages} rows={rows} />

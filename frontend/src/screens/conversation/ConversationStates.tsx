@@ -7,27 +7,7 @@ import { Icon } from '../../components/Icon';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { Skeleton } from '../../components/Skeleton';
-import { radii, sizes, spacing } from '../../theme';
-
-const SKELETON_WIDTHS = ['55%', '70%', '40%', '62%', '48%'] as const;
-const SKELETON_HEIGHT = 40;
-
-export function ConversationSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      {SKELETON_WIDTHS.map((width, index) => (
-        <Skeleton
-          key={width}
-          width={width}
-          height={SKELETON_HEIGHT}
-          radius={radii.xl}
-          style={index % 2 === 1 && styles.ownSkeleton}
-        />
-      ))}
-    </View>
-  );
-}
+import { spacing } from '../../theme';
 
 export function FirstMessagePrompt({ profile }: { profile: ProfileCard }): ReactElement {
   return (
@@ -60,8 +40,6 @@ export function ReadOnlyNotice({ isMemberDeleted }: { isMemberDeleted: boolean }
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: sizes.gutter },
-  ownSkeleton: { alignSelf: 'flex-end' },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xxxl },
   promptFrame: { width: 148, marginBottom: spacing.lg },
   promptPhoto: { flex: 1 },

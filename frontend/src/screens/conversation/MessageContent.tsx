@@ -7,6 +7,7 @@ import type { MessageKind } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { MessagePressable, type MessagePressableProps } from '../../components/chat/MessagePressable';
 import { bubbleStyles, TextBubble } from '../../components/chat/TextBubble';
+import { GiftDisc } from '../../components/GiftDisc';
 import { colors, radii, spacing } from '../../theme';
 import { findGif } from '../../utils/gifs';
 import { findGift } from '../../utils/giftCatalog';
@@ -65,9 +66,7 @@ export function MessageContent({ kind, body, ...pressableProps }: MessageContent
         {...pressableProps}
         style={[bubbleStyles.bubble, bubbleStyles.other, pressableProps.isOwn && styles.ownGift, styles.gift]}
       >
-        <View style={styles.giftDisc}>
-          <Image source={gift.art} recyclingKey={body} aria-hidden style={styles.giftArt} />
-        </View>
+        <GiftDisc code={body} size={GIFT_DISC_SIZE} />
         <View style={styles.giftText}>
           <AppText variant="overline">{pressableProps.isOwn ? 'You sent a gift' : 'A gift for you'}</AppText>
           <AppText variant="name">{gift.name}</AppText>
@@ -85,14 +84,5 @@ const styles = StyleSheet.create({
   gif: { width: GIF_SIZE, height: GIF_SIZE, borderRadius: radii.xl },
   gift: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   ownGift: { borderBottomLeftRadius: radii.xl, borderBottomRightRadius: radii.xs },
-  giftDisc: {
-    width: GIFT_DISC_SIZE,
-    height: GIFT_DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.fill,
-  },
-  giftArt: { width: '70%', height: '70%' },
   giftText: { flexShrink: 1, paddingRight: spacing.xs },
 });

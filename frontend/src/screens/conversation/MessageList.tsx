@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { ChatMessage, ConversationSummary } from '../../api/generated/schema';
 import { getPagingProps } from '../../components/listProps';
+import { MotionView } from '../../components/MotionView';
+import { useArrivedKey } from '../../hooks/useArrivedKey';
 import type { InvertedListHandle } from '../../services/invertedList';
 import { getServices } from '../../services/services';
 import type { ListState } from '../../store/cachedList';
@@ -34,12 +36,13 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
   const openMenu = useCallback((target: MenuTarget) => setMenu({ target, isOpen: true }), []);
 
   const newestKey = rows[0]?.key;
+  const arrivedKey = useArrivedKey(newestKey);
   const isNewestQueued = rows[0]?.type === 'queued';
   useEffect(() => {
     if (isNewestQueued) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestKey, isNewestQueued]);
 
-  function renderRow({ item: row }: { item: Row }): ReactElement {
+  function renderRow(row: Row): ReactElement {
     if (row.type === 'queued') {
       return <QueuedMessageRow message={row.message} isFirstOfDay={row.isFirstOfDay} onOpenMenu={openMenu} />;
     }
@@ -65,7 +68,9 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message.kind}
-        renderItem={renderRow}
+        renderItem={({ item: row }) => (
+          <MotionView animation={row.key === arrivedKey ? 'slideUp' : null}>{renderRow(row)}</MotionView>
+        )}
         ListHeaderComponent={isTyping ? <TypingIndicator /> : null}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

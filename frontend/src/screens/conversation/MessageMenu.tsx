@@ -23,7 +23,7 @@ interface MessageMenuProps {
 
 async function copyText(text: string): Promise<void> {
   const isCopied = await setStringAsync(text);
-  showToast(isCopied ? 'Copied' : 'We couldn’t copy that.', { tone: isCopied ? 'success' : 'error' });
+  showToast(isCopied ? 'Copied.' : 'We couldn’t copy that.', { tone: isCopied ? 'success' : 'error' });
 }
 
 export function MessageMenu({ target, ...sheetProps }: MessageMenuProps): ReactElement {
@@ -35,7 +35,7 @@ export function MessageMenu({ target, ...sheetProps }: MessageMenuProps): ReactE
   }
   if (receivedMessage) {
     const onPress = () => reportMessage(receivedMessage);
-    actions.push({ label: 'Report', icon: 'flag-outline', isDestructive: true, onPress });
+    actions.push({ label: 'Report', icon: 'alert-circle-outline', onPress });
   }
   if (refusedEntryId !== undefined) {
     const onPress = () => messageOutbox.discard(refusedEntryId);

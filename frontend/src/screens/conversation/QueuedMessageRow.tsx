@@ -3,14 +3,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { DaySeparator } from '../../components/chat/DaySeparator';
+import { QueuedMessageFooter } from '../../components/chat/MessageFooter';
 import { BUBBLE_MAX_WIDTH } from '../../components/chat/TextBubble';
 import { Icon } from '../../components/Icon';
-import { useConnectivityStore } from '../../store/connectivityStore';
 import { messageOutbox } from '../../store/messageOutbox';
 import { opacities, spacing } from '../../theme';
 import { QueuedImageMessage } from './ImageMessage';
 import { MessageContent } from './MessageContent';
-import { MessageFooter } from './MessageFooter';
 import type { MenuTarget } from './MessageMenu';
 import { rowStyles } from './StoredMessageRow';
 import type { QueuedMessage } from './useQueuedMessages';
@@ -59,7 +58,6 @@ export const QueuedMessageRow = memo(function QueuedMessageRow({
   onOpenMenu,
 }: QueuedMessageRowProps): ReactElement {
   const { clientId, kind, body, photo, refusal } = message;
-  const isSocketConnected = useConnectivityStore((state) => state.isSocketConnected);
   const retry = () => messageOutbox.retry(clientId);
   const handlers = {
     onPress: refusal ? retry : undefined,
@@ -77,11 +75,7 @@ export const QueuedMessageRow = memo(function QueuedMessageRow({
           <MessageContent kind={kind} body={body} isOwn {...handlers} />
         )}
       </View>
-      {refusal ? (
-        <RefusalNotice refusal={refusal} onRetry={retry} />
-      ) : (
-        <MessageFooter text={isSocketConnected ? 'Sending' : 'Waiting to send'} isOwn status="queued" />
-      )}
+      {refusal ? <RefusalNotice refusal={refusal} onRetry={retry} /> : <QueuedMessageFooter />}
     </View>
   );
 });

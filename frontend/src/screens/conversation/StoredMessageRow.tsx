@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChatMessage } from '../../api/generated/schema';
 import { DaySeparator } from '../../components/chat/DaySeparator';
+import { MessageFooter } from '../../components/chat/MessageFooter';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { CallMessage } from './CallMessage';
 import { ImageMessage } from './ImageMessage';
 import { blockSender, reportMessage } from './messageActions';
 import { MessageContent, PlaceholderBubble } from './MessageContent';
-import { MessageFooter } from './MessageFooter';
 import type { MenuTarget } from './MessageMenu';
 import { ScamWarning } from './ScamWarning';
 

@@ -1,40 +1,25 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { bubbleStyles } from '../../components/chat/TextBubble';
+import { MotionView } from '../../components/MotionView';
 import { colors, radii, spacing } from '../../theme';
 
-const DOT_DELAYS_MS = [0, 160, 320];
-const PULSE_DURATION_MS = 480;
-const MIN_OPACITY = 0.3;
-
-function Dot({ delayMs }: { delayMs: number }): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true)));
-    return () => cancelAnimation(opacity);
-  }, [opacity, delayMs]);
-
-  return <Animated.View style={[styles.dot, pulseStyle]} />;
-}
+const DOT_DELAYS_MS = [0, 300, 600];
 
 export function TypingIndicator(): ReactElement {
   return (
-    <View accessible role="status" aria-label="Typing" style={[bubbleStyles.bubble, bubbleStyles.other, styles.bubble]}>
+    <MotionView
+      animation="slideUp"
+      accessible
+      role="status"
+      aria-label="Typing"
+      style={[bubbleStyles.bubble, bubbleStyles.other, styles.bubble]}
+    >
       {DOT_DELAYS_MS.map((delayMs) => (
-        <Dot key={delayMs} delayMs={delayMs} />
+        <MotionView key={delayMs} animation="pulse" delayMs={delayMs} style={styles.dot} />
       ))}
-    </View>
+    </MotionView>
   );
 }
 

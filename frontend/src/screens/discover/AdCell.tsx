@@ -18,7 +18,7 @@ async function openAdLink(linkUrl: string): Promise<void> {
     confirmLabel: 'Open website',
   });
   if (!isConfirmed) return;
-  await Linking.openURL(linkUrl).catch(() => showToast('We couldn’t open that website', { tone: 'error' }));
+  await Linking.openURL(linkUrl).catch(() => showToast('We couldn’t open that website.', { tone: 'error' }));
 }
 
 export function AdCell({ ad }: { ad: AdCard }): ReactElement {

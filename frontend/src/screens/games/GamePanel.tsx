@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MotionView } from '../../components/MotionView';
 import { TitleHeader } from '../../components/TitleHeader';
-import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 
 interface GamePanelProps {
   overline: string;
@@ -17,15 +17,12 @@ interface GamePanelProps {
 export function GamePanel({ overline, title, trailing, children }: GamePanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Animated.View
-      entering={FadeIn.duration(durationsMs.medium)}
-      style={[styles.panel, { bottom: Math.max(insets.bottom, spacing.md) }]}
-    >
+    <MotionView animation="slideUp" style={[styles.panel, { bottom: Math.max(insets.bottom, spacing.md) }]}>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
         <TitleHeader overline={overline} title={title} trailing={trailing} />
         {children}
       </ScrollView>
-    </Animated.View>
+    </MotionView>
   );
 }
 

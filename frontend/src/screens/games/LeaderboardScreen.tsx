@@ -9,9 +9,9 @@ import { Icon } from '../../components/Icon';
 import { getListProps } from '../../components/listProps';
 import { ListStateView } from '../../components/ListStateView';
 import { MemberRow } from '../../components/MemberRow';
+import { MemberRowsSkeleton } from '../../components/MemberRowsSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useCachedList } from '../../hooks/useCachedList';
@@ -21,8 +21,6 @@ import { colors, iconSizes, radii, sizes, spacing, type ColorName } from '../../
 import { formatCount } from '../../utils/text';
 import { formatStanding, GAME_TEXTS } from './gameTexts';
 
-const SKELETON_ROW_COUNT = 7;
-const ROW_HEIGHT = 70;
 const MEDAL_COLORS: Partial<Record<number, ColorName>> = { 1: 'accentOnDark', 2: 'border', 3: 'tabBar' };
 
 export function LeaderboardScreen({ navigation, route }: StackScreenProps<'Leaderboard'>): ReactElement {
@@ -37,13 +35,7 @@ export function LeaderboardScreen({ navigation, route }: StackScreenProps<'Leade
         list={list}
         hasTabBar={false}
         errorTitle="We couldn’t load the leaderboard"
-        skeleton={
-          <View style={[styles.list, styles.skeleton]}>
-            {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-              <Skeleton key={index} height={ROW_HEIGHT} radius={radii.lg} />
-            ))}
-          </View>
-        }
+        skeleton={<MemberRowsSkeleton />}
         empty={
           <EmptyState
             art="search"
@@ -104,7 +96,6 @@ function StandingFooter({ standing }: { standing: GameStanding }): ReactElement 
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: sizes.gutter },
-  skeleton: { gap: spacing.sm, paddingTop: spacing.md },
   title: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   rank: {
     minWidth: sizes.rowTile,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { MotionView } from '../../components/MotionView';
 import { Pill } from '../../components/Pill';
 import { colors, radii, shadows, spacing } from '../../theme';
 
@@ -31,11 +32,11 @@ export function TossBanner({ toss }: { toss: TossStatus }): ReactElement {
         )}
       </View>
       {result !== null && (
-        <View style={styles.result}>
+        <MotionView animation="scaleIn" style={styles.result}>
           <AppText variant="heading" color={result === 'miss' ? 'textMuted' : 'primary'}>
             {RESULT_LABELS[result]}
           </AppText>
-        </View>
+        </MotionView>
       )}
     </View>
   );

@@ -5,9 +5,9 @@ import type { GiftCode } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { GiftDisc } from '../../components/GiftDisc';
 import { spacing } from '../../theme';
 import { GIFTS } from '../../utils/giftCatalog';
-import { GiftDisc } from './GiftDisc';
 
 const DISC_SIZE = 64;
 

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { ReceivedGift } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { GiftDisc } from '../../components/GiftDisc';
 import { getPagingProps } from '../../components/listProps';
 import { RetryCard } from '../../components/RetryCard';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -15,7 +16,6 @@ import { receivedGifts } from '../../store/giftStore';
 import { opacities, radii, sizes, spacing } from '../../theme';
 import { findGift } from '../../utils/giftCatalog';
 import { formatCount } from '../../utils/text';
-import { GiftDisc } from './GiftDisc';
 
 const DISC_SIZE = 80;
 const EMPTY_DISC_SIZE = 56;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { InboxFilter } from '../../api/generated/schema';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, type EmptyStateAction } from '../../components/EmptyState';
 
 const EMPTY_TEXTS: Record<InboxFilter, { title: string; body: string }> = {
   all: { title: 'No messages yet', body: 'Messaging is free for everyone. Find someone you like and say hello.' },
@@ -13,6 +13,10 @@ const EMPTY_TEXTS: Record<InboxFilter, { title: string; body: string }> = {
 
 export function InboxEmptyState({ filter }: { filter: InboxFilter }): ReactElement {
   const navigation = useNavigation();
-  const action = { label: 'Meet people', onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }) };
+  const action: EmptyStateAction = {
+    label: 'Meet people',
+    icon: 'compass-outline',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+  };
   return <EmptyState art="inbox" {...EMPTY_TEXTS[filter]} action={filter === 'all' ? action : undefined} />;
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { ProfileCard } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { HeartBadge } from '../../components/HeartBadge';
 import { MemberPhoto } from '../../components/MemberPhoto';
+import { MotionView } from '../../components/MotionView';
 import { PhotoFrame } from '../../components/PhotoFrame';
-import { shadows, spacing } from '../../theme';
+import { durationsMs, shadows, spacing } from '../../theme';
 
 const PHOTO_ASPECT_RATIO = 164 / 205;
 const COLLAGE_WIDTH = 340;
@@ -22,16 +23,14 @@ type PicturedMember = Pick<ProfileCard, 'displayName' | 'photoKey'>;
 interface PrintProps {
   member: PicturedMember;
   rotationDegrees: number;
-  style: StyleProp<ViewStyle>;
 }
 
-function Print({ member, rotationDegrees, style }: PrintProps): ReactElement {
+function Print({ member, rotationDegrees }: PrintProps): ReactElement {
   return (
     <PhotoFrame
       tape="small"
       aspectRatio={PHOTO_ASPECT_RATIO}
       rotationDegrees={rotationDegrees}
-      style={[styles.print, style]}
       caption={
         <AppText variant="accent" align="center" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
           {member.displayName}
@@ -55,9 +54,15 @@ export function MatchPhotos({ viewer, member }: { viewer: PicturedMember; member
   return (
     <View aria-hidden style={[styles.area, { height: COLLAGE_HEIGHT * scale }]}>
       <View style={[styles.collage, { transform: [{ scale }] }]}>
-        <Print member={viewer} rotationDegrees={-6} style={styles.viewerPrint} />
-        <Print member={member} rotationDegrees={5} style={styles.memberPrint} />
-        <HeartBadge size={HEART_SIZE} style={styles.heart} />
+        <MotionView animation="tiltInFromLeft" delayMs={durationsMs.short} style={[styles.print, styles.viewerPrint]}>
+          <Print member={viewer} rotationDegrees={-6} />
+        </MotionView>
+        <MotionView animation="tiltInFromRight" delayMs={durationsMs.medium} style={[styles.print, styles.memberPrint]}>
+          <Print member={member} rotationDegrees={5} />
+        </MotionView>
+        <MotionView animation="scaleIn" delayMs={durationsMs.spring} style={styles.heart}>
+          <HeartBadge size={HEART_SIZE} style={shadows.raised} />
+        </MotionView>
       </View>
     </View>
   );
@@ -70,5 +75,5 @@ const styles = StyleSheet.create({
   viewerPrint: { top: spacing.sm, left: 0 },
   memberPrint: { bottom: 0, right: 0 },
   caption: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  heart: { position: 'absolute', top: '48%', left: (COLLAGE_WIDTH - HEART_SIZE) / 2, ...shadows.raised },
+  heart: { position: 'absolute', top: '48%', left: (COLLAGE_WIDTH - HEART_SIZE) / 2 },
 });

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { MotionView } from '../../components/MotionView';
 import { Sheet } from '../../components/Sheet';
 import { useHasCall } from '../../store/calls/callStore';
 import { closeMatchSheet, useMatchSheetStore } from '../../store/matchStore';
 import { useOwnProfile } from '../../store/profileStore';
-import { spacing } from '../../theme';
+import { durationsMs, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { MatchPhotos } from './MatchPhotos';
 
@@ -37,7 +38,7 @@ export function MatchSheet(): ReactElement | null {
   return (
     <Sheet isOpen={isOpen} onClose={closeMatchSheet} title="It’s a match" isHeaderHidden tone="dark">
       <MatchPhotos viewer={{ displayName, photoKey: photoKeys[0] ?? null }} member={profile} />
-      <View style={styles.text}>
+      <MotionView animation="slideUp" delayMs={durationsMs.medium} style={styles.text}>
         <AppText variant="overline" color="tabBar" align="center">
           It’s a match
         </AppText>
@@ -49,7 +50,7 @@ export function MatchSheet(): ReactElement | null {
             ? 'The light’s on. Go ahead and say hello.'
             : `You’ll find ${formatCount(otherMatches.length, 'more new match', 'more new matches')} in Likes.`}
         </AppText>
-      </View>
+      </MotionView>
       <View style={styles.actions}>
         <Button label="Message" icon="chatbubble-outline" variant="light" onPress={openConversation} />
         <Button label={isSwiping ? 'Keep swiping' : 'Maybe later'} variant="textOnDark" onPress={closeMatchSheet} />

@@ -31,7 +31,7 @@ export function ReceivedLikes({ list }: { list: CachedListResult<ReceivedLike> }
           art="likes"
           title="No new likes yet"
           body="A fresh photo or a Boost puts you in front of more people."
-          action={{ label: 'Open my profile', onPress: () => navigation.navigate('MyProfile') }}
+          action={{ label: 'Open my profile', icon: 'person-outline', onPress: () => navigation.navigate('MyProfile') }}
         />
       }
     >

@@ -40,7 +40,11 @@ export function Visitors(): ReactElement {
           art="visitors"
           title="No visitors yet"
           body="Stop by a few profiles. People often return the visit."
-          action={{ label: 'Browse Discover', onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }) }}
+          action={{
+            label: 'Browse Discover',
+            icon: 'compass-outline',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+          }}
         />
       }
     >

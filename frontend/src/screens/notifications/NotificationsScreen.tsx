@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../api/errorText';
 import { notificationKindValues, type NotificationKind } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RetryCard } from '../../components/RetryCard';
 import { Screen } from '../../components/Screen';
@@ -15,7 +16,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useCachedValue } from '../../hooks/useCachedValue';
 import { useIsOnline } from '../../store/connectivityStore';
 import { notificationSettings, setNotificationEnabled, usePushStore } from '../../store/notificationStore';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { showToast } from '../../utils/toast';
 import { NOTIFICATIONS } from './notificationTexts';
 
@@ -65,7 +66,11 @@ export function NotificationsScreen(): ReactElement {
     }
     return (
       <View accessible role="progressbar" aria-label="Loading">
-        <Skeleton height={sizes.row * (notificationKindValues.length + 1)} radius={radii.lg} />
+        <Card style={styles.skeleton}>
+          {notificationKindValues.map((kind) => (
+            <Skeleton key={kind} height={sizes.rowTile} />
+          ))}
+        </Card>
       </View>
     );
   }
@@ -88,5 +93,6 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.xxl, paddingVertical: spacing.xxl },
   note: { paddingHorizontal: spacing.lg },
 });

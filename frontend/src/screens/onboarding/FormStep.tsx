@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
+import { MotionView } from '../../components/MotionView';
 import { TitleHeader } from '../../components/TitleHeader';
 import type { ProfileForm } from '../../hooks/useProfileForm';
 import { getAge, toCalendarDate } from '../../utils/age';
@@ -49,7 +50,9 @@ export function FormStep({ step, overline, form, onContinue }: FormStepProps): R
         </>
       }
     >
-      <TitleHeader overline={overline} title={step.title} subtitle={step.subtitle} />
+      <MotionView animation="slideUp">
+        <TitleHeader overline={overline} title={step.title} subtitle={step.subtitle} />
+      </MotionView>
       <step.Fields form={form} />
     </FormLayout>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { MotionView } from '../../components/MotionView';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 interface ProgressHeaderProps {
@@ -16,7 +17,9 @@ export function ProgressHeader({ stepIndex, stepCount, onBack }: ProgressHeaderP
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View aria-hidden style={styles.segments}>
         {Array.from({ length: stepCount }, (_, index) => (
-          <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
+          <View key={index} style={styles.segment}>
+            {index <= stepIndex && <MotionView animation="scaleInX" style={styles.reached} />}
+          </View>
         ))}
       </View>
     </View>
@@ -33,5 +36,5 @@ const styles = StyleSheet.create({
   },
   segments: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   segment: { flex: 1, height: spacing.xs, borderRadius: radii.full, backgroundColor: colors.border },
-  reached: { backgroundColor: colors.primary },
+  reached: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primary, transformOrigin: 'left' },
 });

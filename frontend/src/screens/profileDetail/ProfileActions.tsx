@@ -1,35 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProfileDetail } from '../../api/generated/schema';
 import { Button, type ButtonProps } from '../../components/Button';
+import { HeartBadge } from '../../components/HeartBadge';
 import { IconButton } from '../../components/IconButton';
+import { MotionView } from '../../components/MotionView';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { rateMember, requestUnmatch, requestWithdrawal } from '../../store/verdictStore';
 import { spacing } from '../../theme';
 
-function getLikeButtonProps({ profile, verdict, match }: ProfileDetail): ButtonProps {
+const HEART_SIZE = 56;
+
+function getLikeButtonProps({ profile, verdict, match }: ProfileDetail, onLike: () => void): ButtonProps {
   if (match !== null) {
     return { label: 'Matched', icon: 'heart', variant: 'tint', onPress: () => void requestUnmatch(match) };
   }
   if (verdict === 'hot') {
     return { label: 'Liked', icon: 'heart', variant: 'tint', onPress: () => void requestWithdrawal(profile) };
   }
-  return {
-    label: 'Like',
-    icon: 'heart-outline',
-    onPress() {
-      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-      rateMember(profile, 'hot');
-    },
-  };
+  return { label: 'Like', icon: 'heart-outline', onPress: onLike };
 }
 
 export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElement {
   const navigation = useNavigation();
   const { userId } = detail.profile;
+  // Keys the heart, so that each like plays its animation once.
+  const [likeCount, setLikeCount] = useState(0);
+  useFocusEffect(useCallback(() => () => setLikeCount(0), []));
+
+  function handleLike(): void {
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    setLikeCount(likeCount + 1);
+    rateMember(detail.profile, 'hot');
+  }
 
   return (
     <ScreenFooter isRaised style={styles.footer}>
@@ -46,7 +52,12 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
         onPress={() => navigation.navigate('Conversation', { userId })}
         style={styles.button}
       />
-      <Button {...getLikeButtonProps(detail)} style={styles.button} />
+      <Button {...getLikeButtonProps(detail, handleLike)} style={styles.button} />
+      {likeCount > 0 && (
+        <MotionView key={likeCount} animation="floatUp" aria-hidden style={styles.heart}>
+          <HeartBadge size={HEART_SIZE} />
+        </MotionView>
+      )}
     </ScreenFooter>
   );
 }
@@ -54,4 +65,5 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
   button: { flex: 1, paddingHorizontal: spacing.xs },
+  heart: { position: 'absolute', top: 0, right: '15%', opacity: 0, pointerEvents: 'none' },
 });

@@ -36,6 +36,6 @@ it('shows the member again when the server refuses', async () => {
 
   await unblockMember();
 
-  expect(screen.getByText('We couldn’t unblock Vanessa')).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t unblock Vanessa.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Unblock Vanessa' })).toBeOnTheScreen();
 });

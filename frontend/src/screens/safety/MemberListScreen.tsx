@@ -9,8 +9,8 @@ import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { getListProps } from '../../components/listProps';
 import { ListStateView } from '../../components/ListStateView';
+import { MemberRowsSkeleton } from '../../components/MemberRowsSkeleton';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { useCachedList } from '../../hooks/useCachedList';
 import type { CachedList } from '../../store/cachedList';
@@ -18,7 +18,6 @@ import type { MemberReference } from '../../store/safetyStore';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 const ROW_HEIGHT = 70;
-const SKELETON_ROW_COUNT = 5;
 
 interface MemberListScreenProps<Item> {
   title: string;
@@ -58,20 +57,12 @@ export function MemberListScreen<Item extends MemberReference>({
   const result = useCachedList(list);
   const insets = useSafeAreaInsets();
 
-  const skeleton = (
-    <View style={styles.content}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton key={index} height={ROW_HEIGHT} radius={radii.lg} style={styles.rowSpacing} />
-      ))}
-    </View>
-  );
-
   return (
     <Screen>
       <StackHeader title={title} />
       <ListStateView
         list={result}
-        skeleton={skeleton}
+        skeleton={<MemberRowsSkeleton />}
         empty={<EmptyState {...empty} />}
         errorTitle={errorTitle}
         hasTabBar={false}

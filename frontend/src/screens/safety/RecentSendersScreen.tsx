@@ -18,7 +18,7 @@ function getActions(sender: RecentSender): MenuAction[] {
   const reportAction: MenuAction = {
     label: 'Report',
     subtitle: 'Sends their last few messages to our moderators',
-    icon: 'flag-outline',
+    icon: 'alert-circle-outline',
     onPress: () => openReportSheet({ targetType: 'message', targetId: lastMessageId, userId, displayName, isBlocked }),
   };
   const blockAction: MenuAction = isBlocked

@@ -39,7 +39,7 @@ it('sends the reason and the note, and thanks the reporter', async () => {
   expect(requests.map(({ body }) => body)).toEqual([
     { targetType: 'profile', targetId: 'vanessa', reason: 'spam_scam', note: 'Asked for money.' },
   ]);
-  expect(screen.getByText('Thank you for your report')).toBeOnTheScreen();
+  expect(screen.getByText('Thank you for your report.')).toBeOnTheScreen();
 });
 
 it('offers to block the reported member', async () => {

@@ -29,7 +29,7 @@ async function composeSupportEmail(supportEmail: string): Promise<void> {
   try {
     await Linking.openURL(`mailto:${supportEmail}`);
   } catch {
-    showToast('We couldn’t open your email app', { tone: 'error', detail: `Write to ${supportEmail}.` });
+    showToast('We couldn’t open your email app.', { tone: 'error', detail: `Write to ${supportEmail}.` });
   }
 }
 

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { NoResultsState } from '../../components/filters/NoResultsState';
 import { IconButton } from '../../components/IconButton';
 import { ListStateView } from '../../components/ListStateView';
+import { PhotoFrameSkeleton } from '../../components/profile/PhotoFrameSkeleton';
 import { Skeleton } from '../../components/Skeleton';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { getMemberId } from '../../store/memberLists';
@@ -33,7 +34,7 @@ export function SwipeDeck(): ReactElement {
       offlineDetail="We’ll send your choices when you’re back."
       skeleton={
         <View style={tableStyle}>
-          <Skeleton style={styles.cards} />
+          <PhotoFrameSkeleton style={styles.cards} />
           <Skeleton height={sizes.button} radius={radii.lg} />
         </View>
       }

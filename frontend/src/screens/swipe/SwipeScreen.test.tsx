@@ -81,7 +81,7 @@ test('reporting and blocking the fourth card shows a confirmation, then the fift
   await press('Submit report');
   await press('Block');
 
-  expect(screen.getByText('You blocked Member 4')).toBeOnTheScreen();
+  expect(screen.getByText('You blocked Member 4.')).toBeOnTheScreen();
   expectTopCard('Member 5');
 });
 
@@ -150,7 +150,7 @@ test('a refused like is reported', async () => {
 
   await press('Hot');
 
-  expect(screen.getByText('We couldn’t send your like to Grace')).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t send your like to Grace.')).toBeOnTheScreen();
 });
 
 test('a page that fails to load is an error and not the end of the deck', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SubscriptionStatus } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
@@ -9,8 +10,9 @@ import type { PlanOffer } from '../../services/billing';
 import { useHasUnfinishedPurchase } from '../../store/billingStore';
 import { useIsOnline } from '../../store/connectivityStore';
 import { useMe } from '../../store/sessionStore';
+import { spacing } from '../../theme';
 import { formatPrice, PLANS } from '../../utils/plans';
-import { StoreLinks } from './StoreLinks';
+import { LinkRow } from './LinkRow';
 import type { BillingActions } from './useBillingActions';
 
 const MANAGE_LABELS: Record<SubscriptionStatus, string> = {
@@ -30,6 +32,12 @@ export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): R
   const isOnline = useIsOnline();
   const hasUnfinishedPurchase = useHasUnfinishedPurchase();
   const isDisabled = !isOnline || actions.activeAction !== null;
+  const restoreLink = {
+    label: 'Restore purchase',
+    isBusy: actions.activeAction === 'restore',
+    onPress: actions.restore,
+  };
+  const manageLink = { label: 'Manage or cancel', isBusy: actions.activeAction === 'manage', onPress: actions.manage };
 
   function renderPurchase(offer: PlanOffer): ReactElement {
     const { name, period } = PLANS[offer.plan];
@@ -64,7 +72,15 @@ export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): R
           onPress={actions.manage}
         />
       )}
-      <StoreLinks actions={actions} hasManageLink={!isUpgraded} isDisabled={isDisabled} />
+      <LinkRow
+        links={isUpgraded ? [restoreLink] : [restoreLink, manageLink]}
+        isDisabled={isDisabled}
+        style={styles.links}
+      />
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+});

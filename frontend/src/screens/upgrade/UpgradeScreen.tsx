@@ -14,6 +14,7 @@ import { settlePendingUpgradeAction } from '../../store/pendingUpgradeAction';
 import { useMe } from '../../store/sessionStore';
 import { colors, sizes, spacing } from '../../theme';
 import { CurrentPlan } from './CurrentPlan';
+import { LinkRow } from './LinkRow';
 import { PlanList } from './PlanList';
 import { UpgradeFooter } from './UpgradeFooter';
 import { UpgradeHero } from './UpgradeHero';
@@ -53,6 +54,12 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
               onSelect={setSelectedPlan}
             />
           )}
+          <LinkRow
+            links={[
+              { label: 'Community rules', onPress: () => navigation.navigate('HelpArticle', { topic: 'rules' }) },
+              { label: 'Privacy', onPress: () => navigation.navigate('HelpArticle', { topic: 'privacy' }) },
+            ]}
+          />
         </View>
       </ScrollView>
       {!isOnline && <OfflineBanner detail="Purchases need a connection." />}
@@ -63,5 +70,5 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
 
 const styles = StyleSheet.create({
   statusBarBackground: { backgroundColor: colors.primaryPressed },
-  body: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  body: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -86,7 +86,7 @@ function handleAppActiveChange(isAppActive: boolean): void {
   if (getActiveCall()?.phase !== 'connected' && !getActiveCall()?.localMedia.isInBackground) return;
   updateLocalMedia({ isInBackground: !isAppActive });
   if (isAppActive && Platform.OS === 'android') {
-    showToast('Your microphone was off while you were away', {
+    showToast('Your microphone was off while you were away.', {
       tone: 'info',
       detail: 'Keep Porchlight open to be heard.',
     });

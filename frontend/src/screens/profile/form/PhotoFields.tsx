@@ -70,7 +70,7 @@ export function PhotoFields({ form: { draft, errors } }: { form: ProfileForm }):
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.lg },
+  container: { gap: spacing.xl },
   grid: { gap: spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1 },

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { colors, radii } from '../../theme';
-import { findGift } from '../../utils/giftCatalog';
+import { colors, radii } from '../theme';
+import { findGift } from '../utils/giftCatalog';
+import { Icon } from './Icon';
 
 export function GiftDisc({ code, size }: { code: string; size: number }): ReactElement {
   const gift = findGift(code);

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
+import { useConnectivityStore } from '../../store/connectivityStore';
 import { iconSizes, spacing, type ColorName } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 
 export type DeliveryStatus = 'queued' | 'sent' | 'read';
 
@@ -33,6 +34,11 @@ export function MessageFooter({ text, isOwn, status }: MessageFooterProps): Reac
       )}
     </View>
   );
+}
+
+export function QueuedMessageFooter(): ReactElement {
+  const isSocketConnected = useConnectivityStore((state) => state.isSocketConnected);
+  return <MessageFooter text={isSocketConnected ? 'Sending' : 'Waiting to send'} isOwn status="queued" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,23 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { useArrivedKey } from './useArrivedKey';
+
+function renderWithKey(initialProps: string | undefined) {
+  return renderHook((newestKey: string | undefined) => useArrivedKey(newestKey), { initialProps });
+}
+
+test('a row of the first page has not arrived', async () => {
+  const { result, rerender } = await renderWithKey(undefined);
+
+  await rerender('first');
+
+  expect(result.current).toBeUndefined();
+});
+
+test('a row that follows the first page has arrived', async () => {
+  const { result, rerender } = await renderWithKey('first');
+
+  await rerender('second');
+
+  expect(result.current).toBe('second');
+});
