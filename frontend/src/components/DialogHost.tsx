@@ -6,6 +6,7 @@ import { colors, radii, shadows, spacing } from '../theme';
 import { closeDialog, useDialogStore } from '../utils/dialog';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FittedTitle } from './FittedTitle';
 import { MotionView } from './MotionView';
 
 const DIALOG_MAX_WIDTH = 340;
@@ -28,9 +29,9 @@ export function DialogHost(): ReactElement | null {
           onAccessibilityEscape={() => closeDialog()}
           style={styles.dialog}
         >
-          <AppText variant="heading" role="heading" align="center">
+          <FittedTitle variant="heading" align="center">
             {title}
-          </AppText>
+          </FittedTitle>
           {body !== undefined && (
             <AppText color="textMuted" align="center">
               {body}

@@ -36,7 +36,7 @@ export function MemberRow({ profile, leading, trailing, accessibilityDetail }: M
       {leading}
       <Avatar photoKey={profile.photoKey} />
       <View style={styles.text}>
-        <AppText variant="name" numberOfLines={1}>
+        <AppText variant="name" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </AppText>
         <AppText variant="small" color="textMuted" numberOfLines={1}>

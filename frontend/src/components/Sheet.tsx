@@ -16,6 +16,7 @@ import { useOverlay } from '../hooks/useOverlay';
 import { useSheetPresentation } from '../hooks/useSheetPresentation';
 import { colors, durationsMs, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { FittedTitle } from './FittedTitle';
 import { IconButton } from './IconButton';
 
 export interface SheetProps {
@@ -100,9 +101,7 @@ export function Sheet({
           {!isHeaderHidden && (
             <View style={styles.header}>
               <View style={styles.headerText}>
-                <AppText variant="heading" role="heading">
-                  {title}
-                </AppText>
+                <FittedTitle variant="heading">{title}</FittedTitle>
                 {subtitle !== undefined && (
                   <AppText variant="small" color="textMuted">
                     {subtitle}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { FittedTitle } from './FittedTitle';
 
 interface TitleHeaderProps {
   overline: string;
@@ -21,9 +22,9 @@ export function TitleHeader({ overline, title, subtitle, trailing, isOnDark, sty
         <AppText variant="overline" color={isOnDark ? 'tabBar' : 'primary'}>
           {overline}
         </AppText>
-        <AppText variant="title" role="heading" color={isOnDark ? 'accentOnDark' : 'heading'}>
+        <FittedTitle variant="title" color={isOnDark ? 'accentOnDark' : 'heading'}>
           {title}
-        </AppText>
+        </FittedTitle>
         {subtitle !== undefined && (
           <AppText color={isOnDark ? 'border' : 'textMuted'} style={styles.subtitle}>
             {subtitle}

@@ -19,7 +19,7 @@ export async function deleteAccount(): Promise<void> {
     throw error;
   }
   await clearSession();
-  showToast('Your account is deleted', { detail: 'Thank you for stopping by.' });
+  showToast('Your account is deleted.', { detail: 'Thank you for stopping by.' });
 }
 
 export function subscribeToDeletionOutcome(): void {

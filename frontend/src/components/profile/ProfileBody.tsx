@@ -13,6 +13,8 @@ import { ProfileCaption } from './ProfileCaption';
 import { ProfileFacts } from './ProfileFacts';
 
 export const MAIN_PHOTO_ASPECT_RATIO = 342 / 404;
+/** A longer bio is set in the text font, which is easier to read at length. */
+const MAX_QUOTE_LENGTH = 220;
 
 interface ProfileBodyProps {
   profile: Omit<PublicProfile, 'userId' | 'photoKey' | 'gender'>;
@@ -54,7 +56,7 @@ export function ProfileBody({ profile, inCommon, photoOverlay, onPhotoIndexChang
       {profile.bio !== '' && (
         <NoteCard style={styles.bioNote}>
           <AppText variant="overline">{`About ${profile.displayName}`}</AppText>
-          <AppText variant="quote">{profile.bio}</AppText>
+          <AppText variant={profile.bio.length > MAX_QUOTE_LENGTH ? 'input' : 'quote'}>{profile.bio}</AppText>
         </NoteCard>
       )}
 

@@ -5,6 +5,7 @@ import type { ProfileCard } from '../../api/generated/schema';
 import { iconSizes, spacing } from '../../theme';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { AppText } from '../AppText';
+import { FittedTitle } from '../FittedTitle';
 import { Icon } from '../Icon';
 
 interface ProfileCaptionProps {
@@ -16,9 +17,9 @@ interface ProfileCaptionProps {
 export function ProfileCaption({ profile, nameLineCount }: ProfileCaptionProps): ReactElement {
   return (
     <View style={styles.caption}>
-      <AppText variant="title" role="heading" numberOfLines={nameLineCount} ellipsizeMode="middle">
+      <FittedTitle variant="title" numberOfLines={nameLineCount} ellipsizeMode="middle">
         {formatNameAndAge(profile)}
-      </AppText>
+      </FittedTitle>
       <View style={styles.details}>
         <AppText variant="label">{LEANING_LABELS[profile.leaning]}</AppText>
         {profile.distanceBand !== null && (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FittedTitle } from '../../components/FittedTitle';
 import { Icon } from '../../components/Icon';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { MotionView } from '../../components/MotionView';
@@ -13,7 +14,6 @@ import { getCallTitle } from './callTexts';
 
 const PHOTO_ASPECT_RATIO = 0.8;
 const MAX_FRAME_WIDTH = 288;
-const LONG_NAME_LENGTH = 12;
 
 /** The other member's name and photo, shown whenever there is no video of them. */
 export function CallPortrait({ call }: { call: Call }): ReactElement {
@@ -37,15 +37,9 @@ export function CallPortrait({ call }: { call: Call }): ReactElement {
           {getCallTitle(call)}
         </AppText>
       </View>
-      <AppText
-        role="heading"
-        variant={displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
-        color="surface"
-        align="center"
-        numberOfLines={2}
-      >
+      <FittedTitle variant="display" color="surface" align="center" numberOfLines={2}>
         {displayName}
-      </AppText>
+      </FittedTitle>
       <CallStatus call={call} align="center" />
       <View style={styles.photoArea} onLayout={handleLayout}>
         <MotionView animation={isRinging ? 'swing' : null} style={styles.photo}>

@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getServices } from '../../services/services';
 import { flipCamera } from '../../store/calls/callActions';
 import { borderWidths, colors, iconSizes, opacities, radii, sizes, spacing } from '../../theme';
 
-const WIDTH = 100;
-const HEIGHT = 132;
+const REGULAR_SIZE = { width: 100, height: 132 };
+const NARROW_SIZE = { width: 72, height: 96 };
 
 export function SelfView({ streamId, isFrontCamera }: { streamId: string; isFrontCamera: boolean }): ReactElement {
   const { VideoView } = getServices().callDevice;
+  const size = useIsNarrowScreen() ? NARROW_SIZE : REGULAR_SIZE;
   return (
     <Pressable
       role="button"
       aria-label="Flip camera"
       onPress={() => void flipCamera()}
-      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.frame, size, pressed && styles.pressed]}
     >
       <VideoView streamId={streamId} isMirrored={isFrontCamera} isOverlay style={StyleSheet.absoluteFill} />
       <View style={styles.badge}>
@@ -31,8 +33,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: sizes.gutter,
     bottom: sizes.gutter,
-    width: WIDTH,
-    height: HEIGHT,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useCurrentRoomStore } from '../../store/chatroomStore';
 import { borderWidths, colors, iconSizes, sizes, spacing } from '../../theme';
 
 const AVATAR_SIZE = 36;
-const NARROW_FRAME_WIDTH = 360;
 
 /** The faces and the number of the members in the room. It opens the members list. */
 export function MemberStrip(): ReactElement {
   const navigation = useNavigation();
   const members = useCurrentRoomStore((state) => state.members);
   const isJoined = useCurrentRoomStore((state) => state.status === 'joined');
-  const avatarCount = useSafeAreaFrame().width < NARROW_FRAME_WIDTH ? 3 : 5;
+  const avatarCount = useIsNarrowScreen() ? 3 : 5;
   const countLabel = isJoined ? `${members.length} here` : 'Connecting…';
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProfileCard } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
+import { FittedTitle } from '../../components/FittedTitle';
 import { Icon } from '../../components/Icon';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
@@ -15,9 +16,9 @@ export function FirstMessagePrompt({ profile }: { profile: ProfileCard }): React
       <PhotoFrame tape="small" rotationDegrees={-3} aspectRatio={0.85} style={styles.promptFrame}>
         <MemberPhoto photoKey={profile.photoKey} size="thumbnail" style={styles.promptPhoto} />
       </PhotoFrame>
-      <AppText variant="heading" role="heading" align="center">
+      <FittedTitle variant="heading" align="center">
         {`Say hello to ${profile.displayName}`}
-      </AppText>
+      </FittedTitle>
       <AppText color="textMuted" align="center">
         A question about something in their profile is a good way to start.
       </AppText>

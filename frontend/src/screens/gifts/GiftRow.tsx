@@ -6,10 +6,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GiftDisc } from '../../components/GiftDisc';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { GIFTS } from '../../utils/giftCatalog';
 
 const DISC_SIZE = 64;
+const NARROW_DISC_SIZE = 48;
 
 interface GiftRowProps {
   code: GiftCode;
@@ -19,9 +21,10 @@ interface GiftRowProps {
 
 export function GiftRow({ code, isDisabled, onSend }: GiftRowProps): ReactElement {
   const { name, tagline } = GIFTS[code];
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.row}>
-      <GiftDisc code={code} size={DISC_SIZE} />
+      <GiftDisc code={code} size={isNarrow ? NARROW_DISC_SIZE : DISC_SIZE} />
       <View style={styles.text}>
         <AppText variant="name">{name}</AppText>
         <AppText variant="small" color="textMuted">
@@ -35,7 +38,7 @@ export function GiftRow({ code, isDisabled, onSend }: GiftRowProps): ReactElemen
         size="compact"
         isDisabled={isDisabled}
         onPress={onSend}
-        style={styles.button}
+        style={!isNarrow && styles.button}
       />
     </Card>
   );

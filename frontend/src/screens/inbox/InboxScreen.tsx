@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ConversationSummary, InboxFilter } from '../../api/generated/schema';
 import { ConversationMenu } from '../../components/chat/ConversationMenu';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { useCachedList } from '../../hooks/useCachedList';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getInboxList, useUnreadCount } from '../../store/inboxStore';
 import { colors, sizes, spacing } from '../../theme';
 import { toOptions } from '../../utils/options';
@@ -22,21 +23,20 @@ import { Postmark } from './Postmark';
 
 const HEADER_HEIGHT = 84;
 const SKELETON_ROW_COUNT = 6;
-const MIN_WIDTH_FOR_POSTMARK = 360;
 const FILTERS = toOptions<InboxFilter>({ all: 'All', unread: 'Unread', matches: 'Matches', new_people: 'New people' });
 
 function InboxHeader(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width } = useSafeAreaFrame();
+  const isNarrow = useIsNarrowScreen();
   const unreadCount = useUnreadCount();
   return (
     <View style={[styles.headerBackground, { paddingTop: insets.top }]}>
       <LightStatusBar />
       <TabHeader
         isOnDark
-        overline={unreadCount > 0 ? `${unreadCount} unread` : 'Your letters'}
+        overline={unreadCount > 0 ? `${unreadCount.toLocaleString('en-US')} unread` : 'Your letters'}
         title="Inbox"
-        trailing={width >= MIN_WIDTH_FOR_POSTMARK && <Postmark />}
+        trailing={!isNarrow && <Postmark />}
         style={styles.header}
       />
     </View>

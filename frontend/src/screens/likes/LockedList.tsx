@@ -32,7 +32,7 @@ export function LockedList({ list, countSuffix, feature, children }: LockedListP
       </ScrollView>
       <Card tone="upgrade" style={styles.card}>
         <View>
-          <AppText variant="title" role="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="title" role="heading" align="center">
             <AppText variant="title" color="primary">
               {list.totalCount?.toLocaleString('en-US')}
             </AppText>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FittedTitle } from '../../components/FittedTitle';
 import { MotionView } from '../../components/MotionView';
 import { Sheet } from '../../components/Sheet';
 import { useHasCall } from '../../store/calls/callStore';
@@ -42,9 +43,9 @@ export function MatchSheet(): ReactElement | null {
         <AppText variant="overline" color="tabBar" align="center">
           It’s a match
         </AppText>
-        <AppText variant="title" role="heading" color="accentOnDark" align="center">
+        <FittedTitle variant="title" color="accentOnDark" align="center">
           {`${profile.displayName} likes you too`}
-        </AppText>
+        </FittedTitle>
         <AppText color="surface" align="center">
           {otherMatches.length === 0
             ? 'The light’s on. Go ahead and say hello.'

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { HeartBadge } from '../../components/HeartBadge';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { borderWidths, colors, opacities, radii, spacing } from '../../theme';
 import { formatDay, formatElapsedTime } from '../../utils/dates';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
@@ -24,6 +25,7 @@ interface VisitorRowProps {
 /** The rows of one day join into one card, below that day's heading. */
 export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { profile, at, likesYou } = visit;
   const name = formatNameAndAge(profile);
   const time = formatElapsedTime(at);
@@ -61,7 +63,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
               <AppText variant="small" color="textMuted" style={styles.text}>
                 {details.filter(Boolean).join(' · ')}
               </AppText>
-              {likesYou && (
+              {likesYou && !isNarrow && (
                 <AppText variant="captionStrong" color="primary">
                   Likes you
                 </AppText>

@@ -4,24 +4,21 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FittedTitle } from '../../components/FittedTitle';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { useOwnProfile } from '../../store/profileStore';
 import { useMe } from '../../store/sessionStore';
 import { opacities, spacing } from '../../theme';
 import { formatNameAndAge, LEANING_LABELS, RELIGION_LABELS } from '../../utils/profileLabels';
-import { countCodePoints } from '../../utils/text';
 
 const PHOTO_ASPECT_RATIO = 0.8;
-/** A longer name would break mid-word beside the photo of a small phone. */
-const MAX_TITLE_NAME_LENGTH = 7;
 
 export function ProfileSummary(): ReactElement {
   const navigation = useNavigation();
   const { isUpgraded } = useMe();
   const profile = useOwnProfile();
   const photoKey = profile.photoKeys.find((key) => !profile.hiddenPhotoKeys.includes(key)) ?? null;
-  const isLongName = countCodePoints(profile.displayName) > MAX_TITLE_NAME_LENGTH;
   const leaning = LEANING_LABELS[profile.leaning];
 
   return (
@@ -38,9 +35,7 @@ export function ProfileSummary(): ReactElement {
       </Pressable>
       <View style={styles.details}>
         <AppText variant="overline">{isUpgraded ? 'Gold member' : 'Free member'}</AppText>
-        <AppText variant={isLongName ? 'heading' : 'title'} role="heading">
-          {formatNameAndAge(profile)}
-        </AppText>
+        <FittedTitle variant="title">{formatNameAndAge(profile)}</FittedTitle>
         <AppText color="textMuted">
           {profile.religion === 'undisclosed' ? leaning : `${leaning} · ${RELIGION_LABELS[profile.religion]}`}
         </AppText>

@@ -9,6 +9,7 @@ import { HeartBadge } from '../../components/HeartBadge';
 import { IconButton } from '../../components/IconButton';
 import { MotionView } from '../../components/MotionView';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { rateMember, requestUnmatch, requestWithdrawal } from '../../store/verdictStore';
 import { spacing } from '../../theme';
 
@@ -26,6 +27,7 @@ function getLikeButtonProps({ profile, verdict, match }: ProfileDetail, onLike: 
 
 export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { userId } = detail.profile;
   // Keys the heart, so that each like plays its animation once.
   const [likeCount, setLikeCount] = useState(0);
@@ -47,7 +49,7 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
       />
       <Button
         label="Message"
-        icon="chatbubble-outline"
+        icon={isNarrow ? undefined : 'chatbubble-outline'}
         variant={detail.match === null ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('Conversation', { userId })}
         style={styles.button}

@@ -6,7 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TitleHeader } from '../../components/TitleHeader';
-import { borderWidths, colors, sizes, spacing } from '../../theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { borderWidths, colors, iconSizes, sizes, spacing } from '../../theme';
 import type { UpgradeFeature } from '../../utils/upgradeFeatures';
 
 const BENEFITS: Record<UpgradeFeature, { icon: IconName; label: string }> = {
@@ -30,6 +31,7 @@ interface UpgradeHeroProps {
 }
 
 export function UpgradeHero({ isUpgraded, highlightedFeature, onClose }: UpgradeHeroProps): ReactElement {
+  const iconSize = useIsNarrowScreen() ? iconSizes.xs : iconSizes.md;
   return (
     <LinearGradient colors={[colors.primaryPressed, colors.heading]} style={styles.hero}>
       <TitleHeader
@@ -41,7 +43,7 @@ export function UpgradeHero({ isUpgraded, highlightedFeature, onClose }: Upgrade
       <View role="list" style={styles.benefits}>
         {Object.entries(BENEFITS).map(([feature, { icon, label }]) => (
           <View key={feature} role="listitem" style={styles.benefit}>
-            <Icon name={icon} color="accentOnDark" />
+            <Icon name={icon} size={iconSize} color="accentOnDark" />
             <AppText
               variant={feature === highlightedFeature ? 'smallStrong' : 'small'}
               color={feature === highlightedFeature ? 'accentOnDark' : 'surface'}
