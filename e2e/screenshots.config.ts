@@ -8,5 +8,10 @@ export default defineConfig({
   ...baseConfig,
   testDir: 'screenshots',
   timeout: 180_000,
-  use: { ...baseConfig.use, viewport: { width, height }, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+  use: {
+    ...baseConfig.use,
+    timezoneId: 'America/Chicago',
+    viewport: { width, height },
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+  },
 });

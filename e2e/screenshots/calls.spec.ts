@@ -1,8 +1,9 @@
 import { connectCall, test } from '../support/calls';
 import { expect } from '../support/fixtures';
+import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 
-test('ringing and declined', async ({ pair: { callerPage, calleePage } }) => {
+test('a declined call and an audio call', async ({ pair: { callerPage, calleePage } }) => {
   await callerPage.getByRole('button', { name: 'Video call' }).click();
   await expect(calleePage.getByText('Incoming video call')).toBeVisible();
   await captureScreenshot(calleePage, 'call-incoming');
@@ -11,6 +12,13 @@ test('ringing and declined', async ({ pair: { callerPage, calleePage } }) => {
   await calleePage.getByRole('button', { name: 'Decline' }).click();
   await expect(callerPage.getByText('Call declined').last()).toBeVisible();
   await captureScreenshot(callerPage, 'call-ended');
+
+  await clickButton(callerPage, 'Done');
+  await connectCall(callerPage, calleePage, 'Audio call');
+  await captureScreenshot(callerPage, 'call-audio');
+  await clickButton(callerPage, 'End');
+  await clickButton(callerPage, 'Done');
+  await captureScreenshot(callerPage, 'conversation-calls');
 });
 
 test('connected', async ({ pair: { callerPage, calleePage } }) => {

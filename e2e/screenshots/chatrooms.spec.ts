@@ -1,8 +1,75 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { test } from '../support/backoffice';
 import { openRoom, sendRoomMessage } from '../support/community';
+import type { Member } from '../support/member';
+import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
+
+/** Puts `members` in the first room, on sockets of their own that live as long as `page`. */
+async function fillFirstRoom(page: Page, serverUrl: string, members: Member[]): Promise<void> {
+  for (const { token, api } of members) {
+    const { items } = await (await api.get('/chatrooms')).json();
+    await page.evaluate(
+      ([url, frames]) => {
+        const socket = new WebSocket(url);
+        socket.onopen = () => frames.forEach((frame) => socket.send(JSON.stringify(frame)));
+      },
+      [
+        `${serverUrl.replace('http', 'ws')}/ws`,
+        [
+          { type: 'auth', token },
+          { type: 'room.join', roomId: items[0].id },
+        ],
+      ] as const,
+    );
+  }
+}
+
+test('Community and a chatroom', async ({ loadSeed, createMember, openApp, server }) => {
+  const { freeMember, upgradedMember } = await loadSeed();
+  const page = await openApp(freeMember);
+  const guests = await Promise.all([
+    createMember({ displayName: 'Maximiliana Vandersteenhoven', photos: ['woman-07'] }),
+    createMember({ displayName: 'Cole', gender: 'man', photos: ['man-04'], leaning: 'libertarian' }),
+    createMember({ displayName: 'Faith', photos: ['woman-03'], leaning: 'republican' }),
+  ]);
+  await fillFirstRoom(page, server.url, [upgradedMember, ...guests]);
+
+  await openTab(page, 'Community');
+  await expect(page.getByRole('button', { name: /^Front Porch.*4 here/ })).toBeVisible();
+  await captureScreenshot(page, 'community');
+
+  await openRoom(page, 'Front Porch');
+  await captureScreenshot(page, 'chatroom');
+
+  await page.getByRole('button', { name: /^Members/ }).click();
+  await captureScreenshot(page, 'chatroom-members');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByLabel(/^Abigail: /).click();
+  await captureScreenshot(page, 'chatroom-message-menu');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.context().setOffline(true);
+  await sendRoomMessage(page, 'Save me a seat!');
+  await captureScreenshot(page, 'chatroom-offline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreenshot(page, 'community-offline');
+});
+
+test('a hidden member enters an empty room', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember({ isUpgraded: true, hideProfile: true }));
+  await openTab(page, 'Community');
+
+  await page.getByRole('button', { name: /^Book Club,/ }).click();
+  await captureScreenshot(page, 'chatroom-hidden-notice');
+
+  await page.getByRole('button', { name: 'Go in' }).click();
+  await expect(page.getByText('It’s quiet in here')).toBeVisible();
+  await captureScreenshot(page, 'chatroom-empty');
+});
 
 test('a refused message and a closed room', async ({ createMember, openApp, openBackoffice }) => {
   const member = await createMember();

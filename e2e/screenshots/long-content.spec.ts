@@ -69,6 +69,8 @@ test('discovery', async ({ pair: { viewer, member }, openApp }) => {
   await getMemberCard(page, MEMBER_NAME).click();
   await expect(getButton(page, 'Like')).toBeVisible();
   await captureScreenshot(page, 'long-profile-detail');
+  await page.getByText(`About ${MEMBER_NAME}`).evaluate((element) => element.scrollIntoView());
+  await captureScreenshot(page, 'long-profile-detail-bio');
   await getButton(page, 'Block').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'long-profile-detail-scrolled');
   await clickButton(page, 'Send a gift');

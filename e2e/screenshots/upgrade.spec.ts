@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { openSettings } from '../support/account';
-import { applyStoreAction, openUpgrade, PURCHASE_LABEL, setPurchaseOutcome } from '../support/billing';
+import { applyStoreAction, openUpgrade, PURCHASE_LABEL, setStoreOption } from '../support/billing';
 import { getButton, getMemberCard } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshot';
@@ -17,12 +17,12 @@ test('Upgrade', async ({ createMember, openApp }) => {
   await captureScreenshot(page, 'upgrade-offline');
   await page.context().setOffline(false);
 
-  await setPurchaseOutcome(page, 'Is refused');
+  await setStoreOption(page, 'Is refused');
   await getButton(page, PURCHASE_LABEL).click();
   await expect(page.getByText('you weren’t charged')).toBeVisible();
   await captureScreenshot(page, 'upgrade-refused');
 
-  await setPurchaseOutcome(page, 'Succeeds');
+  await setStoreOption(page, 'Succeeds');
   await page.route('**/subscriptions', (route) => route.abort());
   await getButton(page, PURCHASE_LABEL).click();
   await captureScreenshot(page, 'upgrade-finishing', { isAnimated: true });
@@ -38,6 +38,21 @@ test('Upgrade', async ({ createMember, openApp }) => {
   await applyStoreAction(member, 'cancel');
   await expect(page.getByText('3 months, canceled')).toBeVisible();
   await captureScreenshot(page, 'upgrade-canceled');
+});
+
+test('Upgrade without plans', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember());
+  await getButton(page, 'My profile').click();
+  for (const [option, name] of [
+    ['Never load', 'loading'],
+    ['Fail to load', 'error'],
+    ['Are unavailable', 'unavailable'],
+  ] as const) {
+    await setStoreOption(page, option);
+    await page.getByRole('button', { name: /^Porchlight Gold, / }).click();
+    await captureScreenshot(page, `upgrade-${name}`);
+    await getButton(page, 'Close').click();
+  }
 });
 
 test('invisible browsing and notifications', async ({ createMember, openApp }) => {
@@ -83,10 +98,13 @@ test('promotions and gifts', async ({ loadSeed, openApp, advanceClock }) => {
 
   await getButton(page, 'Send Coffee').click();
   await expect(page.getByText('Coffee sent.')).toBeVisible();
+  await captureScreenshot(page, 'gifts-sent');
   const gift = { clientId: randomUUID(), toId: upgradedMember.userId, catalogCode: 'pie' };
   await freeMember.api.post('/gifts', { data: gift });
   await getButton(page, 'Send a gift').click();
   await expect(page.getByText('0 of 3 free gifts left today')).toBeVisible();
   await expect(page.getByText('Coffee sent.')).toBeHidden();
   await captureScreenshot(page, 'gifts-used-up');
+  await page.context().setOffline(true);
+  await captureScreenshot(page, 'gifts-offline');
 });

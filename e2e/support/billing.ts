@@ -11,7 +11,10 @@ export async function openUpgrade(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Porchlight Gold, / }).click();
 }
 
-export async function setPurchaseOutcome(page: Page, label: 'Is refused' | 'Succeeds'): Promise<void> {
+type StoreOption = 'Is refused' | 'Succeeds' | 'Are unavailable' | 'Fail to load' | 'Never load';
+
+/** Chooses how the fake store answers, in the dev menu. */
+export async function setStoreOption(page: Page, label: StoreOption): Promise<void> {
   await clickButton(page, 'Dev menu');
   await page.getByRole('radio', { name: label }).click();
   await clickButton(page, 'Close dev menu');

@@ -13,9 +13,9 @@ export async function captureScreenshot(page: Page, name: string, { isAnimated =
   let previousImage: Buffer = Buffer.alloc(0);
   let captureCount = 0;
 
-  // A page with an endless animation never settles, so the number of captures is bounded.
+  // A page with a video, a GIF or a 3D scene never settles, so the number of captures is bounded.
   async function captureAndCompare(): Promise<boolean> {
-    const image = await page.screenshot({ path: outputPath });
+    const image = await page.screenshot({ path: outputPath, animations: 'disabled' });
     const isUnchanged = image.equals(previousImage);
     previousImage = image;
     captureCount += 1;

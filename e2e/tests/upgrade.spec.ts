@@ -1,5 +1,5 @@
 import { openSettings } from '../support/account';
-import { DAY_SECONDS, openUpgrade, PURCHASE_LABEL, setPurchaseOutcome } from '../support/billing';
+import { DAY_SECONDS, openUpgrade, PURCHASE_LABEL, setStoreOption } from '../support/billing';
 import { getBubble, openConversation, sendText, test } from '../support/chat';
 import { getButton, getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
 import { expect } from '../support/fixtures';
@@ -102,7 +102,7 @@ test('a refused purchase changes nothing, and the next one completes the locked 
 }) => {
   const member = await createMember();
   const page = await openApp(member);
-  await setPurchaseOutcome(page, 'Is refused');
+  await setStoreOption(page, 'Is refused');
   await openSettings(page);
   await page.getByRole('switch', { name: 'Hide my visits' }).click();
 
@@ -110,7 +110,7 @@ test('a refused purchase changes nothing, and the next one completes the locked 
   await expect(page.getByText('you weren’t charged')).toBeVisible();
   expect((await (await member.api.get('/me')).json()).subscription).toBeNull();
 
-  await setPurchaseOutcome(page, 'Succeeds');
+  await setStoreOption(page, 'Succeeds');
   await getButton(page, PURCHASE_LABEL).click();
   await expect(page.getByRole('switch', { name: 'Hide my visits' })).toBeChecked();
 });

@@ -6,18 +6,18 @@ function renderWithKey(initialProps: string | undefined) {
   return renderHook((newestKey: string | undefined) => useArrivedKey(newestKey), { initialProps });
 }
 
-test('a row of the first page has not arrived', async () => {
-  const { result, rerender } = await renderWithKey(undefined);
+test('a row of the first page has not arrived', () => {
+  const { result, rerender } = renderWithKey(undefined);
 
-  await rerender('first');
+  rerender('first');
 
   expect(result.current).toBeUndefined();
 });
 
-test('a row that follows the first page has arrived', async () => {
-  const { result, rerender } = await renderWithKey('first');
+test('a row that follows the first page has arrived', () => {
+  const { result, rerender } = renderWithKey('first');
 
-  await rerender('second');
+  rerender('second');
 
   expect(result.current).toBe('second');
 });

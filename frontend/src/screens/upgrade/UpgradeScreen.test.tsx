@@ -39,6 +39,18 @@ test('buys the selected plan and shows it', async () => {
   expect(screen.getByText('1 month of Gold')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Community rules', 'rules'],
+  ['Privacy', 'privacy'],
+])('links to %s', async (label, topic) => {
+  await signIn();
+  const { onNavigate } = await renderScreen(UpgradeScreen);
+
+  await press(label);
+
+  expect(onNavigate).toHaveBeenCalledWith('HelpArticle', { topic });
+});
+
 test('a refused payment is explained and can be tried again', async () => {
   await signIn();
   jest.spyOn(billing, 'purchase').mockResolvedValue({ status: 'refused' });
