@@ -4,7 +4,7 @@ import { formatShortDate, formatTime } from '../utils/dates';
 import { ApiError, type ApiErrorCode } from './ApiError';
 
 const FALLBACK_TEXT = 'Something went wrong on our end. Please try again.';
-const SHORT_WAIT_SECONDS = 60;
+const IMMINENT_THRESHOLD_SECONDS = 60;
 
 /** The text that members see for each code. A code that is missing here gets `FALLBACK_TEXT`. */
 const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
@@ -56,7 +56,7 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
 
 /** Returns "in a minute", "at 9:38 PM", "tomorrow at 9:38 PM" or "on Jan 16 at 9:38 PM". */
 export function formatAvailability(availableAt: string, now = new Date()): string {
-  if (differenceInSeconds(availableAt, now) <= SHORT_WAIT_SECONDS) return 'in a minute';
+  if (differenceInSeconds(availableAt, now) <= IMMINENT_THRESHOLD_SECONDS) return 'in a minute';
   const time = `at ${formatTime(availableAt)}`;
   const dayCount = differenceInCalendarDays(availableAt, now);
   if (dayCount === 0) return time;

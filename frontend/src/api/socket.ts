@@ -23,7 +23,7 @@ let failureCount = 0;
 /** The one pending step: a reconnection, a heartbeat, or the deadline for a response. */
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function schedule(callback: () => void, delayMs: number): void {
+function scheduleStep(callback: () => void, delayMs: number): void {
   clearTimeout(timer);
   timer = setTimeout(callback, delayMs);
 }
@@ -41,18 +41,18 @@ function closeConnection(): void {
 function reconnectWithBackoff(): void {
   closeConnection();
   failureCount += 1;
-  schedule(openConnection, getRetryDelayMs(failureCount));
+  scheduleStep(openConnection, getRetryDelayMs(failureCount));
 }
 
 // Android has no read timeout, so only a missing response reveals a dead connection.
 function sendHeartbeat(): void {
-  schedule(reconnectWithBackoff, RESPONSE_TIMEOUT_MS);
+  scheduleStep(reconnectWithBackoff, RESPONSE_TIMEOUT_MS);
   send({ type: 'ping' });
 }
 
 function handleFrame(frame: string): void {
   const event: ServerEvent = JSON.parse(frame);
-  schedule(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  scheduleStep(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   if (event.type === 'auth.ok') {
     isAuthenticated = true;
     failureCount = 0;
@@ -76,7 +76,7 @@ function openConnection(): void {
   if (!isStarted || !isNetworkAvailable || connection !== null || token === null) return;
   const { apiUrl, openSocket } = getServices();
   const authEvent: ClientEvent = { type: 'auth', token };
-  schedule(reconnectWithBackoff, RESPONSE_TIMEOUT_MS);
+  scheduleStep(reconnectWithBackoff, RESPONSE_TIMEOUT_MS);
   connection = openSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`, {
     onOpen: () => connection?.send(JSON.stringify(authEvent)),
     onFrame: handleFrame,

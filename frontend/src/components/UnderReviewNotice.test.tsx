@@ -7,7 +7,7 @@ import { UnderReviewNotice } from './UnderReviewNotice';
 
 setUpTestApp();
 
-it('renders nothing when nothing is hidden', async () => {
+test('renders nothing when nothing is hidden', async () => {
   await signIn();
 
   render(<UnderReviewNotice />);
@@ -15,7 +15,7 @@ it('renders nothing when nothing is hidden', async () => {
   expect(screen.toJSON()).toBeNull();
 });
 
-it.each([
+test.each([
   [{ isUnderReview: true }, /Your profile is hidden/],
   [{ photoKeys: ['first', 'second'], hiddenPhotoKeys: ['second'] }, /can’t see 1 photo/],
 ])('explains %j', async (fields, expectedText) => {
@@ -27,7 +27,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('prompts to replace the only photo', async () => {
+test('prompts to replace the only photo', async () => {
   await signIn({ profile: createOwnProfile({ photoKeys: ['only'], hiddenPhotoKeys: ['only'] }) });
   const handleReplacePhoto = jest.fn();
   render(<UnderReviewNotice onReplacePhoto={handleReplacePhoto} />);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import { getErrorText } from '../api/errorText';
 import { reuploadNewPhotos } from '../store/draftPhotos';
-import { getDraft, useDraft } from '../store/profileDraftStore';
+import { getDraft, useProfileDraft } from '../store/profileDraftStore';
 import { useMe } from '../store/sessionStore';
 import { toCalendarDate } from '../utils/age';
 import {
@@ -47,7 +47,7 @@ function listFields(values: Partial<Record<DraftField, unknown>>): DraftField[] 
 /** Validation state for the draft that Onboarding and Edit profile share. */
 export function useProfileForm(): ProfileForm {
   const { limits } = useMe();
-  const draft = useDraft();
+  const draft = useProfileDraft();
   const [submittedFields, setSubmittedFields] = useState<readonly DraftField[]>([]);
   const [refusal, setRefusal] = useState<{ draft: ProfileDraft; errors: DraftErrors } | null>(null);
 

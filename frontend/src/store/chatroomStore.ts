@@ -2,9 +2,9 @@ import { fetchRoomMessages, fetchRooms, sendRoomJoin, sendRoomLeave, sendRoomMes
 import type { ProfileCard, Room, RoomChatMessage, RoomSummary } from '../api/generated/schema';
 import { onSocketStatusChange, subscribe } from '../api/socket';
 import { createCachedList, createCachedListGroup } from './cachedList';
+import { onMemberRemoved } from './memberRemoval';
 import { createMemberStore } from './memberStore';
 import { defineOutboxKind } from './outbox';
-import { onMemberRemoved } from './safetyStore';
 
 /** The room that is on screen. */
 interface CurrentRoomState {

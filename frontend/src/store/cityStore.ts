@@ -13,8 +13,8 @@ import type {
 } from '../api/generated/schema';
 import { onSocketStatusChange, send, subscribe } from '../api/socket';
 import { createEmitter } from '../utils/createEmitter';
+import { onMemberRemoved } from './memberRemoval';
 import { createMemberStore } from './memberStore';
-import { onMemberRemoved } from './safetyStore';
 
 const MAX_RECENT_BUBBLE_COUNT = 20;
 

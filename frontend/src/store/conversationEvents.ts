@@ -1,9 +1,9 @@
 import { subscribe } from '../api/socket';
 import { onResync } from './connectivityStore';
-import { applyReadReceipt, applySummary, forgetConversation, mergeMessages, replaceMessage } from './conversationStore';
+import { applyReadReceipt, applySummary, evictConversation, mergeMessages, replaceMessage } from './conversationStore';
 import { getInboxList, removeInboxRow } from './inboxStore';
+import { onMemberRemoved } from './memberRemoval';
 import { discardMessagesTo } from './messageOutbox';
-import { onMemberRemoved } from './safetyStore';
 import { hideTyping, showTyping } from './typingStore';
 
 export function subscribeToConversationEvents(): void {
@@ -19,7 +19,7 @@ export function subscribeToConversationEvents(): void {
   onMemberRemoved((userId, scope) => {
     if (scope !== 'everywhere') return;
     removeInboxRow(userId);
-    forgetConversation(userId);
+    evictConversation(userId);
     discardMessagesTo(userId);
   });
   // The tab badge needs the inbox before its screen is first opened.

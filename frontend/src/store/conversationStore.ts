@@ -7,7 +7,7 @@ import { createMemberStore } from './memberStore';
 
 const MAX_PERSISTED_LOOKUP_COUNT = 30;
 /** Catching up fetches this many known messages again, for the receipts and removals that were missed. */
-const CATCH_UP_OVERLAP = 20;
+const SYNC_OVERLAP_COUNT = 20;
 
 /** Keyed by the other member's id, which is known before a conversation exists. Most recently changed first. */
 const useLookupStore = createMemberStore<{ lookups: [userId: string, ConversationLookup][] }>(
@@ -68,7 +68,7 @@ export function replaceMessage(message: ChatMessage): void {
   void getInboxList('all').refresh();
 }
 
-export function forgetConversation(userId: string): void {
+export function evictConversation(userId: string): void {
   setLookup(userId, undefined);
   getMessageList(userId).reset();
 }
@@ -100,19 +100,19 @@ async function fetchMessagePage(cursor: string | null, userId: string): Promise<
 }
 
 /** Returns the sequence number after which to fetch: within the loaded range, and before its first gap. */
-function getCatchUpStart(messages: ChatMessage[]): number {
+function getSyncStartSequenceNumber(messages: ChatMessage[]): number {
   const sequenceNumbers = new Set(messages.map(({ sequenceNumber }) => sequenceNumber));
   const beforeOldest = (messages.at(-1)?.sequenceNumber ?? 1) - 1;
   let lastBeforeGap = beforeOldest;
   while (sequenceNumbers.has(lastBeforeGap + 1)) lastBeforeGap += 1;
-  return Math.max(lastBeforeGap - CATCH_UP_OVERLAP, beforeOldest);
+  return Math.max(lastBeforeGap - SYNC_OVERLAP_COUNT, beforeOldest);
 }
 
 async function fetchMissedMessages(userId: string): Promise<void> {
   const { items, nextCursor } = getMessageList(userId).getState();
   // Without a cursor the list began at the first message, even if a live message is now the oldest one in it.
   const hasGapAtStart = nextCursor === null && items.at(-1)?.sequenceNumber !== 1;
-  const afterSequenceNumber = hasGapAtStart ? 0 : getCatchUpStart(items);
+  const afterSequenceNumber = hasGapAtStart ? 0 : getSyncStartSequenceNumber(items);
   const conversationId = await loadLookup(userId);
   if (conversationId === undefined) return;
   let cursor: string | null = null;
@@ -146,7 +146,7 @@ export async function openConversation(userId: string): Promise<boolean> {
   if (inboxRow && !getLookup(userId)) setLookup(userId, { profile: inboxRow.profile, conversation: inboxRow });
   await syncConversation(userId);
   if (!hasErrorCode(getMessageList(userId).getState().failure?.error, 'not_found')) return true;
-  forgetConversation(userId);
+  evictConversation(userId);
   removeInboxRow(userId);
   return false;
 }

@@ -4,7 +4,7 @@ import { createCachedList } from './cachedList';
 import { onEntitlementChange } from './entitlement';
 import { getActiveFilters, onSearchChange } from './filterStore';
 import { getMemberId, reloadList, removeMember } from './memberLists';
-import { onMemberRemoved } from './safetyStore';
+import { onMemberRemoved } from './memberRemoval';
 
 export interface ScheduledAd extends AdCard {
   cellInterval: number;

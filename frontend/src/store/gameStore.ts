@@ -2,9 +2,9 @@ import { ApiError } from '../api/ApiError';
 import { fetchLeaderboard, fetchStanding, finishRun } from '../api/games';
 import type { Game, GameStanding, LeaderboardEntry } from '../api/generated/schema';
 import { createCachedListGroup } from './cachedList';
+import { onMemberRemoved } from './memberRemoval';
 import { createMemberStore } from './memberStore';
 import { defineOutboxKind } from './outbox';
-import { onMemberRemoved } from './safetyStore';
 
 interface GameState {
   standings: Partial<Record<Game, GameStanding>>;

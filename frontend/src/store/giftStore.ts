@@ -6,9 +6,9 @@ import { showToast } from '../utils/toast';
 import { createCachedList } from './cachedList';
 import { createCachedValue } from './cachedValue';
 import { refreshIfUsed } from './memberLists';
+import { onMemberRemoved } from './memberRemoval';
 import { getConversationQueueKey } from './messageOutbox';
 import { defineOutboxKind, type OutboxEntry } from './outbox';
-import { onMemberRemoved } from './safetyStore';
 import { getMe } from './sessionStore';
 
 export interface OutgoingGift {

@@ -6,7 +6,7 @@ import { useIsPhotoHidden } from './hiddenPhotoStore';
 
 setUpTestApp();
 
-it('hides a photo until it is restored', async () => {
+test('hides a photo until it is restored', async () => {
   await signIn();
   const { result } = renderHook(() => useIsPhotoHidden('photo'));
   const states: boolean[] = [];

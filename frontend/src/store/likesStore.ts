@@ -5,8 +5,8 @@ import { createCachedList } from './cachedList';
 import { onEntitlementChange } from './entitlement';
 import { onMatchChange } from './matchStore';
 import { getMemberId, refreshIfUsed, reloadList, removeMember } from './memberLists';
+import { onMemberRemoved } from './memberRemoval';
 import { defineOutboxKind } from './outbox';
-import { onMemberRemoved } from './safetyStore';
 import { getMe } from './sessionStore';
 
 export const receivedLikeList = createCachedList<ReceivedLike>({

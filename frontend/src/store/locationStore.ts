@@ -56,7 +56,7 @@ export async function shareLocation(): Promise<LocateResult['status']> {
 }
 
 /** Follows a member who shares a location when they move or revoke the permission. It never prompts. */
-export async function syncLocation(): Promise<void> {
+async function syncLocation(): Promise<void> {
   const userId = getMe()?.userId;
   const isStillShared = () => getMe()?.userId === userId && getGeohash() !== null;
   if (!isStillShared()) return;

@@ -6,9 +6,9 @@ import { createEmitter } from '../utils/createEmitter';
 import { createCachedList } from './cachedList';
 import { onResync } from './connectivityStore';
 import { getMemberId, prependMember, removeMember } from './memberLists';
+import { onMemberRemoved } from './memberRemoval';
 import { createMemberStore } from './memberStore';
 import { defineOutboxKind } from './outbox';
-import { onMemberRemoved } from './safetyStore';
 
 interface MatchSheetState {
   /** The sheet shows the first and counts the rest. They stay while it closes. */

@@ -9,7 +9,7 @@ export function setPendingUpgradeAction(action: (() => void) | null): void {
 }
 
 /** Runs the pending action if the member has upgraded, and forgets it either way. */
-export function settlePendingUpgradeAction(): void {
+export function flushPendingUpgradeAction(): void {
   const { action } = usePendingActionStore.getState();
   setPendingUpgradeAction(null);
   if (getMe()?.isUpgraded) action?.();

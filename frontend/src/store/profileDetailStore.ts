@@ -4,7 +4,7 @@ import type { ProfileDetail } from '../api/generated/schema';
 import { createCachedListGroup, type Page } from './cachedList';
 import { onMatchChange } from './matchStore';
 import { getMemberId, refreshIfUsed } from './memberLists';
-import { onMemberRemoved } from './safetyStore';
+import { onMemberRemoved } from './memberRemoval';
 import { getPendingVerdicts, onVerdictChange, onVerdictRefused } from './verdictStore';
 
 async function fetchDetailPage(userId: string): Promise<Page<ProfileDetail>> {

@@ -17,7 +17,7 @@ export function getDraft(): ProfileDraft {
   return useProfileDraftStore.getState().draft ?? createDraft(getEditBaseline());
 }
 
-export function useDraft(): ProfileDraft {
+export function useProfileDraft(): ProfileDraft {
   const baseline = useEditBaseline();
   return useProfileDraftStore((state) => state.draft) ?? createDraft(baseline);
 }

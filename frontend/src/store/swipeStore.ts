@@ -4,8 +4,8 @@ import { createCachedList } from './cachedList';
 import { getActiveFilters, onSearchChange } from './filterStore';
 import { onMatchChange } from './matchStore';
 import { getMemberId, prependMember, reloadList, removeMember } from './memberLists';
+import { onMemberRemoved } from './memberRemoval';
 import { createMemberStore } from './memberStore';
-import { onMemberRemoved } from './safetyStore';
 import { getPendingVerdicts, onVerdictChange, rateMember, withdrawVerdict } from './verdictStore';
 
 export interface Swipe {

@@ -1,7 +1,7 @@
 import { sendTypingEvent } from '../api/conversations';
 import { createMemberStore } from './memberStore';
 
-export const TYPING_SEND_INTERVAL_MS = 3_000;
+const TYPING_SEND_INTERVAL_MS = 3_000;
 export const TYPING_TIMEOUT_MS = 5_000;
 
 const useTypingStore = createMemberStore<Record<string, boolean>>({});

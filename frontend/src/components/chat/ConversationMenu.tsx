@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import { getErrorText } from '../../api/errorText';
 import type { ConversationLookup, ConversationSummary } from '../../api/generated/schema';
+import { requestBlock } from '../../store/blockStore';
 import { useIsOnline } from '../../store/connectivityStore';
 import { setMuted } from '../../store/conversationStore';
-import { openReportSheet, requestBlock } from '../../store/safetyStore';
+import { reportProfile } from '../../store/reportStore';
 import { getDisplayName } from '../../utils/memberName';
 import { showToast } from '../../utils/toast';
 import { ActionMenuSheet, type MenuAction } from '../ActionMenuSheet';
@@ -57,7 +58,7 @@ export function ConversationMenu({
     {
       label: 'Report',
       icon: 'alert-circle-outline',
-      onPress: () => openReportSheet({ targetType: 'profile', targetId: userId, ...member }),
+      onPress: () => reportProfile(member),
     },
     { label: 'Block', icon: 'ban-outline', isDestructive: true, onPress: () => void requestBlock(member) },
   );

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ProfileCard } from '../../api/generated/schema';
-import { openReportSheet, requestBlock } from '../../store/safetyStore';
+import { requestBlock } from '../../store/blockStore';
+import { openReportSheet } from '../../store/reportStore';
 import { getDisplayName } from '../../utils/memberName';
 import { ActionMenuSheet, type MenuAction } from '../ActionMenuSheet';
 

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
+import { requestBlock } from '../../store/blockStore';
 import { acceptCall, declineCall, endCall, toggleSpeaker, updateLocalMedia } from '../../store/calls/callActions';
 import { dismissCall, type Call } from '../../store/calls/callStore';
-import { openReportSheet, requestBlock } from '../../store/safetyStore';
+import { reportProfile } from '../../store/reportStore';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { CallControl } from './CallControl';
 
@@ -44,10 +45,8 @@ function MediaControls({ call }: { call: Call }): ReactElement {
 }
 
 function EndedButtons({ call }: { call: Call }): ReactElement {
-  const { userId, displayName } = call.profile;
-
   async function handleBlock(): Promise<void> {
-    if (await requestBlock({ userId, displayName })) dismissCall();
+    if (await requestBlock(call.profile)) dismissCall();
   }
 
   return (
@@ -59,7 +58,7 @@ function EndedButtons({ call }: { call: Call }): ReactElement {
           icon="alert-circle-outline"
           variant="textOnDark"
           size="compact"
-          onPress={() => openReportSheet({ targetType: 'profile', targetId: userId, userId, displayName })}
+          onPress={() => reportProfile(call.profile)}
         />
         <Button
           label="Block"

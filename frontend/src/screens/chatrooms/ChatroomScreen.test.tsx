@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ErrorCode, ProfileCard, RoomChatMessage, ServerEvent } from '../../api/generated/schema';
-import { useReportStore } from '../../store/safetyStore';
+import { useReportStore } from '../../store/reportStore';
 import { createProfileCard } from '../../test-utils/factories';
 import { mockRoute, socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';

@@ -11,7 +11,7 @@ export function CityComposer(): ReactElement {
   const draft = useCityStore((state) => state.bubbleDraft);
   const isJoined = useCityStore((state) => state.connection.status === 'joined');
   const maxLength = useCityStore((state) => state.admission?.maxBubbleLength ?? Infinity);
-  const hasListeners = useCityStore((state) => state.nearbyMembers.length > 0);
+  const hasNearbyMembers = useCityStore((state) => state.nearbyMembers.length > 0);
   const [isSending, setIsSending] = useState(false);
 
   async function handleSend(body: string): Promise<void> {
@@ -34,7 +34,7 @@ export function CityComposer(): ReactElement {
       onChangeText={setBubbleDraft}
       onSend={(body) => void handleSend(body)}
       maxCodePoints={maxLength}
-      placeholder={hasListeners ? 'Say hello to folks nearby' : 'Walk up to someone to chat'}
+      placeholder={hasNearbyMembers ? 'Say hello to folks nearby' : 'Walk up to someone to chat'}
       isSendDisabled={!isJoined || isSending}
     />
   );

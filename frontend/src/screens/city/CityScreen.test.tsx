@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { CityMember, ErrorCode, ServerEvent } from '../../api/generated/schema';
-import { useReportStore } from '../../store/safetyStore';
+import { useReportStore } from '../../store/reportStore';
 import { fakeScene } from '../../test-utils/fakeScene';
 import { socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
@@ -59,7 +59,7 @@ async function renderCity(): ReturnType<typeof renderScreen> {
   return rendered;
 }
 
-async function walkTo(x: number, z: number): Promise<void> {
+async function moveViewerTo(x: number, z: number): Promise<void> {
   await fakeScene.emit({ type: 'moved', position: { x, z } });
 }
 
@@ -88,7 +88,7 @@ describe('scene', () => {
   test('a move is sent to the server', async () => {
     await renderCity();
 
-    await walkTo(3, 4);
+    await moveViewerTo(3, 4);
 
     expect(socketServer.getReceivedEvents('city.move')).toEqual([{ type: 'city.move', x: 3, y: 0, z: 4 }]);
   });
@@ -198,7 +198,7 @@ describe('recovery', () => {
     await renderCity();
     await runAndSettle(() => socketServer.disconnect());
     expect(screen.getByText('Connecting…')).toBeOnTheScreen();
-    await walkTo(7, 8);
+    await moveViewerTo(7, 8);
 
     await advanceTime(5000);
 
@@ -208,7 +208,7 @@ describe('recovery', () => {
 
   test('a lost WebGL context restores the same spot', async () => {
     await renderCity();
-    await walkTo(7, 8);
+    await moveViewerTo(7, 8);
 
     await fakeScene.emit({ type: 'scene.context_lost' });
     await fakeScene.emit({ type: 'scene.ready' });

@@ -7,7 +7,7 @@ import { GoldPill } from '../../components/GoldPill';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { refreshCityCounts, useCityCountStore } from '../../store/cityStore';
-import { confirmBeingSeen } from '../../store/confirmBeingSeen';
+import { confirmVisibility } from '../../store/confirmVisibility';
 import { useIsOnline } from '../../store/connectivityStore';
 import { spacing } from '../../theme';
 import { CityTile } from './CityTile';
@@ -31,7 +31,7 @@ export function CityTiles(): ReactElement {
   );
 
   async function enterLocation(location: CityLocation): Promise<void> {
-    if (await confirmBeingSeen('the city', 'your name')) navigation.navigate('City', { location });
+    if (await confirmVisibility('the city', 'your name')) navigation.navigate('City', { location });
   }
 
   function renderTile(location: CityLocation, isLarge = false): ReactElement {

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useCachedList } from '../../hooks/useCachedList';
 import { roomList } from '../../store/chatroomStore';
-import { confirmBeingSeen } from '../../store/confirmBeingSeen';
+import { confirmVisibility } from '../../store/confirmVisibility';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { radii, sizes, spacing } from '../../theme';
 import { ROOM_CARD_HEIGHT, RoomCard } from './RoomCard';
@@ -33,7 +33,7 @@ export function RoomSection(): ReactElement {
   );
 
   async function openRoom(roomId: string): Promise<void> {
-    if (await confirmBeingSeen('this room')) navigation.navigate('Chatroom', { roomId });
+    if (await confirmVisibility('this room')) navigation.navigate('Chatroom', { roomId });
   }
 
   return (

@@ -5,11 +5,11 @@ import type { ChatMessage } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { getCallSummary } from '../../utils/callSummary';
+import { describeCallMessage } from '../../utils/callMessage';
 import { formatTime } from '../../utils/dates';
 
 export function CallMessage({ message, isOwn }: { message: ChatMessage; isOwn: boolean }): ReactElement {
-  const { text, isVideo, isMissed } = getCallSummary(message.body, isOwn);
+  const { text, isVideo, isMissed } = describeCallMessage(message.body, isOwn);
   return (
     <View accessible style={styles.pill}>
       <Icon name={isVideo ? 'videocam-outline' : 'call-outline'} color={isMissed ? 'danger' : 'textMuted'} />

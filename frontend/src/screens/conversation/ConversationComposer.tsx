@@ -7,7 +7,7 @@ import { Composer } from '../../components/chat/Composer';
 import { IconButton } from '../../components/IconButton';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
-import { setDraft, useDraft } from '../../store/draftStore';
+import { setMessageDraft, useMessageDraft } from '../../store/messageDraftStore';
 import { messageOutbox, queuePhoto } from '../../store/messageOutbox';
 import { pickPhoto, type PhotoSource } from '../../store/photoPicker';
 import { useMe } from '../../store/sessionStore';
@@ -23,20 +23,20 @@ interface ConversationComposerProps {
 export function ConversationComposer({ recipientId, conversationId }: ConversationComposerProps): ReactElement {
   const { limits } = useMe();
   const { requireUpgrade } = useUpgradeGate();
-  const draft = useDraft(recipientId);
+  const draft = useMessageDraft(recipientId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
   const closePicker = () => setIsPickerOpen(false);
   useAndroidBack(useIsFocused() && isPickerOpen, closePicker);
 
   function handleChangeText(text: string): void {
-    setDraft(recipientId, text);
+    setMessageDraft(recipientId, text);
     if (conversationId !== undefined && text !== '') reportTyping(conversationId);
   }
 
   function sendText(body: string): void {
     messageOutbox.enqueue({ recipientId, kind: 'text', body });
-    setDraft(recipientId, '');
+    setMessageDraft(recipientId, '');
   }
 
   async function sendPhoto(source: PhotoSource): Promise<void> {

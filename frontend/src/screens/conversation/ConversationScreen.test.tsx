@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { setIsAppActive } from '../../store/connectivityStore';
 import { getMessageList } from '../../store/conversationStore';
 import { giftOutbox } from '../../store/giftStore';
-import { useReportStore } from '../../store/safetyStore';
+import { useReportStore } from '../../store/reportStore';
 import { TYPING_TIMEOUT_MS } from '../../store/typingStore';
 import { ChatServer, type Peer } from '../../test-utils/chatServer';
 import { resetMockServer, socketServer } from '../../test-utils/mockServer';

@@ -29,17 +29,23 @@ interface ImageMessageProps {
   message: ChatMessage;
   isOwn: boolean;
   /** The viewer has not written to the sender, so the image stays covered until it is tapped. */
-  isFromStranger: boolean;
+  isFromNewContact: boolean;
   onOpen: (mediaKey: string) => void;
   onLongPress: (() => void) | undefined;
 }
 
-export function ImageMessage({ message, isOwn, isFromStranger, onOpen, onLongPress }: ImageMessageProps): ReactElement {
+export function ImageMessage({
+  message,
+  isOwn,
+  isFromNewContact,
+  onOpen,
+  onLongPress,
+}: ImageMessageProps): ReactElement {
   const { mediaKey, mediaWidth, mediaHeight } = message;
   const isRevealed = useIsImageRevealed(mediaKey);
   if (mediaKey === null) return <PlaceholderBubble isOwn={isOwn} text="This photo is no longer available." />;
 
-  if (isFromStranger && !isRevealed) {
+  if (isFromNewContact && !isRevealed) {
     return (
       <MessagePressable
         isOwn={isOwn}

@@ -29,7 +29,7 @@ export function ImageViewer({ mediaKey, onClose }: ImageViewerProps): ReactEleme
   const offsetY = useSharedValue(0);
   useOverlay(true, onClose);
 
-  function settleAt(targetScale: number): void {
+  function animateToScale(targetScale: number): void {
     'worklet';
     const maxX = (width * (targetScale - 1)) / 2;
     const maxY = (height * (targetScale - 1)) / 2;
@@ -40,7 +40,7 @@ export function ImageViewer({ mediaKey, onClose }: ImageViewerProps): ReactEleme
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settleAt(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const pan = Gesture.Pan()
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
@@ -48,11 +48,11 @@ export function ImageViewer({ mediaKey, onClose }: ImageViewerProps): ReactEleme
     })
     .onEnd(({ translationY }) => {
       if (scale.get() === 1 && Math.abs(translationY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      settleAt(scale.get());
+      animateToScale(scale.get());
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => settleAt(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
 
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],

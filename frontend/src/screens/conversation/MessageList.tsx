@@ -54,7 +54,7 @@ export function MessageList({ userId, conversation, messages, rows }: MessageLis
         isFirstOfDay={row.isFirstOfDay}
         hasFooter={row.hasFooter}
         hasReceipt={isOwn && isUpgraded}
-        isFromStranger={row.message.kind === 'image' && !isOwn && !conversation?.hasWritten}
+        isFromNewContact={row.message.kind === 'image' && !isOwn && !conversation?.hasWritten}
         onOpenImage={setViewedMediaKey}
         onOpenMenu={openMenu}
       />

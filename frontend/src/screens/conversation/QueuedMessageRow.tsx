@@ -67,7 +67,7 @@ export const QueuedMessageRow = memo(function QueuedMessageRow({
   return (
     <View style={rowStyles.row}>
       {isFirstOfDay && <DaySeparator timestamp={message.sentAt} />}
-      <View style={[styles.content, !refusal && styles.waiting]}>
+      <View style={[styles.content, !refusal && styles.queued]}>
         {refusal && <Icon name="alert-circle-outline" color="danger" />}
         {photo ? (
           <QueuedImageMessage photo={photo} {...handlers} />
@@ -82,7 +82,7 @@ export const QueuedMessageRow = memo(function QueuedMessageRow({
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
-  waiting: { opacity: QUEUED_OPACITY },
+  queued: { opacity: QUEUED_OPACITY },
   notice: { maxWidth: BUBBLE_MAX_WIDTH, alignSelf: 'flex-end', gap: 2, paddingHorizontal: spacing.xs },
   pressed: { opacity: opacities.pressed },
 });

@@ -19,7 +19,7 @@ interface StoredMessageRowProps {
   isFirstOfDay: boolean;
   hasFooter: boolean;
   hasReceipt: boolean;
-  isFromStranger: boolean;
+  isFromNewContact: boolean;
   onOpenImage: (mediaKey: string) => void;
   onOpenMenu: (target: MenuTarget) => void;
 }
@@ -27,7 +27,7 @@ interface StoredMessageRowProps {
 function renderContent({
   message,
   isOwn,
-  isFromStranger,
+  isFromNewContact,
   onOpenImage,
   onOpenMenu,
 }: StoredMessageRowProps): ReactElement {
@@ -44,7 +44,7 @@ function renderContent({
       <ImageMessage
         message={message}
         isOwn={isOwn}
-        isFromStranger={isFromStranger}
+        isFromNewContact={isFromNewContact}
         onOpen={onOpenImage}
         onLongPress={onLongPress}
       />

@@ -1,6 +1,8 @@
 import type { ChatMessage } from '../../api/generated/schema';
+import { requestBlock } from '../../store/blockStore';
 import { getLookup } from '../../store/conversationStore';
-import { openReportSheet, requestBlock, type MemberReference } from '../../store/safetyStore';
+import { openReportSheet } from '../../store/reportStore';
+import type { MemberReference } from '../../utils/memberName';
 
 function getSender({ senderId }: ChatMessage): MemberReference {
   return { userId: senderId, displayName: getLookup(senderId)?.profile?.displayName ?? null };

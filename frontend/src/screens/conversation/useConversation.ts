@@ -7,8 +7,8 @@ import { useListState } from '../../hooks/useCachedList';
 import type { ListState } from '../../store/cachedList';
 import { onResync, useConnectivityStore } from '../../store/connectivityStore';
 import { getMessageList, markRead, openConversation, syncConversation, useLookup } from '../../store/conversationStore';
+import { onMemberRemoved } from '../../store/memberRemoval';
 import { markConversationOpen } from '../../store/openConversationStore';
-import { onMemberRemoved } from '../../store/safetyStore';
 import { useMe } from '../../store/sessionStore';
 
 interface Conversation {

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
-import { useDraft } from '../../store/draftStore';
+import { useMessageDraft } from '../../store/messageDraftStore';
 import { messageOutbox } from '../../store/messageOutbox';
 import { useIsTyping } from '../../store/typingStore';
 import { borderWidths, colors, iconSizes, radii, shadows, spacing } from '../../theme';
@@ -25,7 +25,7 @@ interface InboxRowProps {
 
 function usePreview({ id, otherId, lastMessage, unreadCount }: ConversationSummary): MessagePreview {
   const isTyping = useIsTyping(id);
-  const draft = useDraft(otherId).trim();
+  const draft = useMessageDraft(otherId).trim();
   const queuedEntry = messageOutbox.useEntries().findLast(({ payload }) => payload.recipientId === otherId);
 
   if (isTyping) return { text: 'Typing…' };

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setDraft } from '../../store/draftStore';
+import { setMessageDraft } from '../../store/messageDraftStore';
 import { ChatServer, type Peer } from '../../test-utils/chatServer';
 import { createDeferred } from '../../test-utils/createDeferred';
 import { mockRoute, resetMockServer, socketServer } from '../../test-utils/mockServer';
@@ -66,7 +66,7 @@ test.each([
 
 test('previews a draft', async () => {
   server.addMessage(grace, 'Hello', { senderId: 'viewer' });
-  setDraft(grace.userId, 'Mountains');
+  setMessageDraft(grace.userId, 'Mountains');
 
   await renderScreen(InboxScreen);
 

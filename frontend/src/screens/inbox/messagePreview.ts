@@ -1,6 +1,6 @@
 import type { ChatMessage } from '../../api/generated/schema';
 import type { IconName } from '../../components/Icon';
-import { getCallSummary } from '../../utils/callSummary';
+import { describeCallMessage } from '../../utils/callMessage';
 
 export interface MessagePreview {
   text: string;
@@ -22,7 +22,7 @@ export function getMessagePreview({ kind, body, isHidden }: ChatMessage, isOwn: 
     case 'gift':
       return { text: isOwn ? 'You sent a gift' : 'Sent you a gift', icon: 'gift-outline' };
     case 'call': {
-      const { text, isVideo } = getCallSummary(body, isOwn);
+      const { text, isVideo } = describeCallMessage(body, isOwn);
       return { text, icon: isVideo ? 'videocam-outline' : 'call-outline' };
     }
   }

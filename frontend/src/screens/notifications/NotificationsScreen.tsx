@@ -1,50 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorText } from '../../api/errorText';
-import { notificationKindValues, type NotificationKind } from '../../api/generated/schema';
+import { notificationKindValues } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RetryCard } from '../../components/RetryCard';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ServerSwitchRow } from '../../components/ServerSwitchRow';
 import { SettingsCard } from '../../components/SettingsCard';
 import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
-import { SwitchRow } from '../../components/SwitchRow';
 import { useCachedValue } from '../../hooks/useCachedValue';
 import { useIsOnline } from '../../store/connectivityStore';
 import { notificationSettings, setNotificationEnabled, usePushStore } from '../../store/notificationStore';
 import { sizes, spacing } from '../../theme';
-import { showToast } from '../../utils/toast';
 import { NOTIFICATIONS } from './notificationTexts';
-
-function NotificationSwitch({ kind, isEnabled }: { kind: NotificationKind; isEnabled: boolean }): ReactElement {
-  const isOnline = useIsOnline();
-  const [isSaving, setIsSaving] = useState(false);
-
-  async function saveChoice(value: boolean): Promise<void> {
-    setIsSaving(true);
-    try {
-      await setNotificationEnabled(kind, value);
-    } catch (error) {
-      showToast('That setting didn’t change.', { tone: 'error', detail: getErrorText(error) });
-    }
-    setIsSaving(false);
-  }
-
-  return (
-    <SwitchRow
-      icon={NOTIFICATIONS[kind].icon}
-      label={NOTIFICATIONS[kind].settingLabel}
-      value={isEnabled}
-      isBusy={isSaving}
-      isDisabled={!isOnline}
-      onValueChange={(value) => void saveChoice(value)}
-    />
-  );
-}
 
 export function NotificationsScreen(): ReactElement {
   const isOnline = useIsOnline();
@@ -56,7 +28,13 @@ export function NotificationsScreen(): ReactElement {
       return (
         <SettingsCard title="Tell me about">
           {notificationKindValues.map((kind) => (
-            <NotificationSwitch key={kind} kind={kind} isEnabled={!settings.disabledKinds.includes(kind)} />
+            <ServerSwitchRow
+              key={kind}
+              icon={NOTIFICATIONS[kind].icon}
+              label={NOTIFICATIONS[kind].settingLabel}
+              value={!settings.disabledKinds.includes(kind)}
+              onSave={(isEnabled) => setNotificationEnabled(kind, isEnabled)}
+            />
           ))}
         </SettingsCard>
       );

@@ -20,7 +20,7 @@ export function LocationStep({ onFinish }: LocationStepProps): ReactElement {
   const [pendingChoice, setPendingChoice] = useState<Choice | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
 
-  async function finish(choice: Choice): Promise<void> {
+  async function submitChoice(choice: Choice): Promise<void> {
     setPendingChoice(choice);
     setErrorText(null);
     try {
@@ -52,7 +52,7 @@ export function LocationStep({ onFinish }: LocationStepProps): ReactElement {
           icon="location-outline"
           isBusy={pendingChoice === 'share'}
           isDisabled={pendingChoice === 'skip'}
-          onPress={() => void finish('share')}
+          onPress={() => void submitChoice('share')}
         />
         <Button
           label="Not now"
@@ -60,7 +60,7 @@ export function LocationStep({ onFinish }: LocationStepProps): ReactElement {
           size="compact"
           isBusy={pendingChoice === 'skip'}
           isDisabled={pendingChoice === 'share'}
-          onPress={() => void finish('skip')}
+          onPress={() => void submitChoice('skip')}
         />
       </ScreenFooter>
     </>

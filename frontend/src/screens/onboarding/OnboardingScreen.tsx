@@ -30,7 +30,7 @@ export function OnboardingScreen(): ReactElement {
   }
   useAndroidBack(stepIndex > 0, goBack);
 
-  async function finish(geohash5: string | null): Promise<void> {
+  async function submitProfile(geohash5: string | null): Promise<void> {
     const update = toProfileUpdate(form.draft);
     if (update === null) return setOnboardingStepIndex(0);
     try {
@@ -56,7 +56,7 @@ export function OnboardingScreen(): ReactElement {
           onContinue={() => setOnboardingStepIndex(stepIndex + 1)}
         />
       ) : (
-        <LocationStep onFinish={finish} />
+        <LocationStep onFinish={submitProfile} />
       )}
       <LeaveSheet isOpen={isLeaveSheetOpen} onClose={() => setIsLeaveSheetOpen(false)} />
     </Screen>

@@ -54,7 +54,7 @@ export function EditProfileScreen(): ReactElement {
     }
   });
 
-  async function save(): Promise<void> {
+  async function saveDraft(): Promise<void> {
     Keyboard.dismiss();
     setSaveErrorText(null);
     const update = toProfileUpdate(form.draft);
@@ -86,7 +86,12 @@ export function EditProfileScreen(): ReactElement {
         footer={
           <>
             <FieldError message={hasFieldErrors ? 'Some answers need another look.' : saveErrorText} />
-            <Button label="Save" isBusy={isSaving} isDisabled={!hasChanges && !isRefused} onPress={() => void save()} />
+            <Button
+              label="Save"
+              isBusy={isSaving}
+              isDisabled={!hasChanges && !isRefused}
+              onPress={() => void saveDraft()}
+            />
           </>
         }
       >

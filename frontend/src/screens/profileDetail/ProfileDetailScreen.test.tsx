@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ProfileDetail } from '../../api/generated/schema';
-import { useReportStore } from '../../store/safetyStore';
+import { useReportStore } from '../../store/reportStore';
 import { createMatch, createProfileDetail } from '../../test-utils/discoveryServer';
 import { createOwnProfile } from '../../test-utils/factories';
 import { createHttpError, mockRoute } from '../../test-utils/mockServer';

@@ -8,11 +8,12 @@ import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
 import { MAIN_PHOTO_ASPECT_RATIO, ProfileBody } from '../../components/profile/ProfileBody';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { requestBlock } from '../../store/blockStore';
 import { recordVisit } from '../../store/likesStore';
-import { requestBlock } from '../../store/safetyStore';
+import { reportProfile } from '../../store/reportStore';
 import { borderWidths, colors, spacing } from '../../theme';
 import { ProfileActions } from './ProfileActions';
-import { getProfileMenuActions, reportProfile } from './profileMenuActions';
+import { getProfileMenuActions } from './profileMenuActions';
 
 interface ProfileViewProps {
   detail: ProfileDetail;

@@ -1,11 +1,7 @@
-import type { ProfileDetail, PublicProfile } from '../../api/generated/schema';
+import type { ProfileDetail } from '../../api/generated/schema';
 import type { MenuAction } from '../../components/ActionMenuSheet';
-import { openReportSheet } from '../../store/safetyStore';
+import { openReportSheet, reportProfile } from '../../store/reportStore';
 import { requestUnmatch, requestWithdrawal } from '../../store/verdictStore';
-
-export function reportProfile({ userId, displayName }: PublicProfile): void {
-  openReportSheet({ targetType: 'profile', targetId: userId, userId, displayName });
-}
 
 /** `photoIndex` is the photo on screen, which the menu offers to report by itself. */
 export function getProfileMenuActions(detail: ProfileDetail, photoIndex: number, onBlock: () => void): MenuAction[] {

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { acceptBlockOffer, BLOCK_EXPLANATION, closeReportSheet, type MemberReference } from '../../store/safetyStore';
+import { BLOCK_EXPLANATION } from '../../store/blockStore';
+import { acceptBlockOffer, closeReportSheet } from '../../store/reportStore';
 import { spacing } from '../../theme';
+import type { MemberReference } from '../../utils/memberName';
 
 /** The Report sheet's second step. A dialog in its place would cover the thank-you toast. */
 export function BlockOffer({ member }: { member: MemberReference }): ReactElement {

@@ -22,7 +22,7 @@ async function unblockMember(): Promise<void> {
   await advanceTime();
 }
 
-it('unblocks a member after confirmation', async () => {
+test('unblocks a member after confirmation', async () => {
   const requests = mockRoute('delete', '/blocks/{userId}', () => undefined);
 
   await unblockMember();
@@ -31,7 +31,7 @@ it('unblocks a member after confirmation', async () => {
   expect(screen.getByText('No one is blocked')).toBeOnTheScreen();
 });
 
-it('shows the member again when the server refuses', async () => {
+test('shows the member again when the server refuses', async () => {
   mockRoute('delete', '/blocks/{userId}', () => Promise.reject(createHttpError(422, 'invalid_request')));
 
   await unblockMember();

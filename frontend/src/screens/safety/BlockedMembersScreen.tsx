@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { blockedMemberList, getMemberName, requestUnblock } from '../../store/safetyStore';
+import { blockedMemberList, requestUnblock } from '../../store/blockStore';
 import { formatShortDate } from '../../utils/dates';
+import { getMemberName } from '../../utils/memberName';
 import { MemberListScreen } from './MemberListScreen';
 
 export function BlockedMembersScreen(): ReactElement {

@@ -14,8 +14,8 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useCachedList } from '../../hooks/useCachedList';
 import type { CachedList } from '../../store/cachedList';
-import type { MemberReference } from '../../store/safetyStore';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { getDisplayName, type MemberReference } from '../../utils/memberName';
 
 const ROW_HEIGHT = 70;
 
@@ -82,7 +82,7 @@ export function MemberListScreen<Item extends MemberReference>({
               <Monogram displayName={item.displayName} />
               <View style={styles.text}>
                 <AppText variant="name" numberOfLines={1}>
-                  {item.displayName ?? 'Deleted member'}
+                  {getDisplayName(item)}
                 </AppText>
                 <AppText variant="small" color="textMuted">
                   {getDetail(item)}

@@ -34,7 +34,7 @@ beforeEach(async () => {
   await press('Report or block this member');
 });
 
-it('reports the last message of a deleted sender', async () => {
+test('reports the last message of a deleted sender', async () => {
   const requests = mockRoute('post', '/reports', () => ({ id: 'report', status: 'open' as const }));
 
   await press(/^Report$/);
@@ -44,7 +44,7 @@ it('reports the last message of a deleted sender', async () => {
   expect(requests[0]?.body).toMatchObject({ targetType: 'message', targetId: 'last-message' });
 });
 
-it('marks a sender as blocked', async () => {
+test('marks a sender as blocked', async () => {
   mockRoute('put', '/blocks/{userId}', () => undefined);
 
   await press(/^Block$/);

@@ -3,14 +3,10 @@ import { useState, type ReactElement } from 'react';
 import type { RecentSender } from '../../api/generated/schema';
 import { ActionMenuSheet, type MenuAction } from '../../components/ActionMenuSheet';
 import { IconButton } from '../../components/IconButton';
-import {
-  getMemberName,
-  openReportSheet,
-  recentSenderList,
-  requestBlock,
-  requestUnblock,
-} from '../../store/safetyStore';
+import { recentSenderList, requestBlock, requestUnblock } from '../../store/blockStore';
+import { openReportSheet } from '../../store/reportStore';
 import { formatShortDate } from '../../utils/dates';
+import { getDisplayName, getMemberName } from '../../utils/memberName';
 import { MemberListScreen } from './MemberListScreen';
 
 function getActions(sender: RecentSender): MenuAction[] {
@@ -57,7 +53,7 @@ export function RecentSendersScreen(): ReactElement {
         <ActionMenuSheet
           isOpen={menu.isOpen}
           onClose={() => setMenu({ ...menu, isOpen: false })}
-          title={menu.sender.displayName ?? 'Deleted member'}
+          title={getDisplayName(menu.sender)}
           actions={getActions(menu.sender)}
         />
       )}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openReportSheet, type ReportTarget } from '../../store/safetyStore';
+import { openReportSheet, type ReportTarget } from '../../store/reportStore';
 import { createHttpError, mockRoute } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
@@ -31,7 +31,7 @@ async function submitReport(note = ''): Promise<void> {
   await press('Submit report');
 }
 
-it('sends the reason and the note, and thanks the reporter', async () => {
+test('sends the reason and the note, and thanks the reporter', async () => {
   const requests = mockReportRoute();
 
   await submitReport('Asked for money.');
@@ -42,7 +42,7 @@ it('sends the reason and the note, and thanks the reporter', async () => {
   expect(screen.getByText('Thank you for your report.')).toBeOnTheScreen();
 });
 
-it('offers to block the reported member', async () => {
+test('offers to block the reported member', async () => {
   mockReportRoute();
   const blockRequests = mockRoute('put', '/blocks/{userId}', () => undefined);
   await submitReport();
@@ -52,7 +52,7 @@ it('offers to block the reported member', async () => {
   expect(blockRequests.map(({ path }) => path.userId)).toEqual(['vanessa']);
 });
 
-it('requires a reason', async () => {
+test('requires a reason', async () => {
   const requests = mockReportRoute();
 
   await press('Submit report');
@@ -61,7 +61,7 @@ it('requires a reason', async () => {
   expect(requests).toEqual([]);
 });
 
-it('refuses a note above the limit and keeps it', async () => {
+test('refuses a note above the limit and keeps it', async () => {
   const requests = mockReportRoute();
 
   await submitReport('🙂'.repeat(501));
@@ -70,7 +70,7 @@ it('refuses a note above the limit and keeps it', async () => {
   expect(requests).toEqual([]);
 });
 
-it.each([
+test.each([
   ['the same target', TARGET, 'Half a thought'],
   ['another target', { ...TARGET, targetId: 'other' }, ''],
 ])('keeps a closed draft for its own target only: %s', async (_, target, expectedNote) => {
@@ -82,7 +82,7 @@ it.each([
   expect(screen.getByLabelText('Tell us more')).toHaveDisplayValue(expectedNote);
 });
 
-it('sends a report that was made offline when the connection returns', async () => {
+test('sends a report that was made offline when the connection returns', async () => {
   const requests = mockReportRoute();
   await goOffline();
   await submitReport();
@@ -93,7 +93,7 @@ it('sends a report that was made offline when the connection returns', async () 
   expect(requests).toHaveLength(1);
 });
 
-it('shows a refusal and keeps the note', async () => {
+test('shows a refusal and keeps the note', async () => {
   mockRoute('post', '/reports', () => Promise.reject(createHttpError(429, 'report_limit_reached')));
 
   await submitReport('Asked for money.');

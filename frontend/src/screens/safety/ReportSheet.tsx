@@ -12,14 +12,14 @@ import { TextField } from '../../components/TextField';
 import { getServices } from '../../services/services';
 import {
   closeReportSheet,
-  getMemberName,
   submitReport,
   updateReportDraft,
   useReportStore,
   type ReportDraft,
-} from '../../store/safetyStore';
+} from '../../store/reportStore';
 import { useMe } from '../../store/sessionStore';
 import { spacing } from '../../theme';
+import { getMemberName } from '../../utils/memberName';
 import { toOptions } from '../../utils/options';
 import { countCodePoints } from '../../utils/text';
 import { BlockOffer } from './BlockOffer';

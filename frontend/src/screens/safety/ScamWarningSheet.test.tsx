@@ -14,7 +14,7 @@ beforeEach(async () => {
   mockRoute('get', '/scam-warnings', () => ({ items: [{ id: 'warning', displayName: 'Vanessa' }], nextCursor: null }));
 });
 
-it('warns a member who was offline when the connection returns', async () => {
+test('warns a member who was offline when the connection returns', async () => {
   await goOffline();
 
   await goOnline();
@@ -23,7 +23,7 @@ it('warns a member who was offline when the connection returns', async () => {
   expect(screen.getByText(/We suspended Vanessa/)).toBeOnTheScreen();
 });
 
-it('acknowledges a live warning and does not show it again', async () => {
+test('acknowledges a live warning and does not show it again', async () => {
   const requests = mockRoute('delete', '/scam-warnings/{id}', () => undefined);
   await runAndSettle(() => socketServer.emit({ type: 'scam_warning.new' }));
 

@@ -9,7 +9,7 @@ import { SuspendedScreen } from './SuspendedScreen';
 
 setUpTestApp();
 
-it('shows the reason and the support address', async () => {
+test('shows the reason and the support address', async () => {
   const me = await signIn({ status: 'suspended', suspensionReason: 'harassment' });
 
   await renderScreen(SuspendedScreen);
@@ -18,7 +18,7 @@ it('shows the reason and the support address', async () => {
   expect(screen.getByText(me.supportEmail)).toBeOnTheScreen();
 });
 
-it('learns of a reinstatement on return to the foreground', async () => {
+test('learns of a reinstatement on return to the foreground', async () => {
   const me = await signIn({ status: 'suspended', suspensionReason: 'spam' });
   await renderScreen(SuspendedScreen);
   await runAndSettle(() => setIsAppActive(false));

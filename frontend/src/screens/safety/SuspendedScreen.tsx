@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import type { SuspensionReason } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
@@ -13,7 +12,7 @@ import { TitleHeader } from '../../components/TitleHeader';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { refreshMe, signOut, useMe } from '../../store/sessionStore';
-import { showToast } from '../../utils/toast';
+import { composeEmail } from '../../utils/composeEmail';
 
 const REASON_TEXTS: Record<SuspensionReason, string> = {
   scam: 'Trying to get money or personal details from other members.',
@@ -24,14 +23,6 @@ const REASON_TEXTS: Record<SuspensionReason, string> = {
   underage: 'We have reason to believe you’re under 18.',
   other: 'Breaking our community rules.',
 };
-
-async function composeSupportEmail(supportEmail: string): Promise<void> {
-  try {
-    await Linking.openURL(`mailto:${supportEmail}`);
-  } catch {
-    showToast('We couldn’t open your email app.', { tone: 'error', detail: `Write to ${supportEmail}.` });
-  }
-}
 
 export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): ReactElement {
   const { suspensionReason, supportEmail } = useMe();
@@ -61,7 +52,7 @@ export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): 
             icon="mail-outline"
             label="Write to support"
             subtitle={supportEmail}
-            onPress={() => void composeSupportEmail(supportEmail)}
+            onPress={() => void composeEmail(supportEmail)}
           />
         </SettingsCard>
         <SettingsCard title="Account">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SettingsRow } from '../../components/SettingsRow';
 import { useCachedList } from '../../hooks/useCachedList';
-import { blockedMemberList } from '../../store/safetyStore';
+import { blockedMemberList } from '../../store/blockStore';
 
 export function BlockedMembersRow(): ReactElement {
   const navigation = useNavigation();

@@ -1,24 +1,16 @@
 import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { useMe } from '../../store/sessionStore';
+import { composeEmail } from '../../utils/composeEmail';
 import { showToast } from '../../utils/toast';
 
 export function SupportScreen(): ReactElement {
   const { supportEmail } = useMe();
-
-  async function composeEmail(): Promise<void> {
-    try {
-      await Linking.openURL(`mailto:${supportEmail}`);
-    } catch {
-      showToast('We couldn’t open a mail app.', { tone: 'error', detail: 'Copy the address instead.' });
-    }
-  }
 
   async function copyAddress(): Promise<void> {
     await Clipboard.setStringAsync(supportEmail);
@@ -33,7 +25,7 @@ export function SupportScreen(): ReactElement {
           art="inbox"
           title="Drop us a line"
           body={`Write to ${supportEmail} from the address you sign in with, so we can find your account.`}
-          action={{ label: 'Email support', icon: 'mail-outline', onPress: () => void composeEmail() }}
+          action={{ label: 'Email support', icon: 'mail-outline', onPress: () => void composeEmail(supportEmail) }}
           secondaryAction={{ label: 'Copy address', onPress: () => void copyAddress() }}
         />
       </ScreenScrollView>

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { ProfileCaption } from '../../components/profile/ProfileCaption';
-import { openReportSheet } from '../../store/safetyStore';
+import { reportProfile } from '../../store/reportStore';
 import { spacing } from '../../theme';
 import { formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { useCardMotion, type CardPosition } from './useCardMotion';
@@ -73,7 +73,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
           label={`Report ${displayName}`}
           variant="plain"
           color="textMuted"
-          onPress={() => openReportSheet({ targetType: 'profile', targetId: userId, userId, displayName })}
+          onPress={() => reportProfile(profile)}
           style={styles.report}
         />
       )}

@@ -17,7 +17,7 @@ export function SwipeDeck(): ReactElement {
   const { list, cards, canUndo, rateCandidate, undoSwipe } = useSwipeDeck();
   const paddingBottom = useTabBarInset();
   const [topCandidate] = list.items;
-  const tableStyle = [styles.table, { paddingBottom }];
+  const containerStyle = [styles.container, { paddingBottom }];
 
   // Without cards, a page that is still to come shows as the loading or error state and not as the end of the deck.
   const deckState = {
@@ -33,7 +33,7 @@ export function SwipeDeck(): ReactElement {
       errorTitle="We couldn’t load profiles"
       offlineDetail="We’ll send your choices when you’re back."
       skeleton={
-        <View style={tableStyle}>
+        <View style={containerStyle}>
           <PhotoFrameSkeleton style={styles.cards} />
           <Skeleton height={sizes.button} radius={radii.lg} />
         </View>
@@ -48,13 +48,13 @@ export function SwipeDeck(): ReactElement {
               variant="textMuted"
               size="compact"
               onPress={undoSwipe}
-              style={styles.lateUndo}
+              style={styles.emptyStateUndo}
             />
           )}
         </>
       }
     >
-      <View style={tableStyle}>
+      <View style={containerStyle}>
         <View style={styles.cards}>
           {cards.map(({ candidate, ...cardProps }) => (
             <SwipeCard
@@ -93,9 +93,9 @@ export function SwipeDeck(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, gap: spacing.xl, overflow: 'hidden', paddingHorizontal: sizes.gutter, paddingTop: spacing.lg },
+  container: { flex: 1, gap: spacing.xl, overflow: 'hidden', paddingHorizontal: sizes.gutter, paddingTop: spacing.lg },
   cards: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   verdictButton: { flex: 1 },
-  lateUndo: { alignSelf: 'center' },
+  emptyStateUndo: { alignSelf: 'center' },
 });

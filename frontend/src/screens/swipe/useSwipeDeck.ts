@@ -34,10 +34,10 @@ export function useSwipeDeck(): SwipeDeck {
   const [undoneSwipe, setUndoneSwipe] = useState<Swipe | null>(null);
   const { items, nextCursor, activeRequest, failure } = list;
 
-  const isRunningLow = items.length <= PREFETCH_CARD_COUNT && nextCursor !== null;
+  const shouldPrefetch = items.length <= PREFETCH_CARD_COUNT && nextCursor !== null;
   useEffect(() => {
-    if (isRunningLow && activeRequest === null && failure === null) void candidateList.loadMore();
-  }, [isRunningLow, activeRequest, failure]);
+    if (shouldPrefetch && activeRequest === null && failure === null) void candidateList.loadMore();
+  }, [shouldPrefetch, activeRequest, failure]);
 
   useEffect(() => {
     if (leavingSwipes.length === 0) return undefined;
@@ -62,17 +62,17 @@ export function useSwipeDeck(): SwipeDeck {
     undoLastSwipe();
   }
 
-  const waitingCards = items.slice(0, 2).map((candidate, index): DeckCard => {
+  const unratedCards = items.slice(0, 2).map((candidate, index): DeckCard => {
     const undoneVerdict = candidate === undoneSwipe?.candidate ? undoneSwipe.verdict : null;
     return { candidate, position: index === 0 ? 'top' : 'next', undoneVerdict };
   });
   const leavingCards = leavingSwipes
-    .filter(({ candidate }) => !waitingCards.some((card) => getMemberId(card.candidate) === getMemberId(candidate)))
+    .filter(({ candidate }) => !unratedCards.some((card) => getMemberId(card.candidate) === getMemberId(candidate)))
     .map(({ candidate, verdict }): DeckCard => ({ candidate, position: verdict, undoneVerdict: null }));
 
   return {
     list,
-    cards: [...leavingCards, ...waitingCards].reverse(),
+    cards: [...leavingCards, ...unratedCards].reverse(),
     canUndo: lastSwipe !== null,
     rateCandidate,
     undoSwipe,

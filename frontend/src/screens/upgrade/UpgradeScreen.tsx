@@ -10,7 +10,7 @@ import { useCachedValue } from '../../hooks/useCachedValue';
 import type { StackScreenProps } from '../../navigation/routes';
 import { planOffers } from '../../store/billingStore';
 import { useIsOnline } from '../../store/connectivityStore';
-import { settlePendingUpgradeAction } from '../../store/pendingUpgradeAction';
+import { flushPendingUpgradeAction } from '../../store/pendingUpgradeAction';
 import { useMe } from '../../store/sessionStore';
 import { colors, sizes, spacing } from '../../theme';
 import { CurrentPlan } from './CurrentPlan';
@@ -36,7 +36,7 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
     if (isUpgraded && feature !== undefined && navigation.isFocused()) navigation.goBack();
   }, [isUpgraded, feature, navigation]);
 
-  useEffect(() => settlePendingUpgradeAction, []);
+  useEffect(() => flushPendingUpgradeAction, []);
 
   return (
     <Screen edges={[]}>

@@ -7,7 +7,7 @@ import type { Negotiation } from './Negotiation';
 export const KEEP_ALIVE_INTERVAL_MS = 10_000;
 export const CONNECT_TIMEOUT_MS = 30_000;
 /** Longer than the server's ringing time. It ends a call whose last event this device never received. */
-export const RING_FALLBACK_TIMEOUT_MS = 50_000;
+const RING_FALLBACK_TIMEOUT_MS = 50_000;
 
 const PHASE_TIMEOUTS_MS: Partial<Record<CallPhase, number>> = {
   outgoing: RING_FALLBACK_TIMEOUT_MS,

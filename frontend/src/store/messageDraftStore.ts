@@ -5,11 +5,11 @@ const useDraftStore = createMemberStore<{ textsByUserId: Record<string, string> 
   { name: 'drafts' },
 );
 
-export function useDraft(userId: string): string {
+export function useMessageDraft(userId: string): string {
   return useDraftStore(({ textsByUserId }) => textsByUserId[userId] ?? '');
 }
 
-export function setDraft(userId: string, text: string): void {
+export function setMessageDraft(userId: string, text: string): void {
   const { [userId]: _previousText, ...otherTexts } = useDraftStore.getState().textsByUserId;
   useDraftStore.setState({ textsByUserId: text === '' ? otherTexts : { ...otherTexts, [userId]: text } });
 }

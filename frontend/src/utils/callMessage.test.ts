@@ -1,4 +1,4 @@
-import { getCallSummary } from './callSummary';
+import { describeCallMessage } from './callMessage';
 
 test.each([
   ['video:missed', false, 'Missed video call'],
@@ -6,5 +6,5 @@ test.each([
   ['audio:declined', true, 'Audio call declined'],
   ['audio:ended:728', false, 'Audio call · 12:08'],
 ])('body=%s with isOwn=%s reads "%s"', (body, isOwn, expectedText) => {
-  expect(getCallSummary(body, isOwn).text).toBe(expectedText);
+  expect(describeCallMessage(body, isOwn).text).toBe(expectedText);
 });

@@ -2,7 +2,7 @@ import { confirmAction } from '../utils/dialog';
 import { getMe } from './sessionStore';
 
 /** Resolves to whether the member enters the shared space `spaceName`. Only a hidden member is asked. */
-export async function confirmBeingSeen(
+export async function confirmVisibility(
   spaceName: string,
   shownDetails = 'your name, age and politics',
 ): Promise<boolean> {

@@ -1,8 +1,9 @@
 import { mockRoute, socketServer } from '../test-utils/mockServer';
 import { goOffline, goOnline, restartApp, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
 import { closeDialog } from '../utils/dialog';
+import { requestBlock } from './blockStore';
+import { onMemberRemoved } from './memberRemoval';
 import { defineOutboxKind } from './outbox';
-import { onMemberRemoved, requestBlock } from './safetyStore';
 
 const MEMBER = { userId: 'vanessa', displayName: 'Vanessa' };
 const handleRemoval = jest.fn();
@@ -15,7 +16,7 @@ beforeEach(async () => {
   await signIn();
 });
 
-function answerBlockDialog(isConfirmed: boolean): Promise<void> {
+function resolveBlockDialog(isConfirmed: boolean): Promise<void> {
   return runAndSettle(() => {
     const result = requestBlock(MEMBER);
     closeDialog(isConfirmed);
@@ -23,24 +24,24 @@ function answerBlockDialog(isConfirmed: boolean): Promise<void> {
   });
 }
 
-it('removes a blocked member at once, even offline', async () => {
+test('removes a blocked member at once, even offline', async () => {
   await goOffline();
 
-  await answerBlockDialog(true);
+  await resolveBlockDialog(true);
 
   expect(handleRemoval).toHaveBeenCalledWith('vanessa', 'everywhere');
 });
 
-it('blocks nobody when the dialog is cancelled', async () => {
+test('blocks nobody when the dialog is cancelled', async () => {
   const requests = mockRoute('put', '/blocks/{userId}', () => undefined);
 
-  await answerBlockDialog(false);
+  await resolveBlockDialog(false);
 
   expect(requests).toEqual([]);
   expect(handleRemoval).not.toHaveBeenCalled();
 });
 
-it('sends a queued block after a restart, before earlier writes', async () => {
+test('sends a queued block after a restart, before earlier writes', async () => {
   const sentKinds: string[] = [];
   mockRoute('put', '/blocks/{userId}', () => void sentKinds.push('block'));
   const otherOutbox = defineOutboxKind<null>({
@@ -50,7 +51,7 @@ it('sends a queued block after a restart, before earlier writes', async () => {
   });
   await goOffline();
   otherOutbox.enqueue(null);
-  await answerBlockDialog(true);
+  await resolveBlockDialog(true);
   await restartApp();
 
   await goOnline();
@@ -58,7 +59,7 @@ it('sends a queued block after a restart, before earlier writes', async () => {
   expect(sentKinds).toEqual(['block', 'other']);
 });
 
-it('passes on a removal from the server with its scope', async () => {
+test('passes on a removal from the server with its scope', async () => {
   await runAndSettle(() => socketServer.emit({ type: 'member.removed', userId: 'vanessa', scope: 'profile' }));
 
   expect(handleRemoval.mock.calls).toEqual([['vanessa', 'profile']]);

@@ -1,6 +1,6 @@
 import { formatDuration } from './dates';
 
-export interface CallSummary {
+export interface CallDescription {
   text: string;
   isVideo: boolean;
   /** The viewer was called and did not answer. */
@@ -8,7 +8,7 @@ export interface CallSummary {
 }
 
 /** Describes the body of a call message, `<mode>:<outcome>[:<seconds>]`. The caller is its sender. */
-export function getCallSummary(body: string, isOwn: boolean): CallSummary {
+export function describeCallMessage(body: string, isOwn: boolean): CallDescription {
   const [mode, outcome, seconds = '0'] = body.split(':');
   const isVideo = mode === 'video';
   const name = isVideo ? 'Video call' : 'Audio call';
