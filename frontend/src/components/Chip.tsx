@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { borderWidths, colors, opacities, radii, sizes, spacing } from '../theme';
+import { borderWidths, colors, radii, sizes, spacing, stateStyles } from '../theme';
 import { AppText } from './AppText';
 
 interface ChipProps {
@@ -24,8 +24,8 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', isDisabled
       style={({ pressed }) => [
         styles.chip,
         isSelected && styles.selected,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        pressed && stateStyles.pressed,
+        isDisabled && stateStyles.disabled,
         style,
       ]}
     >
@@ -53,6 +53,4 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  pressed: { opacity: opacities.pressed },
-  disabled: { opacity: opacities.disabled },
 });

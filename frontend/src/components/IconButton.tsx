@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { borderWidths, colors, iconSizes, opacities, radii, sizes, type ColorName } from '../theme';
+import { borderWidths, colors, iconSizes, radii, sizes, stateStyles, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 const VARIANT_COLORS = {
@@ -54,7 +54,7 @@ export function IconButton({
           backgroundColor: colors[pressed ? variantColors.pressed : variantColors.background],
           borderColor: colors[variantColors.border],
         },
-        isDisabled && styles.disabled,
+        isDisabled && stateStyles.disabled,
         style,
       ]}
     >
@@ -77,5 +77,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   square: { width: sizes.button, height: sizes.button, borderRadius: radii.lg },
-  disabled: { opacity: opacities.disabled },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { ProfileCard } from '../api/generated/schema';
 import { useMe } from '../store/sessionStore';
-import { borderWidths, colors, opacities, radii, spacing } from '../theme';
+import { borderWidths, colors, radii, spacing, stateStyles } from '../theme';
 import { formatNameAndAge, LEANING_LABELS } from '../utils/profileLabels';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -31,7 +31,7 @@ export function MemberRow({ profile, leading, trailing, accessibilityDetail }: M
       role="button"
       aria-label={accessibilityDetail === undefined ? name : `${name}, ${accessibilityDetail}`}
       onPress={() => (isViewer ? navigation.navigate('MyProfile') : navigation.navigate('ProfileDetail', { userId }))}
-      style={({ pressed }) => [styles.row, isViewer && styles.viewerRow, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, isViewer && styles.viewerRow, pressed && stateStyles.pressed]}
     >
       {leading}
       <Avatar photoKey={profile.photoKey} />
@@ -61,6 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   viewerRow: { borderColor: colors.primaryBorder, backgroundColor: colors.primaryTint },
-  pressed: { opacity: opacities.pressed },
   text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, opacities, sizes, spacing } from '../theme';
+import { colors, sizes, spacing, stateStyles } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -30,7 +30,7 @@ export function OfflineBanner({
         <Pressable
           role="button"
           onPress={() => onRetry()}
-          style={({ pressed }) => [styles.retry, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.retry, pressed && stateStyles.pressed]}
         >
           <AppText variant="smallStrong" color="primaryPressed">
             Try again
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1, paddingVertical: spacing.xs },
   retry: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  pressed: { opacity: opacities.pressed },
 });

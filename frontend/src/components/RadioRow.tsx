@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { opacities, sizes, spacing } from '../theme';
+import { sizes, spacing, stateStyles } from '../theme';
 import { AppText } from './AppText';
 import { RadioIndicator } from './RadioIndicator';
 
@@ -18,7 +18,7 @@ export function RadioRow({ label, isSelected, onPress }: RadioRowProps): ReactEl
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, pressed && stateStyles.pressed]}
     >
       <AppText variant={isSelected ? 'label' : 'body'} color={isSelected ? 'primary' : 'text'} style={styles.label}>
         {label}
@@ -30,6 +30,5 @@ export function RadioRow({ label, isSelected, onPress }: RadioRowProps): ReactEl
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.input, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  pressed: { opacity: opacities.pressed },
   label: { flex: 1 },
 });

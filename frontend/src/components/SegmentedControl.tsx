@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, durationsMs, easings, opacities, radii, shadows, sizes, spacing } from '../theme';
+import { colors, durationsMs, easings, radii, shadows, sizes, spacing, stateStyles } from '../theme';
 import type { Option } from '../utils/options';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -66,7 +66,7 @@ export function SegmentedControl<Value extends string>({
               // A screen that is not displayed measures 0.
               if (layout.width > 0) setWidthByIndex((widths) => ({ ...widths, [index]: layout.width }));
             }}
-            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.segment, pressed && stateStyles.pressed]}
           >
             <AppText variant="smallStrong" color={isSelected ? 'heading' : 'textMuted'} style={styles.label}>
               {label}
@@ -105,6 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.card,
   },
-  pressed: { opacity: opacities.pressed },
   label: { flexShrink: 1, textAlign: 'center' },
 });

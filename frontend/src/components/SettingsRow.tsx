@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
-import { colors, iconSizes, opacities } from '../theme';
+import { colors, iconSizes, stateStyles } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowContent, type RowDescription } from './RowContent';
@@ -30,7 +30,7 @@ export function SettingsRow({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={({ pressed }) => [pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [pressed && stateStyles.pressed, isDisabled && stateStyles.disabled]}
     >
       <RowContent {...description}>
         {value !== undefined && (
@@ -46,7 +46,5 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: opacities.pressed },
-  disabled: { opacity: opacities.disabled },
   value: { maxWidth: '40%' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { colors, durationsMs, opacities, radii, shadows } from '../theme';
+import { colors, durationsMs, radii, shadows, stateStyles } from '../theme';
 import { RowContent, type RowDescription } from './RowContent';
 
 const TRACK_WIDTH = 51;
@@ -38,7 +38,7 @@ export function SwitchRow({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onValueChange(!value)}
-      style={({ pressed }) => [pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [pressed && stateStyles.pressed, isDisabled && stateStyles.disabled]}
     >
       <RowContent {...description}>
         <View style={[styles.track, value && styles.trackOn]}>
@@ -52,8 +52,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: opacities.pressed },
-  disabled: { opacity: opacities.disabled },
   track: {
     width: TRACK_WIDTH,
     height: TRACK_HEIGHT,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useMe } from '../store/sessionStore';
-import { opacities, radii, shadows, sizes, spacing } from '../theme';
+import { radii, shadows, sizes, spacing, stateStyles } from '../theme';
 import { Avatar } from './Avatar';
 import { TitleHeader } from './TitleHeader';
 
@@ -31,7 +31,7 @@ export function TabHeader({ trailing, style, ...titleProps }: TabHeaderProps): R
             role="button"
             aria-label="My profile"
             onPress={() => navigation.navigate('MyProfile')}
-            style={({ pressed }) => [styles.avatarButton, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.avatarButton, pressed && stateStyles.pressed]}
           >
             <Avatar photoKey={profile?.photoKeys[0] ?? null} hasBorder />
           </Pressable>
@@ -44,5 +44,4 @@ export function TabHeader({ trailing, style, ...titleProps }: TabHeaderProps): R
 const styles = StyleSheet.create({
   header: { minHeight: sizes.tabHeader, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
   avatarButton: { borderRadius: radii.full, ...shadows.card },
-  pressed: { opacity: opacities.pressed },
 });

@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon, type IconName } from '../components/Icon';
 import { MotionView } from '../components/MotionView';
-import { borderWidths, colors, iconSizes, opacities, radii, shadows, sizes, spacing, withOpacity } from '../theme';
+import { borderWidths, colors, iconSizes, radii, shadows, sizes, spacing, stateStyles, withOpacity } from '../theme';
 import type { TabParamList } from './routes';
 
 /** How far the fade reaches above the bar. More would dim a control that is pinned there. */
@@ -40,7 +40,7 @@ function TabButton({ label, badgeCount, isSelected, onPress }: TabButtonProps): 
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.tab, pressed && stateStyles.pressed]}
     >
       <View>
         <Icon name={TAB_ICONS[label] ?? 'ellipse-outline'} size={iconSizes.xl} color={color} />
@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
     ...shadows.tabBar,
   },
   tab: { flexGrow: 1, minWidth: 54, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
-  pressed: { opacity: opacities.pressed },
   badge: { position: 'absolute', top: -spacing.xs, left: iconSizes.xl - spacing.sm },
   underlineSlot: { width: 36, height: 2.5, transform: [{ rotate: '-3deg' }] },
   underline: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primaryPressed, transformOrigin: 'left' },

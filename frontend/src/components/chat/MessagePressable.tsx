@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { opacities } from '../../theme';
+import { stateStyles } from '../../theme';
 
 const LONG_PRESS_DELAY_MS = 350;
 
@@ -32,7 +32,12 @@ export function MessagePressable({
       delayLongPress={LONG_PRESS_DELAY_MS}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: 'Message options' }]}
       onAccessibilityAction={onLongPress}
-      style={({ pressed }) => [styles.message, isOwn ? styles.own : styles.other, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.message,
+        isOwn ? styles.own : styles.other,
+        style,
+        pressed && stateStyles.pressed,
+      ]}
     >
       {children}
     </Pressable>
@@ -43,5 +48,4 @@ const styles = StyleSheet.create({
   message: { flexShrink: 1 },
   own: { alignSelf: 'flex-end' },
   other: { alignSelf: 'flex-start' },
-  pressed: { opacity: opacities.pressed },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { borderWidths, colors, iconSizes, opacities, radii, sizes, spacing } from '../../theme';
+import { borderWidths, colors, iconSizes, radii, sizes, spacing, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -23,7 +23,7 @@ export function AdvancedFilterTile(props: AdvancedFilterTileProps): ReactElement
       aria-label={isLocked ? `${label}, locked` : countLabel}
       aria-expanded={isExpanded}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.tile, isExpanded && styles.expanded, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.tile, isExpanded && styles.expanded, pressed && stateStyles.pressed]}
     >
       <AppText variant="label" color={isLocked ? 'textMuted' : 'heading'} numberOfLines={1} style={styles.label}>
         {label}
@@ -51,6 +51,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   expanded: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  pressed: { opacity: opacities.pressed },
   label: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, opacities, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing, stateStyles } from '../../theme';
 import { toOptions } from '../../utils/options';
 import { EDUCATION_LABELS, HOBBY_LABELS, LEANING_LABELS, RELIGION_LABELS } from '../../utils/profileLabels';
 import type { SearchFilters } from '../../utils/searchFilters';
@@ -66,7 +66,7 @@ export function AdvancedFilters({ filters, isLocked, onChange, onUnlock }: Advan
           role="button"
           aria-label="Unlock with Porchlight Gold"
           onPress={() => onUnlock()}
-          style={({ pressed }) => [styles.unlock, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.unlock, pressed && stateStyles.pressed]}
         >
           <AppText variant="label" color="primary" style={styles.unlockLabel}>
             Unlock with Porchlight Gold
@@ -96,5 +96,4 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   unlock: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
   unlockLabel: { flex: 1 },
-  pressed: { opacity: opacities.pressed },
 });

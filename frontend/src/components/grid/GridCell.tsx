@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { borderWidths, colors, opacities, radii, shadows, spacing } from '../../theme';
+import { borderWidths, colors, radii, shadows, spacing, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
 import { CELL_CAPTION_HEIGHT, CELL_PHOTO_ASPECT_RATIO, gridStyles } from './gridLayout';
@@ -33,7 +33,7 @@ export function GridCell(props: GridCellProps): ReactElement {
         style={({ pressed }) => [
           styles.cell,
           tape && [styles.print, { transform: [{ rotate: `${tape.rotationDegrees}deg` }] }],
-          pressed && styles.pressed,
+          pressed && stateStyles.pressed,
         ]}
       >
         <View style={[styles.photoArea, tape && styles.printPhotoArea]}>
@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   print: { borderRadius: radii.sm, borderColor: colors.white, backgroundColor: colors.white, ...shadows.raised },
-  pressed: { opacity: opacities.pressed },
   photoArea: { aspectRatio: CELL_PHOTO_ASPECT_RATIO },
   printPhotoArea: { padding: FRAME_PADDING - borderWidths.thin, paddingBottom: 0 },
   photo: {

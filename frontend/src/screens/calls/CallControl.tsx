@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { MotionView } from '../../components/MotionView';
-import { colors, iconSizes, opacities, radii, spacing } from '../../theme';
+import { colors, iconSizes, radii, spacing, stateStyles } from '../../theme';
 
 const DIAMETERS = { regular: 60, large: 72 } as const;
 
@@ -36,7 +36,7 @@ export function CallControl({
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.control, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.control, pressed && stateStyles.pressed]}
     >
       <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor }]}>
         {hasRipple && <MotionView animation="ripple" style={[styles.ripple, { backgroundColor }]} />}
@@ -58,7 +58,6 @@ export function CallControl({
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: spacing.sm },
-  pressed: { opacity: opacities.pressed },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   ripple: { position: 'absolute', inset: 0, borderRadius: radii.full, opacity: 0, pointerEvents: 'none' },
   faceDown: { transform: [{ rotate: '135deg' }] },

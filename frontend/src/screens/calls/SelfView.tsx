@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getServices } from '../../services/services';
 import { flipCamera } from '../../store/calls/callActions';
-import { borderWidths, colors, iconSizes, opacities, radii, sizes, spacing } from '../../theme';
+import { borderWidths, colors, iconSizes, radii, sizes, spacing, stateStyles } from '../../theme';
 
 const REGULAR_SIZE = { width: 100, height: 132 };
 const NARROW_SIZE = { width: 72, height: 96 };
@@ -18,7 +18,7 @@ export function SelfView({ streamId, isFrontCamera }: { streamId: string; isFron
       role="button"
       aria-label="Flip camera"
       onPress={() => void flipCamera()}
-      style={({ pressed }) => [styles.frame, size, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.frame, size, pressed && stateStyles.pressed]}
     >
       <VideoView streamId={streamId} isMirrored={isFrontCamera} isOverlay style={StyleSheet.absoluteFill} />
       <View style={styles.badge}>
@@ -41,6 +41,5 @@ const styles = StyleSheet.create({
     borderColor: colors.white,
     backgroundColor: colors.heading,
   },
-  pressed: { opacity: opacities.pressed },
   badge: { margin: spacing.xs, padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.scrim },
 });

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { DaySeparator } from '../../components/chat/DaySeparator';
 import { TextBubble } from '../../components/chat/TextBubble';
-import { opacities, sizes, spacing } from '../../theme';
+import { sizes, spacing, stateStyles } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { getDisplayName } from '../../utils/memberName';
 
@@ -53,7 +53,7 @@ function OtherMemberMessage({
         disabled={profile === null}
         hitSlop={(sizes.touchTarget - AVATAR_SIZE) / 2}
         onPress={() => navigation.navigate('ProfileDetail', { userId: senderId })}
-        style={({ pressed }) => pressed && styles.pressed}
+        style={({ pressed }) => pressed && stateStyles.pressed}
       >
         <Avatar photoKey={profile?.photoKey ?? null} size={AVATAR_SIZE} />
       </Pressable>
@@ -62,7 +62,7 @@ function OtherMemberMessage({
           <AppText variant="captionStrong" color="heading" numberOfLines={1} style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.time}>
             {formatTime(message.at)}
           </AppText>
         </View>
@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   otherMessage: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   content: { flex: 1, gap: spacing.xs },
   byline: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.xs },
+  time: { flexShrink: 0 },
   name: { flexShrink: 1 },
-  pressed: { opacity: opacities.pressed },
 });

@@ -6,7 +6,7 @@ import { PixelRatio, Pressable, StyleSheet } from 'react-native';
 import type { CityLocation } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
-import { colors, opacities, radii, spacing, withOpacity } from '../../theme';
+import { colors, radii, spacing, stateStyles, withOpacity } from '../../theme';
 import { CITY_LOCATIONS } from './cityLocations';
 
 const MIN_HEIGHT = 72;
@@ -34,8 +34,8 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
       style={({ pressed }) => [
         styles.tile,
         isLarge && styles.largeTile,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        pressed && stateStyles.pressed,
+        isDisabled && stateStyles.disabled,
       ]}
     >
       <Image source={banner} contentPosition={isLarge ? bannerPosition : 'left'} style={StyleSheet.absoluteFill} />
@@ -62,6 +62,4 @@ const styles = StyleSheet.create({
   largeTile: { paddingVertical: spacing.md },
   count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   smallName: { maxWidth: SMALL_NAME_WIDTH * PixelRatio.getFontScale() },
-  pressed: { opacity: opacities.pressed },
-  disabled: { opacity: opacities.disabled },
 });

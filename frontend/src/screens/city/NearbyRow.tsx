@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
-import { opacities, sizes, spacing } from '../../theme';
+import { sizes, spacing, stateStyles } from '../../theme';
 
 interface NearbyRowProps {
   member: CityMember;
@@ -24,7 +24,7 @@ export function NearbyRow({ member, body, onPress }: NearbyRowProps): ReactEleme
         role="button"
         aria-label={body === undefined ? `View ${displayName}’s profile` : `${displayName} said: ${body}`}
         onPress={onPress}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.row, pressed && stateStyles.pressed]}
       >
         <Avatar photoKey={photoKey} />
         <View style={styles.text}>
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  pressed: { opacity: opacities.pressed },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { RoomSummary } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
-import { colors, opacities, radii, spacing } from '../../theme';
+import { colors, radii, spacing, stateStyles } from '../../theme';
 import { RoomArt } from '../chatrooms/RoomArt';
 
 export const ROOM_CARD_HEIGHT = 124;
@@ -24,7 +24,7 @@ export function RoomCard({ room, isCountLive, onPress }: RoomCardProps): ReactEl
       role="button"
       aria-label={[name, topic, ...(isCountLive ? [countLabel] : [])].join(', ')}
       onPress={onPress}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.card, pressed && stateStyles.pressed]}
     >
       <RoomArt banner={banner} />
       {isCountLive && <Pill tone="onDark" label={countLabel} dotColor={memberCount > 0 ? 'accentOnDark' : undefined} />}
@@ -49,6 +49,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.heading,
   },
-  pressed: { opacity: opacities.pressed },
   text: { maxWidth: '64%', marginTop: 'auto' },
 });

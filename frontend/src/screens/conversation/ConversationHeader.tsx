@@ -9,7 +9,7 @@ import { Avatar } from '../../components/Avatar';
 import { ConversationMenu } from '../../components/chat/ConversationMenu';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { colors, opacities, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing, stateStyles } from '../../theme';
 import { getDisplayName } from '../../utils/memberName';
 import { DISTANCE_BAND_LABELS } from '../../utils/profileLabels';
 import { CallButtons } from '../calls/CallButtons';
@@ -31,7 +31,7 @@ function MemberButton({ profile }: Pick<ConversationLookup, 'profile'>): ReactEl
       aria-label={profile ? `${profile.displayName}, view profile` : undefined}
       disabled={profile === null}
       onPress={() => profile && navigation.navigate('ProfileDetail', { userId: profile.userId })}
-      style={({ pressed }) => [styles.member, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.member, pressed && stateStyles.pressed]}
     >
       <Avatar photoKey={profile?.photoKey ?? null} size={AVATAR_SIZE} />
       <View style={styles.memberText}>
@@ -83,5 +83,4 @@ const styles = StyleSheet.create({
   },
   member: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   memberText: { flex: 1 },
-  pressed: { opacity: opacities.pressed },
 });

@@ -7,7 +7,7 @@ import { QueuedMessageFooter } from '../../components/chat/MessageFooter';
 import { BUBBLE_MAX_WIDTH } from '../../components/chat/TextBubble';
 import { Icon } from '../../components/Icon';
 import { messageOutbox } from '../../store/messageOutbox';
-import { opacities, spacing } from '../../theme';
+import { spacing, stateStyles } from '../../theme';
 import { QueuedImageMessage } from './ImageMessage';
 import { MessageContent } from './MessageContent';
 import type { MenuTarget } from './MessageMenu';
@@ -35,7 +35,7 @@ function RefusalNotice({ refusal, onRetry }: RefusalNoticeProps): ReactElement {
       role="button"
       hitSlop={spacing.md}
       onPress={onRetry}
-      style={({ pressed }) => [styles.notice, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.notice, pressed && stateStyles.pressed]}
     >
       <AppText variant="caption" color="textMuted" align="right">
         <AppText variant="captionStrong" color="danger">
@@ -84,5 +84,4 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   queued: { opacity: QUEUED_OPACITY },
   notice: { maxWidth: BUBBLE_MAX_WIDTH, alignSelf: 'flex-end', gap: 2, paddingHorizontal: spacing.xs },
-  pressed: { opacity: opacities.pressed },
 });

@@ -13,7 +13,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useCachedList } from '../../hooks/useCachedList';
 import { receivedGifts } from '../../store/giftStore';
-import { opacities, radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing, stateStyles } from '../../theme';
 import { findGift } from '../../utils/giftCatalog';
 import { formatCount } from '../../utils/text';
 
@@ -28,7 +28,7 @@ function ReceivedGiftCell({ gift: { catalogCode, profile } }: { gift: ReceivedGi
       role="button"
       aria-label={`${findGift(catalogCode)?.name ?? 'A gift'} from ${profile.displayName}`}
       onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.cell, pressed && stateStyles.pressed]}
     >
       <GiftDisc code={catalogCode} size={DISC_SIZE} />
       <AppText variant="caption" color="textMuted" style={styles.from}>
@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
   fullBleed: { marginHorizontal: -sizes.gutter },
   list: { paddingLeft: sizes.gutter, paddingRight: sizes.gutter - spacing.md },
   cell: { width: DISC_SIZE, marginRight: spacing.md, alignItems: 'center' },
-  pressed: { opacity: opacities.pressed },
   from: { marginTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   emptyText: { flex: 1 },

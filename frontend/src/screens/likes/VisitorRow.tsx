@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { HeartBadge } from '../../components/HeartBadge';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { borderWidths, colors, opacities, radii, spacing } from '../../theme';
+import { borderWidths, colors, radii, spacing, stateStyles } from '../../theme';
 import { formatDay, formatElapsedTime } from '../../utils/dates';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 
@@ -44,7 +44,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
           role="button"
           aria-label={[name, ...details, time, likesYou && 'Likes you'].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
-          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.row, pressed && stateStyles.pressed]}
         >
           <View>
             <Avatar photoKey={profile.photoKey} size={VISITOR_AVATAR_SIZE} />
@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  pressed: { opacity: opacities.pressed },
   heart: { position: 'absolute', right: -spacing.xs, bottom: -2 },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },

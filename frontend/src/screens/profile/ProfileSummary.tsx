@@ -9,7 +9,7 @@ import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { useOwnProfile } from '../../store/profileStore';
 import { useMe } from '../../store/sessionStore';
-import { opacities, spacing } from '../../theme';
+import { spacing, stateStyles } from '../../theme';
 import { formatNameAndAge, LEANING_LABELS, RELIGION_LABELS } from '../../utils/profileLabels';
 
 const PHOTO_ASPECT_RATIO = 0.8;
@@ -27,7 +27,7 @@ export function ProfileSummary(): ReactElement {
         role="button"
         aria-label="Preview my profile"
         onPress={() => navigation.navigate('ProfilePreview')}
-        style={({ pressed }) => [styles.photoButton, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.photoButton, pressed && stateStyles.pressed]}
       >
         <PhotoFrame tape="small" rotationDegrees={-2} aspectRatio={PHOTO_ASPECT_RATIO}>
           <MemberPhoto photoKey={photoKey} style={StyleSheet.absoluteFill} />
@@ -55,7 +55,6 @@ export function ProfileSummary(): ReactElement {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, paddingVertical: spacing.sm },
   photoButton: { width: '41%', marginLeft: spacing.xs },
-  pressed: { opacity: opacities.pressed },
   details: { flex: 1 },
   editButton: { alignSelf: 'flex-start', marginTop: spacing.lg },
 });

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { borderWidths, colors, opacities, sizes, spacing } from '../../theme';
+import { borderWidths, colors, sizes, spacing, stateStyles } from '../../theme';
 
 interface Link {
   label: string;
@@ -28,7 +28,7 @@ export function LinkRow({ links, isDisabled = false, style }: LinkRowProps): Rea
             aria-busy={isBusy}
             disabled={isDisabled}
             onPress={() => onPress()}
-            style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.link, pressed && stateStyles.pressed]}
           >
             {isBusy ? (
               <ActivityIndicator color={colors.primary} aria-hidden />
@@ -47,6 +47,5 @@ export function LinkRow({ links, isDisabled = false, style }: LinkRowProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  pressed: { opacity: opacities.pressed },
   separator: { width: borderWidths.thin, height: spacing.lg, backgroundColor: colors.border },
 });

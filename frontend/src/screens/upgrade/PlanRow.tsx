@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RadioIndicator } from '../../components/RadioIndicator';
 import type { PlanOffer } from '../../services/billing';
-import { borderWidths, colors, opacities, radii, sizes, spacing } from '../../theme';
+import { borderWidths, colors, radii, sizes, spacing, stateStyles } from '../../theme';
 import { formatMonthlyPrice, formatPrice, PLANS } from '../../utils/plans';
 
 interface PlanRowProps {
@@ -24,7 +24,7 @@ export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && stateStyles.pressed]}
     >
       <RadioIndicator isSelected={isSelected} />
       <View style={styles.description}>
@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  pressed: { opacity: opacities.pressed },
   description: {
     flex: 1,
     flexDirection: 'row',

@@ -8,7 +8,7 @@ import { MemberPhoto } from '../../../components/MemberPhoto';
 import { Pill } from '../../../components/Pill';
 import { removePhoto, uploadDraftPhotos, usePhotoUploadStore } from '../../../store/draftPhotos';
 import { useMe } from '../../../store/sessionStore';
-import { colors, iconSizes, opacities, radii, sizes, spacing } from '../../../theme';
+import { colors, iconSizes, radii, sizes, spacing, stateStyles } from '../../../theme';
 import type { DraftPhoto } from '../../../utils/profileDraft';
 
 const REMOVE_BUTTON_SIZE = 28;
@@ -28,7 +28,7 @@ function UploadOverlay({ photo, index }: Omit<PhotoTileProps, 'onPress'>): React
         aria-label={upload.isRetryable ? `Retry photo ${index + 1}` : `Photo ${index + 1} can’t be used`}
         disabled={!upload.isRetryable}
         onPress={() => void uploadDraftPhotos([photo])}
-        style={({ pressed }) => [styles.overlay, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.overlay, pressed && stateStyles.pressed]}
       >
         <Icon name={upload.isRetryable ? 'refresh' : 'alert-circle-outline'} size={iconSizes.xl} color="surface" />
         <AppText variant="smallStrong" color="surface" align="center">
@@ -71,7 +71,7 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps): ReactEleme
         accessibilityHint="Opens options to move or remove it"
         disabled={photo.key === null}
         onPress={onPress}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && stateStyles.pressed]}
       >
         {photo.source && isSourceReadable ? (
           <Image
@@ -91,7 +91,7 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps): ReactEleme
         role="button"
         aria-label={`Remove photo ${index + 1}`}
         onPress={() => removePhoto(photo.id)}
-        style={({ pressed }) => [styles.removeTarget, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.removeTarget, pressed && stateStyles.pressed]}
       >
         <View style={styles.removeButton}>
           <Icon name="close" size={iconSizes.sm} color="surface" />
@@ -102,7 +102,6 @@ export function PhotoTile({ photo, index, onPress }: PhotoTileProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: opacities.pressed },
   pill: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   overlay: {
     position: 'absolute',
