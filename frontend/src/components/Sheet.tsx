@@ -94,7 +94,6 @@ export function Sheet({
         <View
           role="dialog"
           aria-label={title}
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
         >

@@ -151,6 +151,7 @@ test('nothing of a member who signed out is kept or sent for the next one', asyn
   const inboxPage = { items: getInboxList('all').getState().items, nextCursor: null, totalUnreadCount: 1 };
   const slowResponse = createDeferred<ConversationPage>();
   mockRoute('get', '/conversations', () => slowResponse.promise);
+  mockRoute('delete', '/auth/sessions/current', () => undefined);
   server.faults = ['loseEvent'];
   await sendText(grace, 'Private message');
   void getInboxList('all').refresh();

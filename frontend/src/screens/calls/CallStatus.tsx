@@ -46,7 +46,7 @@ export function CallStatus({ call, align }: { call: Call; align: 'left' | 'cente
     <View style={[styles.status, align === 'center' && styles.centered]}>
       {startedAtMs !== null && <CallTimer startedAtMs={startedAtMs} />}
       {text !== null && (
-        <AppText aria-live="polite" color="border" align={align}>
+        <AppText accessibilityLiveRegion="polite" color="border" align={align}>
           {text}
         </AppText>
       )}

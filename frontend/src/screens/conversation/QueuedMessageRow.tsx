@@ -7,7 +7,7 @@ import { QueuedMessageFooter } from '../../components/chat/MessageFooter';
 import { BUBBLE_MAX_WIDTH } from '../../components/chat/TextBubble';
 import { Icon } from '../../components/Icon';
 import { messageOutbox } from '../../store/messageOutbox';
-import { spacing, stateStyles } from '../../theme';
+import { sizes, spacing, stateStyles, typography } from '../../theme';
 import { QueuedImageMessage } from './ImageMessage';
 import { MessageContent } from './MessageContent';
 import type { MenuTarget } from './MessageMenu';
@@ -33,7 +33,7 @@ function RefusalNotice({ refusal, onRetry }: RefusalNoticeProps): ReactElement {
   return (
     <Pressable
       role="button"
-      hitSlop={spacing.md}
+      hitSlop={(sizes.touchTarget - typography.caption.lineHeight) / 2}
       onPress={onRetry}
       style={({ pressed }) => [styles.notice, pressed && stateStyles.pressed]}
     >

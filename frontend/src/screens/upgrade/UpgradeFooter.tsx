@@ -44,7 +44,7 @@ export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): R
     const price = formatPrice(offer);
     return (
       <>
-        <AppText variant="caption" color="textMuted" align="center" aria-live="polite">
+        <AppText variant="caption" color="textMuted" align="center" accessibilityLiveRegion="polite">
           {hasUnfinishedPurchase
             ? 'Gold starts as soon as this is confirmed. You won’t pay twice.'
             : `Renews at ${price} every ${period}. Cancel any time.`}
