@@ -81,7 +81,7 @@ test('messages queued offline arrive in order after a restart', async () => {
   expect(getDeviceBodies(grace)).toEqual(['1', '2', '3']);
 });
 
-test('a refused message to a blocker does not hold back a message to somebody else', async () => {
+test('a refused message to a blocker does not block a message to another recipient', async () => {
   const hannah = server.addPeer('Hannah');
   grace.refusal = { status: 404, code: 'not_found' };
   await goOffline();
@@ -132,7 +132,7 @@ test('a photo whose file is unreadable does not block the next message', async (
   expect(getServerBodies(grace)).toEqual(['Hello']);
 });
 
-test('catching up fills a gap behind a live message', async () => {
+test('synchronization fills a gap behind a live message', async () => {
   server.addMessage(grace, 'Before');
   await openConversation(grace.userId);
   await goOffline();

@@ -205,3 +205,9 @@ test('Report and Block are offered after the call', async () => {
   expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Block' })).toBeOnTheScreen();
 });
+
+test('a call starts on the default audio route, so that a headset is used', async () => {
+  await connectCall();
+
+  expect(fakeCallDevice.setSpeakerOn).not.toHaveBeenCalled();
+});

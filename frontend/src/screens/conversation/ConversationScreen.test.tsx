@@ -280,7 +280,7 @@ describe('safety', () => {
     expect(screen.getByText('This conversation isn’t available')).toBeOnTheScreen();
   });
 
-  test('an image from a stranger opens only after it is revealed', async () => {
+  test('an image from a new contact opens only after it is revealed', async () => {
     server.addMessage(grace, '', { kind: 'image', mediaKey: 'media-key' });
     await renderConversation();
     expect(screen.queryByRole('button', { name: 'Open photo' })).toBeNull();

@@ -7,6 +7,7 @@ import { createHttpError, mockRoute, type MockRequest } from '../../test-utils/m
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
 import { advanceTime, goOffline, goOnline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { confirmAction } from '../../utils/dialog';
 import { GameScreen } from './GameScreen';
 
 setUpTestApp();
@@ -79,6 +80,14 @@ test('pauses when the app leaves the foreground', async () => {
   await runAndSettle(() => setIsAppActive(false));
 
   expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+test('pauses when a dialog or sheet covers it', async () => {
+  await startGame();
+
+  await runAndSettle(() => void confirmAction({ title: 'Notice', confirmLabel: 'OK' }));
+
+  expect(fakeScene.getCommands().at(-1)).toEqual({ type: 'pause' });
 });
 
 test('shows the personal best and the rank after game over', async () => {

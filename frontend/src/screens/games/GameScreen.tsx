@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useConnectivityStore } from '../../store/connectivityStore';
+import { useIsOverlayOpen } from '../../store/overlayStore';
 import { GameHud } from './GameHud';
 import { GameMenu } from './GameMenu';
 import { useGameRun } from './useGameRun';
@@ -20,7 +21,8 @@ export function GameScreen({ navigation, route }: StackScreenProps<'Game'>): Rea
   const isPlaying = controls.run?.status === 'playing';
 
   const isAppActive = useConnectivityStore((state) => state.isAppActive);
-  const isOnScreen = useIsFocused() && isAppActive;
+  const isCovered = useIsOverlayOpen();
+  const isOnScreen = useIsFocused() && isAppActive && !isCovered;
   const pause = useEffectEvent(controls.pause);
   useEffect(() => {
     if (isPlaying && !isOnScreen) pause();

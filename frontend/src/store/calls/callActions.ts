@@ -50,7 +50,9 @@ async function openCallMedia(callId: string, mode: CallMode): Promise<boolean> {
   }
   resources.media = media;
   applyLocalMedia(call.localMedia);
-  callDevice.setSpeakerOn(call.isSpeakerOn);
+  // The default route prefers a headset, which forcing a route would override.
+  const isRouteChanged = call.isSpeakerOn !== (mode === 'video');
+  if (isRouteChanged) callDevice.setSpeakerOn(call.isSpeakerOn);
   updateCall(callId, { localStreamId: media.streamId });
   return true;
 }
