@@ -2,7 +2,7 @@
 
 from sqlalchemy import event
 
-from tests.support.population import METRO_GEOHASH, insert_population
+from benchmarks.population import METRO_GEOHASH, insert_population
 
 MEMBER_COUNT = 20_000
 MAX_READ_ROW_COUNT = 500
@@ -29,6 +29,12 @@ def count_read_profiles(nodes):
     return sum((scan["Actual Rows"] + scan.get("Rows Removed by Filter", 0)) * scan["Actual Loops"] for scan in scans)
 
 
+def format_literal(value):
+    if isinstance(value, list | tuple):
+        return f"ARRAY[{', '.join(map(format_literal, value))}]"
+    return f"'{value}'"
+
+
 async def explain_search(context, viewer, path, body):
     """Send a search, and return its next cursor and the plan nodes of its last statement."""
     executions = []
@@ -41,13 +47,19 @@ async def explain_search(context, viewer, path, body):
     event.remove(context.database.engine.sync_engine, "before_cursor_execute", record_execution)
     statement, parameters = executions[-1]
     async with context.database.engine.connect() as connection:
-        result = await connection.exec_driver_sql(f"EXPLAIN (ANALYZE, FORMAT JSON) {statement}", parameters)
+        # Only EXECUTE shows the generic plan, which is the one that the server runs.
+        driver_connection = (await connection.get_raw_connection()).driver_connection
+        await driver_connection.execute(f"PREPARE search AS {statement}")
+        arguments = ", ".join(map(format_literal, parameters))
+        result = await connection.exec_driver_sql(f"EXPLAIN (ANALYZE, FORMAT JSON) EXECUTE search({arguments})")
+        await connection.exec_driver_sql("DEALLOCATE search")
     return response.json()["nextCursor"], list_plan_nodes(result.scalar_one()[0]["Plan"])
 
 
 async def test_each_search_reads_few_rows_of_its_index(context, create_member, subtests):
     viewer = await create_member(gender="man", seeking=["woman"], geohash5=METRO_GEOHASH, is_upgraded=True)
-    await insert_population(context, MEMBER_COUNT)
+    async with context.database.begin() as session:
+        await insert_population(session, MEMBER_COUNT, context.now())
 
     for path, filters, index_name in CASES:
         cursor = None
