@@ -388,11 +388,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("from_id", "to_id", name=op.f("pk_likes")),
     )
     op.create_index(
-        op.f("ix_likes_to_id_verdict_created_at_from_id"),
+        "ix_likes_received",
         "likes",
-        ["to_id", "verdict", "created_at", "from_id"],
+        ["to_id", "created_at", "from_id"],
         unique=False,
+        postgresql_where=sa.text("verdict = 'hot'"),
     )
+    op.create_index(op.f("ix_likes_to_id_from_id"), "likes", ["to_id", "from_id"], unique=False)
     op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -406,6 +408,20 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_b"], ["users.id"], name=op.f("fk_matches_user_b")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
         sa.UniqueConstraint("user_a", "user_b", name=op.f("uq_matches_user_a_user_b")),
+    )
+    op.create_index(
+        "ix_matches_unseen_by_a",
+        "matches",
+        ["user_a", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_seen_by_a"),
+    )
+    op.create_index(
+        "ix_matches_unseen_by_b",
+        "matches",
+        ["user_b", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_seen_by_b"),
     )
     op.create_index(op.f("ix_matches_user_a_created_at_id"), "matches", ["user_a", "created_at", "id"], unique=False)
     op.create_index(op.f("ix_matches_user_b_created_at_id"), "matches", ["user_b", "created_at", "id"], unique=False)
@@ -637,6 +653,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_profiles_under_review", "profiles", ["user_id"], unique=False, postgresql_where=sa.text("is_under_review")
     )
+    op.create_index(
+        "ix_profiles_unlisted",
+        "profiles",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_under_review OR hide_profile"),
+    )
     op.create_table(
         "promotions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -759,6 +782,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "suspended_id", name=op.f("uq_scam_warnings_user_id_suspended_id")),
     )
     op.create_index(op.f("ix_scam_warnings_suspended_id"), "scam_warnings", ["suspended_id"], unique=False)
+    op.create_index(
+        op.f("ix_scam_warnings_user_id_created_at_id"), "scam_warnings", ["user_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -908,7 +934,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_participants_unread",
         "participants",
-        ["user_id"],
+        ["user_id", "last_message_at", "conversation_id"],
         unique=False,
         postgresql_where=sa.text("unread_count > 0"),
     )
@@ -948,6 +974,7 @@ def downgrade() -> None:
     op.drop_table("visits")
     op.drop_index(op.f("ix_subscriptions_next_verification_at"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_scam_warnings_user_id_created_at_id"), table_name="scam_warnings")
     op.drop_index(op.f("ix_scam_warnings_suspended_id"), table_name="scam_warnings")
     op.drop_table("scam_warnings")
     op.drop_index(op.f("ix_room_presences_room_id_user_id"), table_name="room_presences")
@@ -965,6 +992,9 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_index(op.f("ix_promotions_user_id_starts_at"), table_name="promotions")
     op.drop_table("promotions")
+    op.drop_index(
+        "ix_profiles_unlisted", table_name="profiles", postgresql_where=sa.text("is_under_review OR hide_profile")
+    )
     op.drop_index("ix_profiles_under_review", table_name="profiles", postgresql_where=sa.text("is_under_review"))
     op.drop_index(
         "ix_profiles_rank",
@@ -988,8 +1018,11 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_matches_user_b_created_at_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_user_a_created_at_id"), table_name="matches")
+    op.drop_index("ix_matches_unseen_by_b", table_name="matches", postgresql_where=sa.text("NOT is_seen_by_b"))
+    op.drop_index("ix_matches_unseen_by_a", table_name="matches", postgresql_where=sa.text("NOT is_seen_by_a"))
     op.drop_table("matches")
-    op.drop_index(op.f("ix_likes_to_id_verdict_created_at_from_id"), table_name="likes")
+    op.drop_index(op.f("ix_likes_to_id_from_id"), table_name="likes")
+    op.drop_index("ix_likes_received", table_name="likes", postgresql_where=sa.text("verdict = 'hot'"))
     op.drop_table("likes")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_table("identities")

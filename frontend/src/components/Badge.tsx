@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme';
+import { formatCappedCount } from '../utils/text';
 import { AppText } from './AppText';
-
-const MAX_DISPLAYED_COUNT = 99;
 
 interface BadgeProps {
   count: number;
@@ -19,7 +18,7 @@ export function Badge({ count, style }: BadgeProps): ReactElement | null {
   return (
     <View style={[styles.badge, style]}>
       <AppText variant="tabSelected" color="surface">
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatCappedCount(count)}
       </AppText>
     </View>
   );

@@ -8,6 +8,13 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
+/** The server stops counting a list just above this value. */
+const MAX_EXACT_COUNT = 99;
+
+export function formatCappedCount(count: number): string {
+  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
+}
+
 /** Returns "a", "a and b" or "a, b and c". Hermes has no `Intl.ListFormat`. */
 export function formatList(items: readonly string[]): string {
   if (items.length <= 1) {

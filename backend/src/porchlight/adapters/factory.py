@@ -1,6 +1,7 @@
-from limits.aio.storage import MemoryStorage, RedisStorage, Storage
+from limits.aio.storage import RedisStorage, Storage
 
 from porchlight.adapters.local_broker import LocalBroker
+from porchlight.adapters.local_rate_limit_storage import LocalRateLimitStorage
 from porchlight.adapters.null_push_sender import NullPushSender
 from porchlight.adapters.null_receipt_verifier import NullReceiptVerifier
 from porchlight.adapters.redis_broker import REDIS_TIMEOUT_SECONDS, RedisBroker
@@ -13,7 +14,7 @@ from porchlight.core.config import Settings
 
 def create_rate_limit_storage(settings: Settings) -> Storage:
     if settings.redis_url is None:
-        return MemoryStorage()
+        return LocalRateLimitStorage()
     return RedisStorage(
         str(settings.redis_url), implementation="redispy", wrap_exceptions=True, socket_timeout=REDIS_TIMEOUT_SECONDS
     )

@@ -13,7 +13,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True)
 
     database_url: PostgresDsn
-    database_pool_size: int = Field(default=10, ge=2)
+    database_pool_size: int = Field(default=20, ge=5)
 
 
 class Settings(DatabaseSettings):

@@ -5,9 +5,9 @@ from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from cryptography.fernet import Fernet, InvalidToken
-from pydantic import StringConstraints, TypeAdapter
+from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, func, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,10 +15,14 @@ from porchlight.core.errors import FieldError, InvalidRequestError
 from porchlight.core.schemas import ApiModel
 
 PAGE_SIZE = 30
+# A count stops here, so that its cost does not grow with the list. The app shows this value as "99+".
+MAX_COUNTED_ROWS = 100
 
 ItemT = TypeVar("ItemT")
 Cursor = Annotated[str, StringConstraints(max_length=512, pattern=r"^[A-Za-z0-9_=-]+$")]
+CappedCount = Annotated[int, Field(description=f"At most {MAX_COUNTED_ROWS}, which stands for that many or more.")]
 SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
+AnySelect = Select[*tuple[Any, ...]]
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -31,6 +35,32 @@ class Page(ApiModel, Generic[ItemT]):
 @cache
 def _get_type_adapter(python_type: type) -> TypeAdapter[Any]:
     return TypeAdapter(python_type)
+
+
+def limit_rows(statement: AnySelect, row_count: int) -> AnySelect:
+    """Add `row_count` as a literal LIMIT. The planner takes a bound one for a tenth of all rows."""
+    return statement.limit(literal_column(str(row_count)))
+
+
+def select_capped_count(statement: AnySelect) -> Select[int]:
+    return select(func.count()).select_from(limit_rows(statement, MAX_COUNTED_ROWS).subquery())
+
+
+class ListQuery:
+    """The rows of `statement`, descending by `sort_columns`, which are unique together.
+
+    Create it once, at module level and with `bindparam`: building a statement takes longer than running it.
+    """
+
+    def __init__(self, name: str, statement: AnySelect, sort_columns: Sequence[SortColumn]) -> None:
+        self.name = name
+        self.key_types = [column.type.python_type for column in sort_columns]
+        self.key_parameters = [
+            bindparam(f"key_{index}", type_=column.type) for index, column in enumerate(sort_columns)
+        ]
+        statement = statement.add_columns(*sort_columns).order_by(*(column.desc() for column in sort_columns))
+        self.first_page = limit_rows(statement, PAGE_SIZE + 1)
+        self.later_page = self.first_page.where(tuple_(*sort_columns) < tuple_(*self.key_parameters))
 
 
 class Paginator:
@@ -53,20 +83,14 @@ class Paginator:
         return tuple(_get_type_adapter(value_type).validate_python(value) for value_type, value in typed_values)
 
     async def fetch_page(
-        self,
-        session: AsyncSession,
-        list_name: str,
-        statement: Select[*tuple[Any, ...]],
-        sort_columns: Sequence[SortColumn],
-        cursor: str | None,
+        self, session: AsyncSession, query: ListQuery, cursor: str | None, **parameters: object
     ) -> tuple[list[tuple[Any, ...]], str | None]:
-        """Return the rows after `cursor`, descending by `sort_columns` (unique together), and the next cursor."""
+        """Return the rows of `query` after `cursor`, and the next cursor."""
         if cursor is not None:
-            sort_key = self.decode_cursor(list_name, cursor, [column.type.python_type for column in sort_columns])
-            statement = statement.where(tuple_(*sort_columns) < sort_key)
-        statement = statement.add_columns(*sort_columns).order_by(*(column.desc() for column in sort_columns))
-        rows = (await session.execute(statement.limit(PAGE_SIZE + 1))).all()
-        key_length = len(sort_columns)
+            sort_key = self.decode_cursor(query.name, cursor, query.key_types)
+            parameters.update(zip((parameter.key for parameter in query.key_parameters), sort_key, strict=True))
+        rows = (await session.execute(query.first_page if cursor is None else query.later_page, parameters)).all()
+        key_length = len(query.key_types)
         has_next_page = len(rows) > PAGE_SIZE
-        next_cursor = self.encode_cursor(list_name, rows[PAGE_SIZE - 1][-key_length:]) if has_next_page else None
+        next_cursor = self.encode_cursor(query.name, rows[PAGE_SIZE - 1][-key_length:]) if has_next_page else None
         return [tuple(row[:-key_length]) for row in rows[:PAGE_SIZE]], next_cursor

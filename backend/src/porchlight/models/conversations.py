@@ -30,7 +30,13 @@ class Participant(Base):
     __table_args__ = (
         UniqueConstraint("conversation_id", "user_id"),
         Index(None, "user_id", "last_message_at", "conversation_id"),
-        Index("ix_participants_unread", "user_id", postgresql_where=text("unread_count > 0")),
+        Index(
+            "ix_participants_unread",
+            "user_id",
+            "last_message_at",
+            "conversation_id",
+            postgresql_where=text("unread_count > 0"),
+        ),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, PrimaryId, UserId
@@ -14,7 +14,10 @@ class Verdict(StrEnum):
 
 class Like(Base):
     __tablename__ = "likes"
-    __table_args__ = (Index(None, "to_id", "verdict", "created_at", "from_id"),)
+    __table_args__ = (
+        Index(None, "to_id", "from_id"),
+        Index("ix_likes_received", "to_id", "created_at", "from_id", postgresql_where=text("verdict = 'hot'")),
+    )
 
     from_id: Mapped[UserId] = mapped_column(primary_key=True)
     to_id: Mapped[UserId] = mapped_column(primary_key=True)
@@ -29,6 +32,8 @@ class Match(Base):
         CheckConstraint("user_a < user_b", name="ordered_pair"),
         Index(None, "user_a", "created_at", "id"),
         Index(None, "user_b", "created_at", "id"),
+        Index("ix_matches_unseen_by_a", "user_a", "created_at", "id", postgresql_where=text("NOT is_seen_by_a")),
+        Index("ix_matches_unseen_by_b", "user_b", "created_at", "id", postgresql_where=text("NOT is_seen_by_b")),
     )
 
     id: Mapped[PrimaryId]

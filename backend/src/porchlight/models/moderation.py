@@ -43,7 +43,7 @@ class ScamWarning(Base):
     """Tells `user_id` that a correspondent was suspended for a scam. Acknowledgement deletes it."""
 
     __tablename__ = "scam_warnings"
-    __table_args__ = (UniqueConstraint("user_id", "suspended_id"),)
+    __table_args__ = (UniqueConstraint("user_id", "suspended_id"), Index(None, "user_id", "created_at", "id"))
 
     id: Mapped[PrimaryId]
     user_id: Mapped[UserId]

@@ -35,6 +35,7 @@ class Profile(Base):
         Index("ix_profiles_hobbies", "hobbies", postgresql_using="gin"),
         Index("ix_profiles_promoted", "promotion_ends_at", postgresql_where=text("promotion_ends_at IS NOT NULL")),
         Index("ix_profiles_under_review", "user_id", postgresql_where=text("is_under_review")),
+        Index("ix_profiles_unlisted", "user_id", postgresql_where=text("is_under_review OR hide_profile")),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -9,8 +9,9 @@ MAX_QUEUED_EVENT_COUNT = 256
 MAX_SOCKETS_PER_MEMBER = 10
 
 MEMBER_REQUEST_QUOTA = Quota(count=1200, window=MINUTE)
-# Pages of Discover and Swipe, the only lists of strangers. It bounds how many profiles one account can copy.
-SEARCH_QUOTA = Quota(count=1000, window=DAY)
+# These bound how many profiles one account can copy. Discover and Swipe, the lists of strangers, share the first.
+SEARCH_PAGE_QUOTAS = (Quota(count=60, window=MINUTE), Quota(count=1000, window=DAY))
+PROFILE_READ_QUOTAS = (Quota(count=120, window=MINUTE), Quota(count=2000, window=DAY))
 SOCKET_AUTH_TIMEOUT_SECONDS = 10
 # The app sends `ping` well within this time.
 SOCKET_IDLE_TIMEOUT_SECONDS = 120

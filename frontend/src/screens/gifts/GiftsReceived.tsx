@@ -15,7 +15,7 @@ import { useCachedList } from '../../hooks/useCachedList';
 import { receivedGifts } from '../../store/giftStore';
 import { radii, sizes, spacing, stateStyles } from '../../theme';
 import { findGift } from '../../utils/giftCatalog';
-import { formatCount } from '../../utils/text';
+import { formatCappedCount } from '../../utils/text';
 
 const DISC_SIZE = 80;
 const EMPTY_DISC_SIZE = 56;
@@ -85,7 +85,11 @@ export function GiftsReceived(): ReactElement {
     <View style={styles.section}>
       <SectionHeader
         title="Gifts received"
-        detail={list.totalCount ? formatCount(list.totalCount, 'gift') : undefined}
+        detail={
+          list.totalCount
+            ? `${formatCappedCount(list.totalCount)} ${list.totalCount === 1 ? 'gift' : 'gifts'}`
+            : undefined
+        }
       />
       {renderGifts()}
     </View>

@@ -9,6 +9,7 @@ import type { CachedListResult } from '../../hooks/useCachedList';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { sizes, spacing } from '../../theme';
+import { formatCappedCount } from '../../utils/text';
 import type { UpgradeFeature } from '../../utils/upgradeFeatures';
 
 interface LockedListProps {
@@ -34,7 +35,7 @@ export function LockedList({ list, countSuffix, feature, children }: LockedListP
         <View>
           <AppText variant="title" role="heading" align="center">
             <AppText variant="title" color="primary">
-              {list.totalCount?.toLocaleString('en-US')}
+              {formatCappedCount(list.totalCount ?? 0)}
             </AppText>
             {` ${countSuffix}`}
           </AppText>

@@ -2,16 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, true
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.models.blocks import Block
-from porchlight.models.conversations import Message, Participant
-from porchlight.models.profiles import Profile
 from porchlight.models.users import User
 from porchlight.modules.blocks.events import publish_block
+from porchlight.modules.blocks.queries import BLOCK_LIST, RECENT_SENDER_LIST
 from porchlight.modules.blocks.schemas import BlockedMember, BlockedMemberPage, RecentSender, RecentSenderPage
 from porchlight.modules.city.events import refresh_city_visibility
 from porchlight.modules.conversations.inbox_queries import find_summary
@@ -48,17 +47,11 @@ async def unblock_member(context: Context, viewer: Member, member_id: UUID) -> N
 
 
 async def list_blocked_members(context: Context, viewer: Member, cursor: str | None) -> BlockedMemberPage:
-    statement = (
-        select(Block, Profile.display_name)
-        .outerjoin(Profile, Profile.user_id == Block.blocked_id)
-        .where(Block.blocker_id == viewer.id)
-    )
-    sort_columns = [Block.created_at, Block.blocked_id]
     async with context.database.read() as session:
-        rows, next_cursor = await context.paginator.fetch_page(session, "blocks", statement, sort_columns, cursor)
+        rows, next_cursor = await context.paginator.fetch_page(session, BLOCK_LIST, cursor, viewer_id=viewer.id)
     items = [
-        BlockedMember(user_id=block.blocked_id, display_name=display_name, blocked_at=block.created_at)
-        for block, display_name in rows
+        BlockedMember(user_id=user_id, display_name=display_name, blocked_at=blocked_at)
+        for user_id, display_name, blocked_at in rows
     ]
     return BlockedMemberPage(items=items, next_cursor=next_cursor)
 
@@ -66,25 +59,10 @@ async def list_blocked_members(context: Context, viewer: Member, cursor: str | N
 async def list_recent_senders(context: Context, viewer: Member, cursor: str | None) -> RecentSenderPage:
     """List everyone who messaged the viewer within `RECENT_SENDER_WINDOW`, visible or not."""
     window_start = context.now() - RECENT_SENDER_WINDOW
-    last_message = (
-        select(Message.id, Message.sent_at)
-        .where(Message.conversation_id == Participant.conversation_id, Message.sender_id == Participant.other_id)
-        .order_by(Message.sequence_number.desc())
-        .limit(1)
-        .lateral()
-    )
-    is_blocked = exists().where(Block.blocker_id == viewer.id, Block.blocked_id == Participant.other_id)
-    statement = (
-        select(Participant.other_id, Profile.display_name, last_message.c.id, last_message.c.sent_at, is_blocked)
-        .select_from(Participant)
-        .join(last_message, true())
-        .outerjoin(Profile, Profile.user_id == Participant.other_id)
-        .where(Participant.user_id == viewer.id, Participant.last_message_at > window_start)
-        .where(last_message.c.sent_at > window_start)
-    )
-    sort_columns = [Participant.last_message_at, Participant.conversation_id]
     async with context.database.read() as session:
-        rows, next_cursor = await context.paginator.fetch_page(session, "senders", statement, sort_columns, cursor)
+        rows, next_cursor = await context.paginator.fetch_page(
+            session, RECENT_SENDER_LIST, cursor, viewer_id=viewer.id, window_start=window_start
+        )
     items = [
         RecentSender(
             user_id=user_id,

@@ -63,8 +63,10 @@ async def is_caller_silenced(session: AsyncSession, caller_id: UUID, callee_id: 
     preference = await session.get(CallPreference, callee_id)
     if preference is None or not preference.is_contacts_only:
         return False
-    participant = await session.get(Participant, (callee_id, caller_id))
-    return participant is None or not participant.has_written
+    has_written = await session.scalar(
+        select(Participant.has_written).where(Participant.user_id == callee_id, Participant.other_id == caller_id)
+    )
+    return not has_written
 
 
 async def enforce_unanswered_call_limit(session: AsyncSession, caller_id: UUID, callee_id: UUID, now: datetime) -> None:

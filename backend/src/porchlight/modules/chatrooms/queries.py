@@ -2,17 +2,30 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import NotFoundError
-from porchlight.models.chatrooms import Chatroom, RoomPresence
+from porchlight.core.pagination import ListQuery
+from porchlight.models.chatrooms import Chatroom, RoomMessage, RoomPresence
 from porchlight.models.profiles import Profile
-from porchlight.modules.visibility.queries import is_reachable, is_unobstructed
+from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.visibility.queries import VIEWER_ID, is_reachable, is_unobstructed
+
+_SELECT_ACTIVE_ROOM = select(Chatroom).where(Chatroom.id == bindparam("room_id"), Chatroom.is_active)
+MESSAGE_LIST = ListQuery(
+    "room",
+    select(RoomMessage, Profile)
+    .outerjoin(Profile, Profile.user_id == RoomMessage.sender_id)
+    .where(RoomMessage.room_id == bindparam("room_id"), ~RoomMessage.is_hidden)
+    .where(is_unobstructed(VIEWER_ID, RoomMessage.sender_id))
+    .options(CARD_COLUMNS),
+    [RoomMessage.at, RoomMessage.id],
+)
 
 
 async def get_active_room(session: AsyncSession, room_id: UUID) -> Chatroom:
-    room = await session.scalar(select(Chatroom).where(Chatroom.id == room_id, Chatroom.is_active))
+    room = await session.scalar(_SELECT_ACTIVE_ROOM, {"room_id": room_id})
     if room is None:
         raise NotFoundError("room")
     return room

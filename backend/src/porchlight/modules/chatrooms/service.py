@@ -9,7 +9,6 @@ from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.core.quotas import enforce_quota
 from porchlight.models.chatrooms import Chatroom, RoomMessage, RoomPresence
-from porchlight.models.profiles import Profile
 from porchlight.modules.chatrooms import queries
 from porchlight.modules.chatrooms.events import publish_to_room
 from porchlight.modules.chatrooms.presence import start_presence
@@ -26,7 +25,6 @@ from porchlight.modules.chatrooms.schemas import (
 )
 from porchlight.modules.members.account import Member, require_member, require_not_under_review
 from porchlight.modules.members.queries import lock_account
-from porchlight.modules.visibility.queries import is_unobstructed
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
 
 
@@ -45,16 +43,11 @@ async def list_rooms(context: Context, viewer: Member) -> RoomPage:
 
 
 async def list_messages(context: Context, viewer: Member, room_id: UUID, cursor: str | None) -> RoomChatMessagePage:
-    statement = (
-        select(RoomMessage, Profile)
-        .outerjoin(Profile, Profile.user_id == RoomMessage.sender_id)
-        .where(RoomMessage.room_id == room_id, ~RoomMessage.is_hidden)
-        .where(is_unobstructed(viewer.id, RoomMessage.sender_id))
-    )
-    sort_columns = [RoomMessage.at, RoomMessage.id]
     async with context.database.read() as session:
         await queries.get_active_room(session, room_id)
-        rows, next_cursor = await context.paginator.fetch_page(session, "room", statement, sort_columns, cursor)
+        rows, next_cursor = await context.paginator.fetch_page(
+            session, queries.MESSAGE_LIST, cursor, viewer_id=viewer.id, room_id=room_id
+        )
     now = context.now()
     items = [build_room_message(message, sender, now) for message, sender in rows]
     return RoomChatMessagePage(items=items, next_cursor=next_cursor)

@@ -3,20 +3,26 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, func, literal_column, select, true
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import NotFoundError
+from porchlight.core.pagination import MAX_COUNTED_ROWS, ListQuery, limit_rows
+from porchlight.core.subqueries import convert_to_row_filter, exists_by_lookup
 from porchlight.models.conversations import Conversation, Message, Participant
 from porchlight.models.likes import Match
 from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.responses import build_summary
 from porchlight.modules.conversations.schemas import ConversationSummary, InboxFilter
 from porchlight.modules.members.account import Member
-from porchlight.modules.visibility.queries import is_unobstructed
+from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.visibility.queries import VIEWER_ID, is_unobstructed
 
-_IS_UNOBSTRUCTED = is_unobstructed(Participant.user_id, Participant.other_id)
-_IS_MATCH = exists().where(
+_IS_IN_INBOX = and_(
+    Participant.user_id == VIEWER_ID, convert_to_row_filter(is_unobstructed(VIEWER_ID, Participant.other_id))
+)
+_IS_MATCH = exists_by_lookup(
+    Match,
     Match.user_a == func.least(Participant.user_id, Participant.other_id),
     Match.user_b == func.greatest(Participant.user_id, Participant.other_id),
 )
@@ -26,7 +32,7 @@ _IS_LAST_MESSAGE = and_(
     Message.conversation_id == Conversation.id, Message.sequence_number == Conversation.last_sequence_number
 )
 
-FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
+_FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
     InboxFilter.ALL: true(),
     InboxFilter.UNREAD: _IS_UNREAD,
     InboxFilter.MATCHES: _IS_MATCH,
@@ -34,24 +40,37 @@ FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
 }
 
 # The columns are the positional arguments of `build_summary`.
-SELECT_SUMMARIES = (
+_SELECT_SUMMARIES = (
     select(Participant, Profile, Message, _IS_MATCH)
     .select_from(Participant)
     .join(Conversation, Conversation.id == Participant.conversation_id)
     .join(Message, _IS_LAST_MESSAGE)
     .outerjoin(Profile, Profile.user_id == Participant.other_id)
-    .where(_IS_UNOBSTRUCTED)
+    .where(_IS_IN_INBOX)
+    .options(CARD_COLUMNS)
 )
-_SELECT_SUMMARY = SELECT_SUMMARIES.where(
-    Participant.user_id == bindparam("viewer_id"), Participant.other_id == bindparam("other_id")
-)
+_SELECT_SUMMARY = _SELECT_SUMMARIES.where(Participant.other_id == bindparam("other_id"))
 _SELECT_PARTICIPANT = select(Participant).where(
-    Participant.user_id == bindparam("viewer_id"),
-    Participant.conversation_id == bindparam("conversation_id"),
-    _IS_UNOBSTRUCTED,
+    _IS_IN_INBOX, Participant.conversation_id == bindparam("conversation_id")
 )
-_COUNT_UNREAD_MESSAGES = select(func.coalesce(func.sum(Participant.unread_count), 0)).where(
-    Participant.user_id == bindparam("viewer_id"), _IS_UNREAD, ~Participant.is_muted, _IS_UNOBSTRUCTED
+_UNREAD_COUNTS = limit_rows(
+    select(Participant.unread_count).where(_IS_IN_INBOX, _IS_UNREAD, ~Participant.is_muted), MAX_COUNTED_ROWS
+).subquery()
+_COUNT_UNREAD_MESSAGES: Select[int] = select(func.coalesce(func.sum(_UNREAD_COUNTS.c.unread_count), 0))
+
+INBOX_LISTS = {
+    inbox_filter: ListQuery(
+        "inbox", _SELECT_SUMMARIES.where(condition), [Participant.last_message_at, Participant.conversation_id]
+    )
+    for inbox_filter, condition in _FILTER_CONDITIONS.items()
+}
+MESSAGE_LIST = ListQuery(
+    "messages",
+    select(Message).where(
+        Message.conversation_id == bindparam("conversation_id"),
+        Message.sequence_number > bindparam("after_sequence_number"),
+    ),
+    [Message.sequence_number],
 )
 
 

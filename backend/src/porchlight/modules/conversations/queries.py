@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, tuple_, update
+from sqlalchemy import Integer, bindparam, case, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
@@ -18,6 +18,27 @@ from porchlight.modules.members.account import Member, require_not_under_review
 from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import NEW_ACCOUNT_CONTACT_QUOTA, MessageKind, is_new_account
+
+# These run for every message.
+_SELECT_SENT_MESSAGE = select(Message).where(
+    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+_SELECT_CONVERSATION = select(Conversation).where(Conversation.member_ids == bindparam("member_ids"))
+_IS_SENDER = Participant.user_id == bindparam("sender_id")
+_SELECT_IS_READ_ONLY = select(Participant.is_read_only).where(
+    _IS_SENDER, Participant.other_id == bindparam("recipient_id")
+)
+_RECORD_MESSAGE_IN_INBOXES = (
+    update(Participant)
+    .where(Participant.conversation_id == bindparam("message_conversation_id"))
+    .values(
+        last_message_at=bindparam("now"),
+        has_written=Participant.has_written | _IS_SENDER,
+        unread_count=Participant.unread_count
+        + case((_IS_SENDER, 0), else_=bindparam("unread_increment", type_=Integer)),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -36,9 +57,9 @@ async def lock_correspondents(
 
 async def check_can_write(session: AsyncSession, sender: Member, recipient_id: UUID, now: datetime) -> None:
     """Raise unless `sender` may continue or start a conversation with `recipient_id`."""
-    participant = await session.get(Participant, (sender.id, recipient_id))
-    if participant is not None:
-        if participant.is_read_only:
+    is_read_only = await session.scalar(_SELECT_IS_READ_ONLY, {"sender_id": sender.id, "recipient_id": recipient_id})
+    if is_read_only is not None:
+        if is_read_only:
             raise ApiError(409, ErrorCode.CONVERSATION_READ_ONLY, "conversation is read-only until the pair matches")
         return
     await get_visible_profile(session, sender.id, recipient_id)
@@ -58,9 +79,7 @@ async def find_sent_message(
     session: AsyncSession, sender_id: UUID, recipient_id: UUID, client_id: UUID
 ) -> Message | None:
     """Return the message that an earlier send with `client_id` stored, which must be to the same recipient."""
-    message = await session.scalar(
-        select(Message).where(Message.sender_id == sender_id, Message.client_id == client_id)
-    )
+    message = await session.scalar(_SELECT_SENT_MESSAGE, {"sender_id": sender_id, "client_id": client_id})
     if message is None:
         return None
     conversation = await session.get_one(Conversation, message.conversation_id)
@@ -101,13 +120,9 @@ async def append_message(
         read_at=None if is_unread else now,
     )
     session.add(message)
-    for participant in await session.scalars(select(Participant).where(Participant.conversation_id == conversation.id)):
-        participant.last_message_at = now
-        if participant.user_id == sender_id:
-            participant.has_written = True
-        elif is_unread:
-            participant.unread_count += 1
     await session.flush()
+    parameters = {"message_conversation_id": conversation.id, "sender_id": sender_id, "now": now}
+    await session.execute(_RECORD_MESSAGE_IN_INBOXES, {**parameters, "unread_increment": int(is_unread)})
     return message
 
 
@@ -115,7 +130,7 @@ async def get_or_create_conversation(
     session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
 ) -> Conversation:
     member_ids = sorted([sender_id, recipient_id])
-    conversation = await session.scalar(select(Conversation).where(Conversation.member_ids == member_ids))
+    conversation = await session.scalar(_SELECT_CONVERSATION, {"member_ids": member_ids})
     if conversation is not None:
         return conversation
     conversation = Conversation(

@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, select, update
+from sqlalchemy import and_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ErrorCode, NotFoundError
 from porchlight.core.quotas import enforce_quota
-from porchlight.models.conversations import Message, Participant
+from porchlight.models.conversations import Message
 from porchlight.models.media import MediaUsage
 from porchlight.modules.conversations import inbox_queries, queries
 from porchlight.modules.conversations.events import publish_message
@@ -36,11 +36,9 @@ from porchlight.policies.notifications import NotificationKind
 async def list_conversations(
     context: Context, viewer: Member, inbox_filter: InboxFilter, cursor: str | None
 ) -> ConversationPage:
-    condition = inbox_queries.FILTER_CONDITIONS[inbox_filter]
-    statement = inbox_queries.SELECT_SUMMARIES.where(Participant.user_id == viewer.id, condition)
-    sort_columns = [Participant.last_message_at, Participant.conversation_id]
+    query = inbox_queries.INBOX_LISTS[inbox_filter]
     async with context.database.read() as session:
-        rows, next_cursor = await context.paginator.fetch_page(session, "inbox", statement, sort_columns, cursor)
+        rows, next_cursor = await context.paginator.fetch_page(session, query, cursor, viewer_id=viewer.id)
         unread_count = await inbox_queries.count_unread_messages(session, viewer.id)
     now = context.now()
     items = [build_summary(*row, viewer=viewer, now=now) for row in rows]
@@ -59,13 +57,15 @@ async def look_up_conversation(context: Context, viewer: Member, other_id: UUID)
 async def list_messages(
     context: Context, viewer: Member, conversation_id: UUID, after_sequence_number: int, cursor: str | None
 ) -> ChatMessagePage:
-    statement = select(Message).where(
-        Message.conversation_id == conversation_id, Message.sequence_number > after_sequence_number
-    )
-    sort_columns = [Message.sequence_number]
     async with context.database.read() as session:
         await inbox_queries.get_participant(session, viewer.id, conversation_id)
-        rows, next_cursor = await context.paginator.fetch_page(session, "messages", statement, sort_columns, cursor)
+        rows, next_cursor = await context.paginator.fetch_page(
+            session,
+            inbox_queries.MESSAGE_LIST,
+            cursor,
+            conversation_id=conversation_id,
+            after_sequence_number=after_sequence_number,
+        )
     return ChatMessagePage(items=[build_chat_message(message, viewer) for (message,) in rows], next_cursor=next_cursor)
 
 

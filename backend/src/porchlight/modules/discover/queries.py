@@ -9,7 +9,6 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    Select,
     SQLColumnExpression,
     Text,
     and_,
@@ -25,38 +24,36 @@ from sqlalchemy import (
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import load_only
 
-from porchlight.core.pagination import PAGE_SIZE
+from porchlight.core.pagination import PAGE_SIZE, AnySelect, limit_rows
+from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.likes import Like
 from porchlight.models.profiles import Profile
 from porchlight.modules.discover.filters import FILTER_CONDITIONS
-from porchlight.modules.visibility.queries import is_listed
+from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.visibility.queries import VIEWER_ID, is_listed
 from porchlight.policies.promotions import NO_PROMOTION_TIER
-from porchlight.policies.search_area import PREFIX_LENGTH
+from porchlight.policies.search_area import PREFIX_LENGTH, SUFFIX_LENGTH
 
 CURSOR_PARAMETERS = ("cursor_tier", "cursor_active_at", "cursor_user_id")
 
-AnySelect = Select[*tuple[Any, ...]]
-
-# Literals let a prepared statement keep one plan.
-_ROW_LIMIT: ColumnElement[int] = literal_column(str(PAGE_SIZE + 1))
 _NO_PROMOTION: ColumnElement[int] = literal_column(str(NO_PROMOTION_TIER))
 
-_VIEWER_ID = bindparam("viewer_id", type_=Profile.user_id.type)
 _NOW = bindparam("now", type_=Profile.last_active_at.type)
 _GENDERS = bindparam("genders", type_=ARRAY(Text))
 _CELL_GROUPS = bindparam("cell_groups", type_=ARRAY(Text))
-_IS_UNRATED = ~exists().where(Like.from_id == _VIEWER_ID, Like.to_id == Profile.user_id).correlate_except(Like)
-_CARD_COLUMNS = load_only(
-    Profile.display_name,
-    Profile.birth_date,
-    Profile.leaning,
-    Profile.photo_keys,
-    Profile.hidden_photo_keys,
-    Profile.is_under_review,
-    Profile.geohash5,
-    raiseload=True,
+_IS_UNRATED = ~exists().where(Like.from_id == VIEWER_ID, Like.to_id == Profile.user_id).correlate_except(Like)
+
+# A row for each result of `get_cell_groups`.
+_GROUPS = func.unnest(_CELL_GROUPS).table_valued("cells").render_derived("cell_groups")
+_PREFIX = func.left(_GROUPS.c.cells, PREFIX_LENGTH)
+_FIRST_SUFFIX = func.split_part(_GROUPS.c.cells, ",", 2)
+_LAST_SUFFIX = func.right(_GROUPS.c.cells, SUFFIX_LENGTH)
+_IS_IN_GROUP = and_(
+    Profile.geohash3 == _PREFIX,
+    # The group's first and last cell let the index reject most other cells of the prefix.
+    Profile.geohash5.between(func.concat(_PREFIX, _FIRST_SUFFIX), func.concat(_PREFIX, _LAST_SUFFIX)),
+    func.strpos(_GROUPS.c.cells, func.concat(",", func.right(Profile.geohash5, SUFFIX_LENGTH))) != 0,
 )
 
 
@@ -70,23 +67,25 @@ def build_search_statement(parameter_names: frozenset[str], *, excludes_rated: b
     return (
         select(Profile, top_ranks)
         .join_from(top_ranks, Profile, Profile.user_id == top_ranks.c.user_id)
-        .options(_CARD_COLUMNS)
+        .options(CARD_COLUMNS)
         .order_by(*(column.desc() for column in top_ranks.c))
     )
 
 
 def _limit_to_page(ranks: AnySelect) -> AnySelect:
-    return ranks.order_by(*(column.desc() for column in ranks.selected_columns)).limit(_ROW_LIMIT)
+    return limit_rows(ranks.order_by(*(column.desc() for column in ranks.selected_columns)), PAGE_SIZE + 1)
 
 
 def _select_ranks(tier: SQLColumnExpression[int], parameter_names: frozenset[str], excludes_rated: bool) -> AnySelect:
     rank = (tier, Profile.last_active_at, Profile.user_id)
-    is_eligible = and_(is_listed(_VIEWER_ID), _IS_UNRATED if excludes_rated else true())
-    statement: AnySelect = select(tier.label("tier"), Profile.last_active_at, Profile.user_id).where(
-        Profile.user_id != _VIEWER_ID,
+    is_eligible = and_(
         bindparam("viewer_gender", type_=Text) == any_(Profile.seeking),
-        # `IS TRUE` keeps the subqueries as row filters. As joins they could lose the index order.
-        is_eligible.self_group().is_(true()),
+        is_listed(VIEWER_ID),
+        _IS_UNRATED if excludes_rated else true(),
+    )
+    statement: AnySelect = select(tier.label("tier"), Profile.last_active_at, Profile.user_id).where(
+        Profile.user_id != VIEWER_ID,
+        convert_to_row_filter(is_eligible),
         *(condition for name, condition in FILTER_CONDITIONS.items() if name in parameter_names),
     )
     if parameter_names.issuperset(CURSOR_PARAMETERS):
@@ -107,14 +106,8 @@ def _select_by_stored_tier(parameter_names: frozenset[str], excludes_rated: bool
     )
     sources: Any = genders
     if "cell_groups" in parameter_names:
-        groups = func.unnest(_CELL_GROUPS).table_valued("cells").render_derived("cell_groups")
-        sources = genders.join(groups, true())
-        scan = scan.where(
-            Profile.geohash3 == func.left(groups.c.cells, PREFIX_LENGTH),
-            # The group's first and last cell let the index reject most other cells of the prefix.
-            Profile.geohash5.between(func.left(groups.c.cells, 5), func.right(groups.c.cells, 5)),
-            func.strpos(groups.c.cells, Profile.geohash5) != 0,
-        )
+        sources = genders.join(_GROUPS, true())
+        scan = scan.where(_IS_IN_GROUP)
     else:
         # Only this scan states the predicate of `ix_profiles_rank`, so the planner cannot use it for a nearby scan.
         scan = scan.where(~Profile.hide_profile)
@@ -131,5 +124,5 @@ def _select_expired(parameter_names: frozenset[str], excludes_rated: bool) -> An
         Profile.gender == any_(_GENDERS),
     )
     if "cell_groups" in parameter_names:
-        statement = statement.where(func.strpos(func.array_to_string(_CELL_GROUPS, ","), Profile.geohash5) != 0)
+        statement = statement.where(select(_GROUPS).where(_IS_IN_GROUP).correlate(Profile).exists())
     return statement

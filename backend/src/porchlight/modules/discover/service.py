@@ -9,7 +9,7 @@ from porchlight.modules.discover.schemas import SearchRequest, SearchResult, Sea
 from porchlight.modules.members.account import Member, require_upgrade
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.policies.promotions import PROMOTION_TIERS, PromotionKind
-from porchlight.policies.request_limits import SEARCH_QUOTA
+from porchlight.policies.request_limits import SEARCH_PAGE_QUOTAS
 
 LIST_NAME = "search"
 SPOTLIGHT_TIER = PROMOTION_TIERS[PromotionKind.SPOTLIGHT]
@@ -20,7 +20,8 @@ async def search_members(
 ) -> SearchResultPage:
     if request.is_advanced:
         require_upgrade(viewer, "advanced search")
-    await context.rate_limiter.consume("search", SEARCH_QUOTA, viewer.id)
+    for quota in SEARCH_PAGE_QUOTAS:
+        await context.rate_limiter.consume("search_page", quota, viewer.id)
     now = context.now()
     parameters = build_parameters(viewer, request, now)
     if request.cursor is not None:

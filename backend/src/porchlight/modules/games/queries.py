@@ -2,46 +2,45 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.models.games import GameScore
 from porchlight.models.profiles import Profile
 from porchlight.modules.games.schemas import GameStanding
-from porchlight.modules.visibility.queries import is_listed
+from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.visibility.queries import VIEWER_ID, is_listed, is_listed_member
 from porchlight.policies.games import LEADERBOARD_SIZE, Game
+
+_IS_OF_GAME = GameScore.game == bindparam("game")
+_IS_LISTED = is_listed_member(VIEWER_ID, GameScore.user_id)
+_SELECT_TOP_SCORES = (
+    select(GameScore.score, Profile)
+    .join(Profile, Profile.user_id == GameScore.user_id)
+    .where(_IS_OF_GAME, is_listed(VIEWER_ID))
+    .order_by(GameScore.score.desc(), GameScore.at, GameScore.user_id)
+    .limit(bindparam("row_count", type_=Integer, literal_execute=True))
+    .options(CARD_COLUMNS)
+)
+_SELECT_OWN_SCORE = select(GameScore.score, _IS_LISTED).where(_IS_OF_GAME, GameScore.user_id == VIEWER_ID)
+_SELECT_RANK = select(func.count() + 1).where(_IS_OF_GAME, GameScore.score > bindparam("score"), _IS_LISTED)
 
 
 async def list_top_scores(session: AsyncSession, viewer_id: UUID, game: Game) -> Sequence[tuple[int, Profile]]:
     """Return the best scores that the viewer may see. The earlier of two equal scores comes first."""
-    statement = (
-        select(GameScore.score, Profile)
-        .join(Profile, Profile.user_id == GameScore.user_id)
-        .where(GameScore.game == game, is_listed(viewer_id))
-        .order_by(GameScore.score.desc(), GameScore.at, GameScore.user_id)
-        .limit(LEADERBOARD_SIZE)
+    rows = await session.execute(
+        _SELECT_TOP_SCORES, {"viewer_id": viewer_id, "game": game, "row_count": LEADERBOARD_SIZE}
     )
-    return [(score, profile) for score, profile in await session.execute(statement)]
+    return [(score, profile) for score, profile in rows]
 
 
 async def get_standing(session: AsyncSession, viewer_id: UUID, game: Game) -> GameStanding:
     """The rank counts only members that the viewer may see, so that it reveals no hidden or blocked one."""
-    own_score = (
-        select(GameScore.score, is_listed(viewer_id))
-        .join(Profile, Profile.user_id == GameScore.user_id)
-        .where(GameScore.game == game, GameScore.user_id == viewer_id)
-    )
-    best_score, is_ranked = (await session.execute(own_score)).one_or_none() or (None, False)
-    if not is_ranked:
-        return GameStanding(best_score=best_score, rank=None)
-    rank = (
-        select(func.count() + 1)
-        .select_from(GameScore)
-        .join(Profile, Profile.user_id == GameScore.user_id)
-        .where(GameScore.game == game, GameScore.score > best_score, is_listed(viewer_id))
-    )
-    return GameStanding(best_score=best_score, rank=await session.scalar(rank))
+    parameters = {"viewer_id": viewer_id, "game": game}
+    best_score, is_ranked = (await session.execute(_SELECT_OWN_SCORE, parameters)).one_or_none() or (None, False)
+    rank = await session.scalar(_SELECT_RANK, {**parameters, "score": best_score}) if is_ranked else None
+    return GameStanding(best_score=best_score, rank=rank)
 
 
 async def record_best_score(session: AsyncSession, user_id: UUID, game: Game, score: int, now: datetime) -> bool:

@@ -4,13 +4,29 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchlight.core.pagination import ListQuery, select_capped_count
 from porchlight.models.conversations import Message
 from porchlight.models.gifts import Gift
+from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.queries import append_message
 from porchlight.modules.gifts.schemas import GiftAllowance, GiftRequest
+from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.visibility.queries import VIEWER_ID, is_visible
 from porchlight.policies.gifts import GIFT_QUOTA
 from porchlight.policies.messaging import MessageKind
 from porchlight.policies.quotas import get_next_available_at
+
+_SELECT_GIFTS = (
+    select(Gift.id, Gift.catalog_code, Gift.at)
+    .join(Profile, Profile.user_id == Gift.from_id)
+    .where(Gift.to_id == VIEWER_ID, is_visible(VIEWER_ID))
+)
+_COUNT_GIFTS = select_capped_count(_SELECT_GIFTS)
+GIFT_LIST = ListQuery("gifts", _SELECT_GIFTS.add_columns(Profile).options(CARD_COLUMNS), [Gift.at, Gift.id])
+
+
+async def count_received_gifts(session: AsyncSession, viewer_id: UUID) -> int:
+    return (await session.execute(_COUNT_GIFTS, {"viewer_id": viewer_id})).scalar_one()
 
 
 async def get_allowance(session: AsyncSession, sender_id: UUID, now: datetime) -> GiftAllowance:

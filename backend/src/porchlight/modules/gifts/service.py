@@ -1,10 +1,7 @@
-from sqlalchemy import func, select
-
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.core.quotas import enforce_quota
 from porchlight.models.gifts import Gift
-from porchlight.models.profiles import Profile
 from porchlight.modules.conversations import queries as conversation_queries
 from porchlight.modules.conversations.events import publish_message
 from porchlight.modules.conversations.responses import build_chat_message
@@ -13,7 +10,6 @@ from porchlight.modules.gifts.schemas import GiftAllowance, GiftRequest, Receive
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.modules.notifications.events import notify_member
-from porchlight.modules.visibility.queries import is_visible
 from porchlight.policies.gifts import GIFT_QUOTA
 from porchlight.policies.messaging import MessageKind
 from porchlight.policies.notifications import NotificationKind
@@ -48,22 +44,17 @@ async def send_gift(context: Context, viewer: Member, request: GiftRequest) -> S
 
 
 async def list_received_gifts(context: Context, viewer: Member, cursor: str | None) -> ReceivedGiftPage:
-    statement = (
-        select(Gift, Profile)
-        .join(Profile, Profile.user_id == Gift.from_id)
-        .where(Gift.to_id == viewer.id, is_visible(viewer.id))
-    )
     async with context.database.read() as session:
-        rows, next_cursor = await context.paginator.fetch_page(session, "gifts", statement, [Gift.at, Gift.id], cursor)
-        total_count = (await session.execute(statement.with_only_columns(func.count(Gift.id)))).scalar_one()
+        rows, next_cursor = await context.paginator.fetch_page(session, queries.GIFT_LIST, cursor, viewer_id=viewer.id)
+        total_count = await queries.count_received_gifts(session, viewer.id)
     now = context.now()
     items = [
         ReceivedGift(
-            id=gift.id,
-            catalog_code=gift.catalog_code,
-            at=gift.at,
+            id=gift_id,
+            catalog_code=catalog_code,
+            at=at,
             profile=build_profile_card(profile, viewer.profile.geohash5, now),
         )
-        for gift, profile in rows
+        for gift_id, catalog_code, at, profile in rows
     ]
     return ReceivedGiftPage(items=items, next_cursor=next_cursor, total_count=total_count)

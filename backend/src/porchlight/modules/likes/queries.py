@@ -1,19 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, union_all
+from sqlalchemy import bindparam, literal_column, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
+from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.subqueries import exists_by_lookup
 from porchlight.models.conversations import Participant
-from porchlight.models.likes import Like, Match, Verdict
+from porchlight.models.likes import Like, Match
 from porchlight.models.profiles import Profile
 from porchlight.modules.likes.schemas import MatchSummary
 from porchlight.modules.members.account import Member
+from porchlight.modules.members.queries import CARD_COLUMNS
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.modules.visibility.queries import UserIdExpression, is_visible_contact
-
-_like = aliased(Like)
+from porchlight.modules.visibility.queries import VIEWER_ID, has_liked, is_visible_contact
 
 # Each match once from each member's side, so that a member's list merges two index scans.
 MATCH_SIDES = union_all(
@@ -27,36 +27,41 @@ MATCH_SIDES = union_all(
     select(Match.id, Match.created_at, Match.user_b, Match.user_a, Match.is_seen_by_b),
 ).subquery("match_sides")
 
-_HAS_CONVERSATION = exists().where(
-    Participant.user_id == MATCH_SIDES.c.viewer_id, Participant.other_id == MATCH_SIDES.c.other_id
+_HAS_CONVERSATION = exists_by_lookup(
+    Participant, Participant.user_id == MATCH_SIDES.c.viewer_id, Participant.other_id == MATCH_SIDES.c.other_id
 )
 
 # The columns are the positional arguments of `build_match_summary`.
-SELECT_MATCHES = (
+_SELECT_MATCHES = (
     select(MATCH_SIDES.c.id, MATCH_SIDES.c.created_at, Profile, _HAS_CONVERSATION)
     .join_from(MATCH_SIDES, Profile, Profile.user_id == MATCH_SIDES.c.other_id)
-    .where(is_visible_contact(MATCH_SIDES.c.viewer_id, MATCH_SIDES.c.other_id))
+    .where(MATCH_SIDES.c.viewer_id == VIEWER_ID, is_visible_contact(VIEWER_ID, MATCH_SIDES.c.other_id))
+    .options(CARD_COLUMNS)
+)
+_SELECT_MATCH = _SELECT_MATCHES.where(MATCH_SIDES.c.other_id == bindparam("other_id"))
+_MATCH_ORDER = [MATCH_SIDES.c.created_at, MATCH_SIDES.c.id]
+MATCH_LIST = ListQuery("matches", _SELECT_MATCHES, _MATCH_ORDER)
+UNSEEN_MATCH_LIST = ListQuery("matches", _SELECT_MATCHES.where(~MATCH_SIDES.c.is_seen), _MATCH_ORDER)
+
+
+# A row of the viewer's "Likes you": a hot verdict on them that has made no match.
+_SELECT_PENDING_LIKES = select(Like.created_at).where(
+    Like.to_id == VIEWER_ID,
+    # A literal lets the prepared statement use the partial index `ix_likes_received`.
+    Like.verdict == literal_column("'hot'"),
+    ~has_liked(VIEWER_ID, Like.from_id),
+    is_visible_contact(VIEWER_ID, Like.from_id),
+)
+_COUNT_PENDING_LIKES = select_capped_count(_SELECT_PENDING_LIKES)
+PENDING_LIKE_LIST = ListQuery(
+    "likes",
+    _SELECT_PENDING_LIKES.add_columns(Profile).join(Profile, Profile.user_id == Like.from_id).options(CARD_COLUMNS),
+    [Like.created_at, Like.from_id],
 )
 
 
-def has_liked(from_id: UserIdExpression, to_id: UserIdExpression) -> ColumnElement[bool]:
-    is_hot_verdict = (_like.from_id == from_id, _like.to_id == to_id, _like.verdict == Verdict.HOT)
-    return exists().where(*is_hot_verdict).correlate_except(_like)
-
-
-def is_pending_like(viewer_id: UUID) -> ColumnElement[bool]:
-    """The `Like` is a row of the viewer's "Likes you": a hot verdict on them that has made no match."""
-    return (
-        (Like.to_id == viewer_id)
-        & (Like.verdict == Verdict.HOT)
-        & ~has_liked(viewer_id, Like.from_id)
-        & is_visible_contact(viewer_id, Like.from_id)
-    )
-
-
 async def count_pending_likes(session: AsyncSession, viewer_id: UUID) -> int:
-    statement = select(func.count()).select_from(Like).where(is_pending_like(viewer_id))
-    return (await session.execute(statement)).scalar_one()
+    return (await session.execute(_COUNT_PENDING_LIKES, {"viewer_id": viewer_id})).scalar_one()
 
 
 async def find_match(session: AsyncSession, first_id: UUID, second_id: UUID) -> Match | None:
@@ -75,6 +80,5 @@ async def find_match_summary(
     session: AsyncSession, viewer: Member, other_id: UUID, now: datetime
 ) -> MatchSummary | None:
     """Return the viewer's match with `other_id`, if there is one that the viewer may see."""
-    statement = SELECT_MATCHES.where(MATCH_SIDES.c.viewer_id == viewer.id, MATCH_SIDES.c.other_id == other_id)
-    row = (await session.execute(statement)).one_or_none()
+    row = (await session.execute(_SELECT_MATCH, {"viewer_id": viewer.id, "other_id": other_id})).one_or_none()
     return None if row is None else build_match_summary(*row, viewer=viewer, now=now)

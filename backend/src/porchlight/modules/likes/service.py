@@ -7,26 +7,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode, NotFoundError
 from porchlight.models.likes import Like, Match, Verdict
-from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.events import publish_conversation_update
 from porchlight.modules.conversations.queries import set_read_only
 from porchlight.modules.likes.events import publish_like, publish_match, publish_unmatch, publish_withdrawal
 from porchlight.modules.likes.queries import (
-    MATCH_SIDES,
-    SELECT_MATCHES,
+    MATCH_LIST,
+    PENDING_LIKE_LIST,
+    UNSEEN_MATCH_LIST,
     build_match_summary,
     count_pending_likes,
     find_match,
     find_match_summary,
-    has_liked,
-    is_pending_like,
 )
 from porchlight.modules.likes.schemas import MatchPage, ReceivedLike, ReceivedLikePage, VerdictResult
 from porchlight.modules.members.account import Member, require_member
 from porchlight.modules.members.queries import get_account, lock_pair, lock_users
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.modules.notifications.events import notify_member
-from porchlight.modules.visibility.queries import is_unobstructed
+from porchlight.modules.visibility.queries import has_liked, is_unobstructed
 from porchlight.policies.notifications import NotificationKind
 
 
@@ -99,30 +97,19 @@ async def list_received_likes(context: Context, viewer: Member, cursor: str | No
         total_count = await count_pending_likes(session, viewer.id)
         if not viewer.is_upgraded:
             return ReceivedLikePage(items=[], next_cursor=None, total_count=total_count)
-        statement = (
-            select(Profile, Like.created_at)
-            .join_from(Like, Profile, Profile.user_id == Like.from_id)
-            .where(is_pending_like(viewer.id))
-        )
-        rows, next_cursor = await context.paginator.fetch_page(
-            session, "likes", statement, (Like.created_at, Like.from_id), cursor
-        )
+        rows, next_cursor = await context.paginator.fetch_page(session, PENDING_LIKE_LIST, cursor, viewer_id=viewer.id)
     now = context.now()
     items = [
         ReceivedLike(profile=build_profile_card(profile, viewer.profile.geohash5, now), created_at=created_at)
-        for profile, created_at in rows
+        for created_at, profile in rows
     ]
     return ReceivedLikePage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 
 async def list_matches(context: Context, viewer: Member, is_unseen: bool, cursor: str | None) -> MatchPage:
-    statement = SELECT_MATCHES.where(MATCH_SIDES.c.viewer_id == viewer.id)
-    if is_unseen:
-        statement = statement.where(~MATCH_SIDES.c.is_seen)
+    query = UNSEEN_MATCH_LIST if is_unseen else MATCH_LIST
     async with context.database.read() as session:
-        rows, next_cursor = await context.paginator.fetch_page(
-            session, "matches", statement, (MATCH_SIDES.c.created_at, MATCH_SIDES.c.id), cursor
-        )
+        rows, next_cursor = await context.paginator.fetch_page(session, query, cursor, viewer_id=viewer.id)
     now = context.now()
     return MatchPage(items=[build_match_summary(*row, viewer=viewer, now=now) for row in rows], next_cursor=next_cursor)
 

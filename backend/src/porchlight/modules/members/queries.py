@@ -1,32 +1,51 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from porchlight.core.errors import NotFoundError
 from porchlight.models.profiles import Profile
 from porchlight.models.subscriptions import Subscription
 from porchlight.models.users import User
 from porchlight.modules.members.account import Account, Member, build_account, require_member
-from porchlight.modules.visibility.queries import is_reachable, is_visible
+from porchlight.modules.visibility.queries import VIEWER_ID, is_reachable, is_visible
 
 SELECT_ACCOUNTS = (
     select(User, Profile, Subscription)
     .outerjoin(Profile, Profile.user_id == User.id)
     .outerjoin(Subscription, Subscription.user_id == User.id)
 )
+# The loader option of a list: the columns that a profile card needs.
+CARD_COLUMNS = load_only(
+    Profile.display_name,
+    Profile.birth_date,
+    Profile.leaning,
+    Profile.photo_keys,
+    Profile.hidden_photo_keys,
+    Profile.is_under_review,
+    Profile.hide_profile,
+    Profile.geohash5,
+    raiseload=True,
+)
+
+_LOCK_USERS = (
+    select(User.id).where(User.id.in_(bindparam("user_ids"))).order_by(User.id).with_for_update(key_share=True)
+)
+_SELECT_ACCOUNT = SELECT_ACCOUNTS.where(User.id == bindparam("user_id"))
+_SELECT_TARGET = _SELECT_ACCOUNT.where(Profile.user_id != VIEWER_ID)
+_SELECT_VISIBLE_TARGET = _SELECT_TARGET.where(is_visible(VIEWER_ID))
+_SELECT_REACHABLE_TARGET = _SELECT_TARGET.where(is_reachable(VIEWER_ID))
 
 
 async def lock_users(session: AsyncSession, *user_ids: UUID) -> None:
     """Serialize the writes that involve these users until the transaction ends. The id order prevents deadlocks."""
-    await session.execute(
-        select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update(key_share=True)
-    )
+    await session.execute(_LOCK_USERS, {"user_ids": user_ids})
 
 
 async def get_account(session: AsyncSession, user_id: UUID, now: datetime) -> Account:
-    row = (await session.execute(SELECT_ACCOUNTS.where(User.id == user_id))).one_or_none()
+    row = (await session.execute(_SELECT_ACCOUNT, {"user_id": user_id})).one_or_none()
     if row is None:
         raise NotFoundError("member")
     user, profile, subscription = row
@@ -48,9 +67,8 @@ async def lock_pair(
     """
     await lock_users(session, actor_id, target_id)
     actor = require_member(await get_account(session, actor_id, now))
-    is_allowed = is_visible(actor_id) if requires_visibility else is_reachable(actor_id)
-    statement = SELECT_ACCOUNTS.where(Profile.user_id == target_id, Profile.user_id != actor_id, is_allowed)
-    row = (await session.execute(statement)).one_or_none()
+    statement = _SELECT_VISIBLE_TARGET if requires_visibility else _SELECT_REACHABLE_TARGET
+    row = (await session.execute(statement, {"viewer_id": actor_id, "user_id": target_id})).one_or_none()
     if row is None:
         raise NotFoundError("member")
     user, profile, subscription = row

@@ -6,15 +6,18 @@ from sqlalchemy import select
 from porchlight.core.context import Context
 from porchlight.models.likes import Like, Verdict
 from porchlight.models.profiles import Profile
-from porchlight.modules.likes.queries import find_match_summary, has_liked
+from porchlight.modules.likes.queries import find_match_summary
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
 from porchlight.modules.profiles.schemas import CommonTraits, ProfileDetail, PublicProfile
-from porchlight.modules.visibility.queries import get_visible_photo_keys, get_visible_profile
+from porchlight.modules.visibility.queries import get_visible_photo_keys, get_visible_profile, has_liked
 from porchlight.policies.discovery import get_common_leaning, get_common_religion
+from porchlight.policies.request_limits import PROFILE_READ_QUOTAS
 
 
 async def get_profile_detail(context: Context, viewer: Member, member_id: UUID) -> ProfileDetail:
+    for quota in PROFILE_READ_QUOTAS:
+        await context.rate_limiter.consume("profile_read", quota, viewer.id)
     now = context.now()
     own_verdict = select(Like.verdict).where(Like.from_id == viewer.id, Like.to_id == member_id).scalar_subquery()
     async with context.database.read() as session:

@@ -9,11 +9,12 @@ The three `is_...` conditions apply to a statement that selects from `Profile`. 
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from porchlight.core.errors import NotFoundError
+from porchlight.core.subqueries import exists_by_lookup
 from porchlight.models.blocks import Block
 from porchlight.models.conversations import Participant
 from porchlight.models.likes import Like, Verdict
@@ -22,6 +23,9 @@ from porchlight.models.users import User
 from porchlight.models.visits import Visit
 
 UserIdExpression = UUID | SQLColumnExpression[UUID]
+
+# The viewer, in a statement that is built once.
+VIEWER_ID = bindparam("viewer_id", type_=User.id.type)
 
 # Aliases keep the subqueries from correlating with the same tables in the enclosing statement.
 _block = aliased(Block)
@@ -47,16 +51,18 @@ def is_reachable(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     return is_unobstructed(viewer_id, Profile.user_id)
 
 
+def has_liked(from_id: UserIdExpression, to_id: UserIdExpression) -> ColumnElement[bool]:
+    # The verdict is compared outside the subquery, which therefore looks up the pair instead of scanning a list.
+    verdict = select(_like.verdict).where(_like.from_id == from_id, _like.to_id == to_id).correlate_except(_like)
+    return verdict.scalar_subquery().is_not_distinct_from(Verdict.HOT)
+
+
 def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     """A hidden member is visible only to those they have liked, visited or have a conversation with."""
     has_revealed_self = or_(
-        exists()
-        .where(_like.from_id == Profile.user_id, _like.to_id == viewer_id, _like.verdict == Verdict.HOT)
-        .correlate_except(_like),
-        exists().where(_visit.visitor_id == Profile.user_id, _visit.visited_id == viewer_id).correlate_except(_visit),
-        exists()
-        .where(_participant.user_id == Profile.user_id, _participant.other_id == viewer_id)
-        .correlate_except(_participant),
+        has_liked(Profile.user_id, viewer_id),
+        exists_by_lookup(_visit, _visit.visitor_id == Profile.user_id, _visit.visited_id == viewer_id),
+        exists_by_lookup(_participant, _participant.user_id == Profile.user_id, _participant.other_id == viewer_id),
     )
     is_shown = and_(~Profile.is_under_review, or_(~Profile.hide_profile, has_revealed_self))
     return and_(is_reachable(viewer_id), or_(Profile.user_id == viewer_id, is_shown))
@@ -68,8 +74,18 @@ def is_visible_contact(viewer_id: UserIdExpression, member_id: UserIdExpression)
     return and_(is_unobstructed(viewer_id, member_id), ~is_under_review)
 
 
+def _is_unlisted(profile: type[Profile]) -> ColumnElement[bool]:
+    return or_(profile.is_under_review, profile.hide_profile)
+
+
 def is_listed(viewer_id: UserIdExpression) -> ColumnElement[bool]:
-    return and_(is_reachable(viewer_id), ~Profile.is_under_review, ~Profile.hide_profile)
+    return and_(is_reachable(viewer_id), ~_is_unlisted(Profile))
+
+
+def is_listed_member(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
+    """`is_listed` for a member who is known to have a profile. It needs no join, which keeps counts cheap."""
+    is_unlisted = exists().where(_profile.user_id == member_id, _is_unlisted(_profile)).correlate_except(_profile)
+    return and_(is_unobstructed(viewer_id, member_id), ~is_unlisted)
 
 
 def get_visible_photo_keys(profile: Profile) -> list[UUID]:
@@ -79,9 +95,12 @@ def get_visible_photo_keys(profile: Profile) -> list[UUID]:
     return [key for key in profile.photo_keys if key not in profile.hidden_photo_keys]
 
 
+_SELECT_VISIBLE_PROFILE = select(Profile).where(Profile.user_id == bindparam("member_id"), is_visible(VIEWER_ID))
+
+
 async def get_visible_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -> Profile:
     """Return the profile of `member_id`, or raise `NotFoundError` if it is missing or not visible."""
-    profile = await session.scalar(select(Profile).where(Profile.user_id == member_id, is_visible(viewer_id)))
+    profile = await session.scalar(_SELECT_VISIBLE_PROFILE, {"viewer_id": viewer_id, "member_id": member_id})
     if profile is None:
         raise NotFoundError("member")
     return profile

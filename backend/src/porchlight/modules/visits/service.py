@@ -1,17 +1,29 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from porchlight.core.context import Context
+from porchlight.core.pagination import ListQuery, select_capped_count
 from porchlight.models.profiles import Profile
 from porchlight.models.visits import Visit
-from porchlight.modules.likes.queries import has_liked
 from porchlight.modules.members.account import Member
-from porchlight.modules.members.queries import lock_pair
+from porchlight.modules.members.queries import CARD_COLUMNS, lock_pair
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.modules.visibility.queries import is_visible_contact
+from porchlight.modules.visibility.queries import VIEWER_ID, has_liked, is_visible_contact
 from porchlight.modules.visits.schemas import ReceivedVisit, ReceivedVisitPage
 from porchlight.policies.discovery import VISIT_COLLAPSE_WINDOW
+
+_SELECT_VISITS = select(Visit.id, Visit.at).where(
+    Visit.visited_id == VIEWER_ID, is_visible_contact(VIEWER_ID, Visit.visitor_id)
+)
+_COUNT_VISITS = select_capped_count(_SELECT_VISITS)
+_VISIT_LIST = ListQuery(
+    "visits",
+    _SELECT_VISITS.add_columns(Profile, has_liked(Visit.visitor_id, VIEWER_ID))
+    .join(Profile, Profile.user_id == Visit.visitor_id)
+    .options(CARD_COLUMNS),
+    [Visit.at, Visit.id],
+)
 
 
 async def record_visit(context: Context, viewer: Member, visited_id: UUID) -> None:
@@ -35,21 +47,11 @@ async def record_visit(context: Context, viewer: Member, visited_id: UUID) -> No
 
 
 async def list_visits(context: Context, viewer: Member, cursor: str | None) -> ReceivedVisitPage:
-    is_visible_visit = (Visit.visited_id == viewer.id) & is_visible_contact(viewer.id, Visit.visitor_id)
     async with context.database.read() as session:
-        total_count = (
-            await session.execute(select(func.count()).select_from(Visit).where(is_visible_visit))
-        ).scalar_one()
+        total_count = (await session.execute(_COUNT_VISITS, {"viewer_id": viewer.id})).scalar_one()
         if not viewer.is_upgraded:
             return ReceivedVisitPage(items=[], next_cursor=None, total_count=total_count)
-        statement = (
-            select(Visit.id, Visit.at, Profile, has_liked(Visit.visitor_id, viewer.id))
-            .join_from(Visit, Profile, Profile.user_id == Visit.visitor_id)
-            .where(is_visible_visit)
-        )
-        rows, next_cursor = await context.paginator.fetch_page(
-            session, "visits", statement, (Visit.at, Visit.id), cursor
-        )
+        rows, next_cursor = await context.paginator.fetch_page(session, _VISIT_LIST, cursor, viewer_id=viewer.id)
     now = context.now()
     items = [
         ReceivedVisit(
