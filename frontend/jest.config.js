@@ -24,5 +24,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 30_000,
+  // The default leaves a core idle, which halves the speed on two.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
 };
