@@ -59,7 +59,8 @@ class ListQuery:
             bindparam(f"key_{index}", type_=column.type) for index, column in enumerate(sort_columns)
         ]
         statement = statement.add_columns(*sort_columns).order_by(*(column.desc() for column in sort_columns))
-        self.first_page = limit_rows(statement, PAGE_SIZE + 1)
+        # A typical list is shorter than a page, so with a literal LIMIT the planner could as well sort every row.
+        self.first_page = statement.limit(PAGE_SIZE + 1)
         self.later_page = self.first_page.where(tuple_(*sort_columns) < tuple_(*self.key_parameters))
 
 

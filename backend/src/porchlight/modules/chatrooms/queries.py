@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import NotFoundError
 from porchlight.core.pagination import ListQuery
+from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.chatrooms import Chatroom, RoomMessage, RoomPresence
 from porchlight.models.profiles import Profile
 from porchlight.modules.members.queries import CARD_COLUMNS
@@ -18,7 +19,7 @@ MESSAGE_LIST = ListQuery(
     select(RoomMessage, Profile)
     .outerjoin(Profile, Profile.user_id == RoomMessage.sender_id)
     .where(RoomMessage.room_id == bindparam("room_id"), ~RoomMessage.is_hidden)
-    .where(is_unobstructed(VIEWER_ID, RoomMessage.sender_id))
+    .where(convert_to_row_filter(is_unobstructed(VIEWER_ID, RoomMessage.sender_id)))
     .options(CARD_COLUMNS),
     [RoomMessage.at, RoomMessage.id],
 )

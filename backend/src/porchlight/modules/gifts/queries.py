@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.conversations import Message
 from porchlight.models.gifts import Gift
 from porchlight.models.profiles import Profile
@@ -19,7 +20,7 @@ from porchlight.policies.quotas import get_next_available_at
 _SELECT_GIFTS = (
     select(Gift.id, Gift.catalog_code, Gift.at)
     .join(Profile, Profile.user_id == Gift.from_id)
-    .where(Gift.to_id == VIEWER_ID, is_visible(VIEWER_ID))
+    .where(Gift.to_id == VIEWER_ID, convert_to_row_filter(is_visible(VIEWER_ID)))
 )
 _COUNT_GIFTS = select_capped_count(_SELECT_GIFTS)
 GIFT_LIST = ListQuery("gifts", _SELECT_GIFTS.add_columns(Profile).options(CARD_COLUMNS), [Gift.at, Gift.id])

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, literal_column, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.pagination import ListQuery, select_capped_count
-from porchlight.core.subqueries import exists_by_lookup
+from porchlight.core.subqueries import convert_to_row_filter, exists_by_lookup
 from porchlight.models.conversations import Participant
 from porchlight.models.likes import Like, Match
 from porchlight.models.profiles import Profile
@@ -35,7 +35,10 @@ _HAS_CONVERSATION = exists_by_lookup(
 _SELECT_MATCHES = (
     select(MATCH_SIDES.c.id, MATCH_SIDES.c.created_at, Profile, _HAS_CONVERSATION)
     .join_from(MATCH_SIDES, Profile, Profile.user_id == MATCH_SIDES.c.other_id)
-    .where(MATCH_SIDES.c.viewer_id == VIEWER_ID, is_visible_contact(VIEWER_ID, MATCH_SIDES.c.other_id))
+    .where(
+        MATCH_SIDES.c.viewer_id == VIEWER_ID,
+        convert_to_row_filter(is_visible_contact(VIEWER_ID, MATCH_SIDES.c.other_id)),
+    )
     .options(CARD_COLUMNS)
 )
 _SELECT_MATCH = _SELECT_MATCHES.where(MATCH_SIDES.c.other_id == bindparam("other_id"))
@@ -50,7 +53,7 @@ _SELECT_PENDING_LIKES = select(Like.created_at).where(
     # A literal lets the prepared statement use the partial index `ix_likes_received`.
     Like.verdict == literal_column("'hot'"),
     ~has_liked(VIEWER_ID, Like.from_id),
-    is_visible_contact(VIEWER_ID, Like.from_id),
+    convert_to_row_filter(is_visible_contact(VIEWER_ID, Like.from_id)),
 )
 _COUNT_PENDING_LIKES = select_capped_count(_SELECT_PENDING_LIKES)
 PENDING_LIKE_LIST = ListQuery(

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from porchlight.core.context import Context
 from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.profiles import Profile
 from porchlight.models.visits import Visit
 from porchlight.modules.members.account import Member
@@ -14,7 +15,7 @@ from porchlight.modules.visits.schemas import ReceivedVisit, ReceivedVisitPage
 from porchlight.policies.discovery import VISIT_COLLAPSE_WINDOW
 
 _SELECT_VISITS = select(Visit.id, Visit.at).where(
-    Visit.visited_id == VIEWER_ID, is_visible_contact(VIEWER_ID, Visit.visitor_id)
+    Visit.visited_id == VIEWER_ID, convert_to_row_filter(is_visible_contact(VIEWER_ID, Visit.visitor_id))
 )
 _COUNT_VISITS = select_capped_count(_SELECT_VISITS)
 _VISIT_LIST = ListQuery(
