@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getFittingVariant, type TitleVariant } from '../utils/titleVariant';
+import { getFittingVariant, type TitleVariant } from './titleVariant';
 import { AppText, type AppTextProps } from './AppText';
 
 const DEFAULT_LINE_COUNT = 2;

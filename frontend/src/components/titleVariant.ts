@@ -1,5 +1,5 @@
 import { typography } from '../theme';
-import { countCodePoints } from './text';
+import { countCodePoints } from '../utils/text';
 
 /** From the largest to the smallest. */
 const TITLE_VARIANTS = ['display', 'title', 'heading', 'quote', 'name'] as const;
