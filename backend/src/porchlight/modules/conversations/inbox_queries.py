@@ -1,5 +1,6 @@
 """Reads of a member's inbox. Each one is limited to the conversations that the member may see."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -46,10 +47,13 @@ _SELECT_SUMMARIES = (
     .join(Conversation, Conversation.id == Participant.conversation_id)
     .join(Message, _IS_LAST_MESSAGE)
     .outerjoin(Profile, Profile.user_id == Participant.other_id)
-    .where(_IS_IN_INBOX)
     .options(CARD_COLUMNS)
 )
-_SELECT_SUMMARY = _SELECT_SUMMARIES.where(Participant.other_id == bindparam("other_id"))
+_SELECT_SUMMARY = _SELECT_SUMMARIES.where(_IS_IN_INBOX, Participant.other_id == bindparam("other_id"))
+_SELECT_BOTH_SUMMARIES = _SELECT_SUMMARIES.where(
+    Participant.conversation_id == bindparam("conversation_id"),
+    convert_to_row_filter(is_unobstructed(Participant.user_id, Participant.other_id)),
+)
 _SELECT_PARTICIPANT = select(Participant).where(
     _IS_IN_INBOX, Participant.conversation_id == bindparam("conversation_id")
 )
@@ -60,7 +64,9 @@ _COUNT_UNREAD_MESSAGES: Select[int] = select(func.coalesce(func.sum(_UNREAD_COUN
 
 INBOX_LISTS = {
     inbox_filter: ListQuery(
-        "inbox", _SELECT_SUMMARIES.where(condition), [Participant.last_message_at, Participant.conversation_id]
+        "inbox",
+        _SELECT_SUMMARIES.where(_IS_IN_INBOX, condition),
+        [Participant.last_message_at, Participant.conversation_id],
     )
     for inbox_filter, condition in _FILTER_CONDITIONS.items()
 }
@@ -79,6 +85,18 @@ async def find_summary(
 ) -> ConversationSummary | None:
     row = (await session.execute(_SELECT_SUMMARY, {"viewer_id": viewer.id, "other_id": other_id})).one_or_none()
     return None if row is None else build_summary(*row, viewer=viewer, now=now)
+
+
+async def list_both_summaries(
+    session: AsyncSession, conversation_id: UUID, members: Iterable[Member], now: datetime
+) -> list[tuple[Member, ConversationSummary]]:
+    """Return each of a conversation's two `members` who may see it, with their summary."""
+    members_by_id = {member.id: member for member in members}
+    summaries = []
+    for row in await session.execute(_SELECT_BOTH_SUMMARIES, {"conversation_id": conversation_id}):
+        viewer = members_by_id[row.Participant.user_id]
+        summaries.append((viewer, build_summary(*row, viewer=viewer, now=now)))
+    return summaries
 
 
 async def get_summary(session: AsyncSession, viewer: Member, other_id: UUID, now: datetime) -> ConversationSummary:

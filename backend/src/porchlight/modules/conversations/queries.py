@@ -11,7 +11,7 @@ from porchlight.core.errors import ApiError, ErrorCode
 from porchlight.core.quotas import enforce_quota
 from porchlight.models.conversations import Conversation, Message, Participant
 from porchlight.models.media import Media
-from porchlight.modules.conversations.inbox_queries import find_summary
+from porchlight.modules.conversations.inbox_queries import list_both_summaries
 from porchlight.modules.conversations.responses import build_chat_message
 from porchlight.modules.conversations.schemas import MessageNewEvent
 from porchlight.modules.members.account import Member, require_not_under_review
@@ -154,11 +154,10 @@ async def build_delivery(
     session: AsyncSession, message: Message, sender: Member, recipient: Member, now: datetime
 ) -> MessageDelivery:
     """Return the events for `message`. A member who cannot see the conversation gets none."""
-    events_by_user_id = {}
-    for viewer, other in ((sender, recipient), (recipient, sender)):
-        if summary := await find_summary(session, viewer, other.id, now):
-            chat_message = build_chat_message(message, viewer)
-            events_by_user_id[viewer.id] = MessageNewEvent(message=chat_message, conversation=summary)
+    events_by_user_id = {
+        viewer.id: MessageNewEvent(message=build_chat_message(message, viewer), conversation=summary)
+        for viewer, summary in await list_both_summaries(session, message.conversation_id, (sender, recipient), now)
+    }
     return MessageDelivery(events_by_user_id)
 
 

@@ -34,9 +34,12 @@ _LOCK_USERS = (
     select(User.id).where(User.id.in_(bindparam("user_ids"))).order_by(User.id).with_for_update(key_share=True)
 )
 _SELECT_ACCOUNT = SELECT_ACCOUNTS.where(User.id == bindparam("user_id"))
-_SELECT_TARGET = _SELECT_ACCOUNT.where(Profile.user_id != VIEWER_ID)
-_SELECT_VISIBLE_TARGET = _SELECT_TARGET.where(is_visible(VIEWER_ID))
-_SELECT_REACHABLE_TARGET = _SELECT_TARGET.where(is_reachable(VIEWER_ID))
+_IS_ACTOR = User.id == VIEWER_ID
+_SELECT_PAIR = SELECT_ACCOUNTS.where(
+    User.id.in_([VIEWER_ID, bindparam("target_id", type_=User.id.type)]), _IS_ACTOR | Profile.user_id.is_not(None)
+)
+_SELECT_VISIBLE_PAIR = _SELECT_PAIR.where(_IS_ACTOR | is_visible(VIEWER_ID))
+_SELECT_REACHABLE_PAIR = _SELECT_PAIR.where(_IS_ACTOR | is_reachable(VIEWER_ID))
 
 
 async def lock_users(session: AsyncSession, *user_ids: UUID) -> None:
@@ -66,10 +69,10 @@ async def lock_pair(
     Raises `NotFoundError` if the target is the actor, or is not visible (without `requires_visibility`: not reachable).
     """
     await lock_users(session, actor_id, target_id)
-    actor = require_member(await get_account(session, actor_id, now))
-    statement = _SELECT_VISIBLE_TARGET if requires_visibility else _SELECT_REACHABLE_TARGET
-    row = (await session.execute(statement, {"viewer_id": actor_id, "user_id": target_id})).one_or_none()
-    if row is None:
+    statement = _SELECT_VISIBLE_PAIR if requires_visibility else _SELECT_REACHABLE_PAIR
+    rows = await session.execute(statement, {"viewer_id": actor_id, "target_id": target_id})
+    accounts = {user.id: build_account(user, profile, subscription, now) for user, profile, subscription in rows}
+    actor = require_member(accounts.pop(actor_id))
+    if target_id not in accounts:
         raise NotFoundError("member")
-    user, profile, subscription = row
-    return actor, require_member(build_account(user, profile, subscription, now))
+    return actor, require_member(accounts[target_id])
