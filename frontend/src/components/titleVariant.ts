@@ -14,7 +14,7 @@ export function getFittingVariant(
   maxVariant: TitleVariant,
   { width, lineCount }: { width: number; lineCount: number },
 ): TitleVariant {
-  const wordLengths = text.split(/[\s-]/).map(countCodePoints);
+  const wordLengths = text.split(/\s/).map(countCodePoints);
   const lineLength = Math.max(...wordLengths, countCodePoints(text) / lineCount);
   const maxFontSize = Math.min(typography[maxVariant].fontSize, width / (lineLength * GLYPH_WIDTH_RATIO));
   return TITLE_VARIANTS.find((variant) => typography[variant].fontSize <= maxFontSize) ?? 'name';

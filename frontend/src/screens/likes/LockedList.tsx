@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getListProps } from '../../components/listProps';
 import type { CachedListResult } from '../../hooks/useCachedList';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
 import { sizes, spacing } from '../../theme';
@@ -25,6 +26,7 @@ interface LockedListProps {
 export function LockedList({ list, countSuffix, feature, children }: LockedListProps): ReactElement {
   const { requireUpgrade } = useUpgradeGate();
   const paddingBottom = useTabBarInset();
+  const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
 
   return (
     <View style={[styles.container, { paddingBottom }]}>
@@ -33,8 +35,8 @@ export function LockedList({ list, countSuffix, feature, children }: LockedListP
       </ScrollView>
       <Card tone="upgrade" style={styles.card}>
         <View>
-          <AppText variant="title" role="heading" align="center">
-            <AppText variant="title" color="primary">
+          <AppText variant={titleVariant} role="heading" align="center">
+            <AppText variant={titleVariant} color="primary">
               {formatCappedCount(list.totalCount ?? 0)}
             </AppText>
             {` ${countSuffix}`}
