@@ -51,6 +51,7 @@ test('discovery as an upgraded member', async ({ loadSeed, openApp }) => {
   const page = await openApp((await loadSeed()).upgradedMember);
   await openFilters(page);
   await getButton(page, 'Religion').click();
+  await captureScreenshot(page, 'filters-religion');
   await page.getByRole('checkbox', { name: 'Catholic' }).click();
   await page.mouse.wheel(0, 2000);
   await captureScreenshot(page, 'filters-advanced');
@@ -73,30 +74,23 @@ test('discovery as an upgraded member', async ({ loadSeed, openApp }) => {
 test('a member who has become unavailable', async ({ createMember, openApp }) => {
   const hannah = await createMember({ displayName: 'Hannah' });
   const viewer = await createMember();
-  const page = await openApp(viewer);
-  await getMemberCard(page, 'Hannah').click();
-  await expect(getButton(page, 'Like')).toBeVisible();
+  const [giftPage, messagePage] = await Promise.all([openApp(viewer), openApp(viewer)]);
+  for (const page of [giftPage, messagePage]) {
+    await getMemberCard(page, 'Hannah').click();
+    await expect(getButton(page, 'Like')).toBeVisible();
+  }
   await hannah.api.put(`/blocks/${viewer.userId}`);
 
-  await getButton(page, 'Send a gift').click();
-  await expect(page.getByText('You can’t send a gift here')).toBeVisible();
-  await captureScreenshot(page, 'gifts-unavailable');
-  await getButton(page, 'Go back').click();
-  await getButton(page, 'Message').click();
-  await expect(page.getByText('This conversation isn’t available')).toBeVisible();
-  await captureScreenshot(page, 'conversation-unavailable');
-});
+  await getButton(giftPage, 'Send a gift').click();
+  await expect(giftPage.getByText('You can’t send a gift here')).toBeVisible();
+  await captureScreenshot(giftPage, 'gifts-unavailable');
+  await getButton(giftPage, 'Go back').click();
+  await expect(giftPage.getByText('This profile isn’t available')).toBeVisible();
+  await captureScreenshot(giftPage, 'profile-detail-unavailable');
 
-test('a profile that is unavailable', async ({ createMember, openApp }) => {
-  const hannah = await createMember({ displayName: 'Hannah' });
-  const viewer = await createMember();
-  const page = await openApp(viewer);
-  await expect(getMemberCard(page, 'Hannah')).toBeVisible();
-  await hannah.api.put(`/blocks/${viewer.userId}`);
-
-  await getMemberCard(page, 'Hannah').click();
-  await expect(page.getByText('This profile isn’t available')).toBeVisible();
-  await captureScreenshot(page, 'profile-detail-unavailable');
+  await getButton(messagePage, 'Message').click();
+  await expect(messagePage.getByText('This conversation isn’t available')).toBeVisible();
+  await captureScreenshot(messagePage, 'conversation-unavailable');
 });
 
 test('discovery without content', async ({ createMember, openApp }) => {

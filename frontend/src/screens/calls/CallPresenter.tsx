@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useCallStore } from '../../store/calls/callStore';
 import { closeOverlays } from '../../store/overlayStore';
+import { hideToast } from '../../utils/toast';
 
 /** Opens the Call screen above whatever is showing when a call begins. */
 export function CallPresenter(): null {
@@ -12,6 +13,8 @@ export function CallPresenter(): null {
   useEffect(() => {
     if (callId === undefined) return;
     closeOverlays();
+    // A toast would cover the caller's name.
+    hideToast();
     navigation.navigate('Call');
   }, [callId, navigation]);
 

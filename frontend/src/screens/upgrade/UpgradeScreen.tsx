@@ -44,6 +44,7 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView bounces={false}>
         <UpgradeHero isUpgraded={isUpgraded} highlightedFeature={feature} onClose={() => navigation.goBack()} />
+        {!isOnline && <OfflineBanner detail="Purchases need a connection." />}
         <View style={styles.body}>
           {isUpgraded && subscription ? (
             <CurrentPlan subscription={subscription} />
@@ -62,7 +63,6 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
           />
         </View>
       </ScrollView>
-      {!isOnline && <OfflineBanner detail="Purchases need a connection." />}
       {offers?.length !== 0 && <UpgradeFooter selectedOffer={selectedOffer} actions={actions} />}
     </Screen>
   );
