@@ -8,7 +8,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
-/** The server stops counting a list just above this value. */
+/** Larger counts do not fit a badge. */
 const MAX_EXACT_COUNT = 99;
 
 export function formatCappedCount(count: number): string {

@@ -5,9 +5,9 @@ from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from cryptography.fernet import Fernet, InvalidToken
-from pydantic import Field, StringConstraints, TypeAdapter
+from pydantic import StringConstraints, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Select, bindparam, func, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,12 +15,9 @@ from porchlight.core.errors import FieldError, InvalidRequestError
 from porchlight.core.schemas import ApiModel
 
 PAGE_SIZE = 30
-# A count stops here, so that its cost does not grow with the list. The app shows this value as "99+".
-MAX_COUNTED_ROWS = 100
 
 ItemT = TypeVar("ItemT")
 Cursor = Annotated[str, StringConstraints(max_length=512, pattern=r"^[A-Za-z0-9_=-]+$")]
-CappedCount = Annotated[int, Field(description=f"At most {MAX_COUNTED_ROWS}, which stands for that many or more.")]
 SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -40,10 +37,6 @@ def _get_type_adapter(python_type: type) -> TypeAdapter[Any]:
 def limit_rows(statement: AnySelect, row_count: int) -> AnySelect:
     """Add `row_count` as a literal LIMIT. The planner takes a bound one for a tenth of all rows."""
     return statement.limit(literal_column(str(row_count)))
-
-
-def select_capped_count(statement: AnySelect) -> Select[int]:
-    return select(func.count()).select_from(limit_rows(statement, MAX_COUNTED_ROWS).subquery())
 
 
 class ListQuery:

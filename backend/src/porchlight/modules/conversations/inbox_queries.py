@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_col
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import NotFoundError
-from porchlight.core.pagination import MAX_COUNTED_ROWS, ListQuery, limit_rows
+from porchlight.core.pagination import ListQuery
 from porchlight.core.subqueries import convert_to_row_filter, exists_by_lookup
 from porchlight.models.conversations import Conversation, Message, Participant
 from porchlight.models.likes import Match
@@ -57,10 +57,12 @@ _SELECT_BOTH_SUMMARIES = _SELECT_SUMMARIES.where(
 _SELECT_PARTICIPANT = select(Participant).where(
     _IS_IN_INBOX, Participant.conversation_id == bindparam("conversation_id")
 )
-_UNREAD_COUNTS = limit_rows(
-    select(Participant.unread_count).where(_IS_IN_INBOX, _IS_UNREAD, ~Participant.is_muted), MAX_COUNTED_ROWS
-).subquery()
-_COUNT_UNREAD_MESSAGES: Select[int] = select(func.coalesce(func.sum(_UNREAD_COUNTS.c.unread_count), 0))
+_COUNT_UNREAD_MESSAGES: Select[int] = select(func.coalesce(func.sum(Participant.unread_count), 0)).where(
+    Participant.user_id == VIEWER_ID,
+    _IS_UNREAD,
+    ~Participant.is_muted,
+    is_unobstructed(VIEWER_ID, Participant.other_id),
+)
 
 INBOX_LISTS = {
     inbox_filter: ListQuery(

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from porchlight.core.pagination import MAX_COUNTED_ROWS, Page
+from porchlight.core.pagination import Page
 from porchlight.core.schemas import ApiModel, Text
 from porchlight.modules.members.schemas import ProfileCard
 from porchlight.policies.messaging import MAX_MESSAGE_LENGTH, MessageKind
@@ -59,9 +59,7 @@ class ConversationSummary(ApiModel):
 
 
 class ConversationPage(Page[ConversationSummary]):
-    total_unread_count: int = Field(
-        description=f"Unread messages in conversations that are not muted, of which at most {MAX_COUNTED_ROWS} count."
-    )
+    total_unread_count: int = Field(description="Unread messages in all conversations that are not muted.")
 
 
 class ConversationLookup(ApiModel):

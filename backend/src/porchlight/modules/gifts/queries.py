@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.pagination import ListQuery
 from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.conversations import Message
 from porchlight.models.gifts import Gift
@@ -22,7 +22,11 @@ _SELECT_GIFTS = (
     .join(Profile, Profile.user_id == Gift.from_id)
     .where(Gift.to_id == VIEWER_ID, convert_to_row_filter(is_visible(VIEWER_ID)))
 )
-_COUNT_GIFTS = select_capped_count(_SELECT_GIFTS)
+_COUNT_GIFTS = (
+    select(func.count())
+    .join_from(Gift, Profile, Profile.user_id == Gift.from_id)
+    .where(Gift.to_id == VIEWER_ID, is_visible(VIEWER_ID))
+)
 GIFT_LIST = ListQuery("gifts", _SELECT_GIFTS.add_columns(Profile).options(CARD_COLUMNS), [Gift.at, Gift.id])
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from porchlight.core.pagination import CappedCount, Page
+from porchlight.core.pagination import Page
 from porchlight.core.schemas import ApiModel
 from porchlight.modules.conversations.schemas import ChatMessage
 from porchlight.modules.members.schemas import ProfileCard
@@ -35,4 +35,4 @@ class ReceivedGift(ApiModel):
 
 
 class ReceivedGiftPage(Page[ReceivedGift]):
-    total_count: CappedCount
+    total_count: int

@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, literal_column, select, union_all
+from sqlalchemy import and_, bindparam, func, literal_column, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.pagination import ListQuery
 from porchlight.core.subqueries import convert_to_row_filter, exists_by_lookup
 from porchlight.models.conversations import Participant
 from porchlight.models.likes import Like, Match
@@ -48,17 +48,20 @@ UNSEEN_MATCH_LIST = ListQuery("matches", _SELECT_MATCHES.where(~MATCH_SIDES.c.is
 
 
 # A row of the viewer's "Likes you": a hot verdict on them that has made no match.
-_SELECT_PENDING_LIKES = select(Like.created_at).where(
+_IS_PENDING = and_(
     Like.to_id == VIEWER_ID,
     # A literal lets the prepared statement use the partial index `ix_likes_received`.
     Like.verdict == literal_column("'hot'"),
     ~has_liked(VIEWER_ID, Like.from_id),
-    convert_to_row_filter(is_visible_contact(VIEWER_ID, Like.from_id)),
 )
-_COUNT_PENDING_LIKES = select_capped_count(_SELECT_PENDING_LIKES)
+_IS_SENDER_VISIBLE = is_visible_contact(VIEWER_ID, Like.from_id)
+_COUNT_PENDING_LIKES = select(func.count()).select_from(Like).where(_IS_PENDING, _IS_SENDER_VISIBLE)
 PENDING_LIKE_LIST = ListQuery(
     "likes",
-    _SELECT_PENDING_LIKES.add_columns(Profile).join(Profile, Profile.user_id == Like.from_id).options(CARD_COLUMNS),
+    select(Like.created_at, Profile)
+    .join_from(Like, Profile, Profile.user_id == Like.from_id)
+    .where(_IS_PENDING, convert_to_row_filter(_IS_SENDER_VISIBLE))
+    .options(CARD_COLUMNS),
     [Like.created_at, Like.from_id],
 )
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from porchlight.core.pagination import CappedCount, Page
+from porchlight.core.pagination import Page
 from porchlight.core.schemas import ApiModel
 from porchlight.models.likes import Verdict
 from porchlight.modules.members.schemas import ProfileCard
@@ -35,7 +35,7 @@ class ReceivedLike(ApiModel):
 class ReceivedLikePage(Page[ReceivedLike]):
     """A free member gets `totalCount` and no items."""
 
-    total_count: CappedCount
+    total_count: int
 
 
 class LikeReceivedEvent(ApiModel):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from porchlight.core.pagination import CappedCount, Page
+from porchlight.core.pagination import Page
 from porchlight.core.schemas import ApiModel
 from porchlight.modules.members.schemas import ProfileCard
 
@@ -20,4 +20,4 @@ class ReceivedVisit(ApiModel):
 class ReceivedVisitPage(Page[ReceivedVisit]):
     """A free member gets `totalCount` and no items."""
 
-    total_count: CappedCount
+    total_count: int

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from porchlight.core.context import Context
-from porchlight.core.pagination import ListQuery, select_capped_count
+from porchlight.core.pagination import ListQuery
 from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.profiles import Profile
 from porchlight.models.visits import Visit
@@ -14,14 +14,13 @@ from porchlight.modules.visibility.queries import VIEWER_ID, has_liked, is_visib
 from porchlight.modules.visits.schemas import ReceivedVisit, ReceivedVisitPage
 from porchlight.policies.discovery import VISIT_COLLAPSE_WINDOW
 
-_SELECT_VISITS = select(Visit.id, Visit.at).where(
-    Visit.visited_id == VIEWER_ID, convert_to_row_filter(is_visible_contact(VIEWER_ID, Visit.visitor_id))
-)
-_COUNT_VISITS = select_capped_count(_SELECT_VISITS)
+_IS_VISITOR_VISIBLE = is_visible_contact(VIEWER_ID, Visit.visitor_id)
+_COUNT_VISITS = select(func.count()).where(Visit.visited_id == VIEWER_ID, _IS_VISITOR_VISIBLE)
 _VISIT_LIST = ListQuery(
     "visits",
-    _SELECT_VISITS.add_columns(Profile, has_liked(Visit.visitor_id, VIEWER_ID))
-    .join(Profile, Profile.user_id == Visit.visitor_id)
+    select(Visit.id, Visit.at, Profile, has_liked(Visit.visitor_id, VIEWER_ID))
+    .join_from(Visit, Profile, Profile.user_id == Visit.visitor_id)
+    .where(Visit.visited_id == VIEWER_ID, convert_to_row_filter(_IS_VISITOR_VISIBLE))
     .options(CARD_COLUMNS),
     [Visit.at, Visit.id],
 )

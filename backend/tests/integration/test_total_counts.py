@@ -3,10 +3,9 @@ import pytest
 from benchmarks import activity
 from benchmarks.members import get_member_id
 from benchmarks.population import insert_population
-from porchlight.core.pagination import MAX_COUNTED_ROWS
 from tests.support.members import create_client
 
-CONTACT_COUNT = MAX_COUNTED_ROWS + 20
+CONTACT_COUNT = 120
 PAIRS = f"SELECT 1, * FROM generate_series(2, {CONTACT_COUNT + 1})"
 
 
@@ -33,5 +32,5 @@ async def popular_client(context, anonymous_client, server_url):
         ("/conversations", "totalUnreadCount"),
     ],
 )
-async def test_count_stops_at_the_cap(popular_client, path, field):
-    assert (await popular_client.get(path)).json()[field] == MAX_COUNTED_ROWS
+async def test_count_covers_every_page(popular_client, path, field):
+    assert (await popular_client.get(path)).json()[field] == CONTACT_COUNT
