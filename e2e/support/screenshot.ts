@@ -22,5 +22,9 @@ export async function captureScreenshot(page: Page, name: string, { isAnimated =
     return isAnimated || isUnchanged || captureCount >= MAX_CAPTURE_COUNT;
   }
 
-  await expect.poll(captureAndCompare, { intervals: [CAPTURE_INTERVAL_MS], timeout: 60_000 }).toBe(true);
+  // Chromium refuses a capture before a new page's first frame, and `toPass` also repeats after an error.
+  await expect(async () => expect(await captureAndCompare()).toBe(true)).toPass({
+    intervals: [CAPTURE_INTERVAL_MS],
+    timeout: 60_000,
+  });
 }
