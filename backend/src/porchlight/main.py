@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import gc
 import sys
 
 import uvicorn
@@ -17,11 +18,17 @@ from porchlight.core.logging import configure_logging
 from porchlight.core.server import UVICORN_OPTIONS
 from porchlight.policies.sign_in import normalize_address
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    # With the default of 700, full collections over thousands of open sockets are frequent, and each stalls them all.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
 
 
 def run_server(settings: Settings) -> None:
