@@ -46,5 +46,5 @@ test('Support explains a missing mail app', async () => {
 
   await press('Email support');
 
-  expect(screen.getByText('We couldn’t open a mail app.')).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t open your email app.')).toBeOnTheScreen();
 });
