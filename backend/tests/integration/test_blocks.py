@@ -1,7 +1,11 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
+from sqlalchemy import update
 
+from porchlight.models.profiles import Profile
+from porchlight.models.users import User, UserStatus
+from porchlight.policies.moderation import SuspensionReason
 from tests.support.city import join_city, wait_for_members
 from tests.support.responses import get_items
 from tests.support.rooms import join_room, list_room_ids
@@ -163,3 +167,31 @@ async def test_blocking_a_blocker_does_not_reveal_them_in_a_room(blocker, other)
     await block_member(other, blocker)
 
     assert await (await other.get_socket()).drain("room.member_left") == []
+
+
+@pytest.mark.parametrize(
+    "withdrawal",
+    [
+        update(Profile).values(hide_profile=True),
+        update(Profile).values(is_under_review=True),
+        update(User).values(status=UserStatus.SUSPENDED, suspension_reason=next(iter(SuspensionReason))),
+    ],
+    ids=["hidden", "under_review", "suspended"],
+)
+async def test_block_does_not_name_a_withdrawn_stranger(blocker, other, context, withdrawal):
+    [id_column] = withdrawal.table.primary_key
+    async with context.database.begin() as session:
+        await session.execute(withdrawal.where(id_column == UUID(other.user_id)))
+
+    await block_member(blocker, other)
+
+    assert [item["displayName"] for item in get_items(await blocker.client.get("/blocks"))] == [None]
+
+
+async def test_block_names_a_hidden_member_who_wrote_to_the_blocker(blocker, create_member):
+    sender = await create_member(display_name="Ben", is_upgraded=True, hide_profile=True)
+    await sender.send_message(blocker)
+
+    await block_member(blocker, sender)
+
+    assert [item["displayName"] for item in get_items(await blocker.client.get("/blocks"))] == ["Ben"]

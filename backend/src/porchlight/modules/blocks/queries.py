@@ -1,15 +1,15 @@
-from sqlalchemy import bindparam, exists, select, true
+from sqlalchemy import and_, bindparam, exists, select, true
 
 from porchlight.core.pagination import ListQuery, limit_rows
 from porchlight.models.blocks import Block
 from porchlight.models.conversations import Message, Participant
 from porchlight.models.profiles import Profile
-from porchlight.modules.visibility.queries import VIEWER_ID
+from porchlight.modules.visibility.queries import VIEWER_ID, is_name_known
 
 BLOCK_LIST = ListQuery(
     "blocks",
     select(Block.blocked_id, Profile.display_name, Block.created_at)
-    .outerjoin(Profile, Profile.user_id == Block.blocked_id)
+    .outerjoin(Profile, and_(Profile.user_id == Block.blocked_id, is_name_known(VIEWER_ID)))
     .where(Block.blocker_id == VIEWER_ID),
     [Block.created_at, Block.blocked_id],
 )

@@ -11,7 +11,7 @@ class NamedMember(ApiModel):
     """A member whom the viewer may be unable to see, so it holds no profile field but the name."""
 
     user_id: UUID
-    display_name: str | None = Field(description="Null for a deleted member.")
+    display_name: str | None = Field(description="Null for a deleted member, or one who must look deleted.")
 
 
 class BlockedMember(NamedMember):

@@ -19,6 +19,7 @@ from porchlight.models.blocks import Block
 from porchlight.models.conversations import Participant
 from porchlight.models.likes import Like, Verdict
 from porchlight.models.profiles import Profile
+from porchlight.models.reports import Report
 from porchlight.models.users import User
 from porchlight.models.visits import Visit
 
@@ -32,6 +33,7 @@ _block = aliased(Block)
 _like = aliased(Like)
 _participant = aliased(Participant)
 _profile = aliased(Profile)
+_report = aliased(Report)
 _user = aliased(User)
 _visit = aliased(Visit)
 
@@ -57,14 +59,17 @@ def has_liked(from_id: UserIdExpression, to_id: UserIdExpression) -> ColumnEleme
     return verdict.scalar_subquery().is_not_distinct_from(Verdict.HOT)
 
 
-def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
-    """A hidden member is visible only to those they have liked, visited or have a conversation with."""
-    has_revealed_self = or_(
+def _has_revealed_self(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    return or_(
         has_liked(Profile.user_id, viewer_id),
         exists_by_lookup(_visit, _visit.visitor_id == Profile.user_id, _visit.visited_id == viewer_id),
         exists_by_lookup(_participant, _participant.user_id == Profile.user_id, _participant.other_id == viewer_id),
     )
-    is_shown = and_(~Profile.is_under_review, or_(~Profile.hide_profile, has_revealed_self))
+
+
+def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """A hidden member is visible only to those they have liked, visited or have a conversation with."""
+    is_shown = and_(~Profile.is_under_review, or_(~Profile.hide_profile, _has_revealed_self(viewer_id)))
     return and_(is_reachable(viewer_id), or_(Profile.user_id == viewer_id, is_shown))
 
 
@@ -86,6 +91,13 @@ def is_listed_member(viewer_id: UserIdExpression, member_id: UserIdExpression) -
     """`is_listed` for a member who is known to have a profile. It needs no join, which keeps counts cheap."""
     is_unlisted = exists().where(_profile.user_id == member_id, _is_unlisted(_profile)).correlate_except(_profile)
     return and_(is_unobstructed(viewer_id, member_id), ~is_unlisted)
+
+
+def is_name_known(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """For the blocked list. Any id can be blocked, so a block must not name a member who is withdrawn from view."""
+    is_suspended = exists_by_lookup(_user, _user.id == Profile.user_id, _user.suspension_reason.is_not(None))
+    has_reported = exists_by_lookup(_report, _report.reporter_id == viewer_id, _report.reported_id == Profile.user_id)
+    return or_(and_(~is_suspended, ~_is_unlisted(Profile)), _has_revealed_self(viewer_id), has_reported)
 
 
 def get_visible_photo_keys(profile: Profile) -> list[UUID]:
