@@ -13,7 +13,7 @@ from porchlight.modules.calls import queries
 from porchlight.modules.calls.events import build_updated_event, publish_call, publish_call_start
 from porchlight.modules.calls.queries import CallChange
 from porchlight.modules.calls.schemas import CallInviteEvent, CallPreferences, CallSignalEvent, Signal
-from porchlight.modules.conversations.queries import check_can_write, get_or_create_conversation, lock_correspondents
+from porchlight.modules.conversations.queries import check_can_write, ensure_conversation, lock_correspondents
 from porchlight.modules.members.account import Member, require_member, require_upgrade
 from porchlight.modules.members.queries import get_account, lock_account
 from porchlight.modules.notifications.events import notify_member
@@ -50,7 +50,7 @@ async def start_call(context: Context, viewer: Member, connection: Connection, e
         await queries.enforce_unanswered_call_limit(session, caller.id, callee.id, now)
         is_silenced = await queries.is_caller_silenced(session, caller.id, callee.id)
         is_busy = not is_silenced and await queries.is_in_call(session, callee.id)
-        await get_or_create_conversation(session, caller.id, callee.id, now)
+        await ensure_conversation(session, caller.id, callee.id, now)
         call = CallLog(
             id=event.client_id,
             caller_id=caller.id,

@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.connection import Connection
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.chatrooms import Chatroom, RoomMessage, RoomPresence
 from porchlight.modules.chatrooms import queries
 from porchlight.modules.chatrooms.events import publish_to_room
@@ -26,6 +26,10 @@ from porchlight.modules.chatrooms.schemas import (
 from porchlight.modules.members.account import Member, require_member, require_not_under_review
 from porchlight.modules.members.queries import lock_account
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
+
+_SENT_MESSAGES = QuotaQuery(
+    ErrorCode.ROOM_MESSAGE_LIMIT_REACHED, RoomMessage.at, RoomMessage.sender_id == bindparam("sender_id")
+)
 
 
 async def list_rooms(context: Context, viewer: Member) -> RoomPage:
@@ -92,14 +96,7 @@ async def _check_can_write(session: AsyncSession, connection: Connection, sender
 
 
 async def _store_message(session: AsyncSession, sender: Member, event: RoomSendEvent, now: datetime) -> RoomMessage:
-    await enforce_quota(
-        session,
-        ROOM_MESSAGE_QUOTA,
-        used_at=RoomMessage.at,
-        where=RoomMessage.sender_id == sender.id,
-        code=ErrorCode.ROOM_MESSAGE_LIMIT_REACHED,
-        now=now,
-    )
+    await _SENT_MESSAGES.enforce(session, ROOM_MESSAGE_QUOTA, now, sender_id=sender.id)
     message = RoomMessage(
         id=uuid4(), room_id=event.room_id, sender_id=sender.id, client_id=event.client_id, body=event.body, at=now
     )

@@ -2,10 +2,12 @@ import asyncio
 from dataclasses import asdict, replace
 from datetime import timedelta
 
+from sqlalchemy import bindparam
+
 from porchlight.core.connection import Connection
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode, FieldError, InvalidRequestError, LimitError
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.city import CityBubble, CityPresence
 from porchlight.modules.city import queries
 from porchlight.modules.city.events import publish_roster_change
@@ -32,6 +34,10 @@ from porchlight.modules.members.queries import lock_account
 from porchlight.policies import city as policy
 from porchlight.policies.chatrooms import ROOM_MESSAGE_QUOTA
 from porchlight.policies.city import CityLocation, MoveAllowance, Position
+
+_SENT_BUBBLES = QuotaQuery(
+    ErrorCode.ROOM_MESSAGE_LIMIT_REACHED, CityBubble.created_at, CityBubble.sender_id == bindparam("sender_id")
+)
 
 
 async def list_locations(context: Context, viewer: Member) -> CityLocationPage:
@@ -104,14 +110,7 @@ async def send_bubble(context: Context, viewer: Member, connection: Connection, 
     async with context.database.begin() as session:
         sender = _require_city_access(await lock_account(session, viewer.id, now))
         require_not_under_review(sender, "city.say")
-        await enforce_quota(
-            session,
-            ROOM_MESSAGE_QUOTA,
-            used_at=CityBubble.created_at,
-            where=CityBubble.sender_id == sender.id,
-            code=ErrorCode.ROOM_MESSAGE_LIMIT_REACHED,
-            now=now,
-        )
+        await _SENT_BUBBLES.enforce(session, ROOM_MESSAGE_QUOTA, now, sender_id=sender.id)
         bubble = CityBubble(sender_id=sender.id, location=scene.key.location, body=event.body, created_at=now)
         session.add(bubble)
         viewer_connection_ids = await queries.list_viewer_connection_ids(session, scene.key, sender.id, now)

@@ -8,7 +8,7 @@ from sqlalchemy import Integer, bindparam, case, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.conversations import Conversation, Message, Participant
 from porchlight.models.media import Media
 from porchlight.modules.conversations.inbox_queries import list_both_summaries
@@ -19,24 +19,36 @@ from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import NEW_ACCOUNT_CONTACT_QUOTA, MessageKind, is_new_account
 
-# These run for every message.
 _SELECT_SENT_MESSAGE = select(Message).where(
     Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
 )
-_SELECT_CONVERSATION = select(Conversation).where(Conversation.member_ids == bindparam("member_ids"))
+_STARTED_CONVERSATIONS = QuotaQuery(
+    ErrorCode.CONTACT_LIMIT_REACHED, Conversation.created_at, Conversation.initiator_id == bindparam("sender_id")
+)
 _IS_SENDER = Participant.user_id == bindparam("sender_id")
 _SELECT_IS_READ_ONLY = select(Participant.is_read_only).where(
     _IS_SENDER, Participant.other_id == bindparam("recipient_id")
 )
-_RECORD_MESSAGE_IN_INBOXES = (
+_IS_PAIR_CONVERSATION = Conversation.member_ids == bindparam("pair_ids")
+_SELECT_CONVERSATION_ID = select(Conversation.id).where(_IS_PAIR_CONVERSATION)
+_ADVANCED_CONVERSATION = (
+    update(Conversation)
+    .where(_IS_PAIR_CONVERSATION)
+    .values(last_sequence_number=Conversation.last_sequence_number + 1, last_message_at=bindparam("now"))
+    .returning(Conversation.id, Conversation.last_sequence_number)
+    .cte("advanced_conversation")
+)
+# Records a message in the conversation and in both inboxes. It returns no row if the pair has no conversation.
+_TAKE_SEQUENCE_NUMBER = (
     update(Participant)
-    .where(Participant.conversation_id == bindparam("message_conversation_id"))
+    .where(Participant.conversation_id == _ADVANCED_CONVERSATION.c.id)
     .values(
         last_message_at=bindparam("now"),
         has_written=Participant.has_written | _IS_SENDER,
         unread_count=Participant.unread_count
         + case((_IS_SENDER, 0), else_=bindparam("unread_increment", type_=Integer)),
     )
+    .returning(Participant.conversation_id, _ADVANCED_CONVERSATION.c.last_sequence_number)
     .execution_options(synchronize_session=False)
 )
 
@@ -65,14 +77,7 @@ async def check_can_write(session: AsyncSession, sender: Member, recipient_id: U
     await get_visible_profile(session, sender.id, recipient_id)
     require_not_under_review(sender, "starting a conversation")
     if is_new_account(sender.user.created_at, now):
-        await enforce_quota(
-            session,
-            NEW_ACCOUNT_CONTACT_QUOTA,
-            used_at=Conversation.created_at,
-            where=Conversation.initiator_id == sender.id,
-            code=ErrorCode.CONTACT_LIMIT_REACHED,
-            now=now,
-        )
+        await _STARTED_CONVERSATIONS.enforce(session, NEW_ACCOUNT_CONTACT_QUOTA, now, sender_id=sender.id)
 
 
 async def find_sent_message(
@@ -103,12 +108,20 @@ async def append_message(
     is_unread: bool = True,
 ) -> Message:
     """Store the pair's next message, creating their conversation if it is the first."""
-    conversation = await get_or_create_conversation(session, sender_id, recipient_id, now)
-    conversation.last_sequence_number += 1
-    conversation.last_message_at = now
+    parameters = {
+        "pair_ids": sorted([sender_id, recipient_id]),
+        "sender_id": sender_id,
+        "unread_increment": int(is_unread),
+        "now": now,
+    }
+    row = (await session.execute(_TAKE_SEQUENCE_NUMBER, parameters)).first()
+    if row is None:
+        await ensure_conversation(session, sender_id, recipient_id, now)
+        row = (await session.execute(_TAKE_SEQUENCE_NUMBER, parameters)).all()[0]
+    conversation_id, sequence_number = row
     message = Message(
-        conversation_id=conversation.id,
-        sequence_number=conversation.last_sequence_number,
+        conversation_id=conversation_id,
+        sequence_number=sequence_number,
         sender_id=sender_id,
         client_id=client_id,
         kind=kind,
@@ -121,18 +134,14 @@ async def append_message(
     )
     session.add(message)
     await session.flush()
-    parameters = {"message_conversation_id": conversation.id, "sender_id": sender_id, "now": now}
-    await session.execute(_RECORD_MESSAGE_IN_INBOXES, {**parameters, "unread_increment": int(is_unread)})
     return message
 
 
-async def get_or_create_conversation(
-    session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
-) -> Conversation:
+async def ensure_conversation(session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime) -> None:
+    """Create the pair's conversation, with no message, unless they have one."""
     member_ids = sorted([sender_id, recipient_id])
-    conversation = await session.scalar(_SELECT_CONVERSATION, {"member_ids": member_ids})
-    if conversation is not None:
-        return conversation
+    if await session.scalar(_SELECT_CONVERSATION_ID, {"pair_ids": member_ids}) is not None:
+        return
     conversation = Conversation(
         id=uuid4(),
         member_ids=member_ids,
@@ -147,7 +156,6 @@ async def get_or_create_conversation(
         session.add(
             Participant(user_id=user_id, other_id=other_id, conversation_id=conversation.id, last_message_at=now)
         )
-    return conversation
 
 
 async def build_delivery(

@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, update
+from sqlalchemy import and_, bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ErrorCode, NotFoundError
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.conversations import Message
 from porchlight.models.media import MediaUsage
 from porchlight.modules.conversations import inbox_queries, queries
@@ -31,6 +31,14 @@ from porchlight.modules.notifications.events import notify_member
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import FREE_MESSAGE_QUOTA, MessageKind
 from porchlight.policies.notifications import NotificationKind
+
+_SENT_MESSAGES = QuotaQuery(
+    ErrorCode.MESSAGE_LIMIT_REACHED,
+    Message.sent_at,
+    Message.sender_id == bindparam("sender_id"),
+    Message.kind != MessageKind.GIFT,
+    Message.kind != MessageKind.CALL,
+)
 
 
 async def list_conversations(
@@ -96,14 +104,7 @@ async def send_message(context: Context, viewer: Member, event: MessageSendEvent
 async def _store_message(session: AsyncSession, sender: Member, event: MessageSendEvent, now: datetime) -> Message:
     await queries.check_can_write(session, sender, event.recipient_id, now)
     if not sender.is_upgraded:
-        await enforce_quota(
-            session,
-            FREE_MESSAGE_QUOTA,
-            used_at=Message.sent_at,
-            where=and_(Message.sender_id == sender.id, Message.kind.not_in([MessageKind.GIFT, MessageKind.CALL])),
-            code=ErrorCode.MESSAGE_LIMIT_REACHED,
-            now=now,
-        )
+        await _SENT_MESSAGES.enforce(session, FREE_MESSAGE_QUOTA, now, sender_id=sender.id)
     media = None
     if event.media_key is not None:
         require_upgrade(sender, "sending an image")

@@ -1,6 +1,8 @@
+from sqlalchemy import bindparam
+
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.gifts import Gift
 from porchlight.modules.conversations import queries as conversation_queries
 from porchlight.modules.conversations.events import publish_message
@@ -13,6 +15,8 @@ from porchlight.modules.notifications.events import notify_member
 from porchlight.policies.gifts import GIFT_QUOTA
 from porchlight.policies.messaging import MessageKind
 from porchlight.policies.notifications import NotificationKind
+
+_SENT_GIFTS = QuotaQuery(ErrorCode.GIFT_LIMIT_REACHED, Gift.at, Gift.from_id == bindparam("sender_id"))
 
 
 async def get_allowance(context: Context, viewer: Member) -> GiftAllowance:
@@ -29,9 +33,7 @@ async def send_gift(context: Context, viewer: Member, request: GiftRequest) -> S
         is_new = message is None
         if message is None:
             await conversation_queries.check_can_write(session, sender, recipient.id, now)
-            is_own_gift = Gift.from_id == sender.id
-            code = ErrorCode.GIFT_LIMIT_REACHED
-            await enforce_quota(session, GIFT_QUOTA, used_at=Gift.at, where=is_own_gift, code=code, now=now)
+            await _SENT_GIFTS.enforce(session, GIFT_QUOTA, now, sender_id=sender.id)
             message = await queries.add_gift(session, sender.id, request, now)
         elif message.kind is not MessageKind.GIFT:
             raise ApiError(409, ErrorCode.CONFLICT, f"clientId={request.client_id} was used for a message")

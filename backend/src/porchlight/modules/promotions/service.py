@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import and_
+from sqlalchemy import bindparam
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.promotions import Promotion
 from porchlight.modules.members.account import Member, require_member, require_not_under_review
 from porchlight.modules.members.queries import lock_account
@@ -13,6 +13,13 @@ from porchlight.modules.promotions.queries import add_promotion, list_recent_pro
 from porchlight.modules.promotions.schemas import PromotionOverview, PromotionStatus
 from porchlight.policies.promotions import PROMOTION_DURATIONS, PromotionKind, get_promotion_quota
 from porchlight.policies.quotas import MINUTE, get_next_available_at
+
+_STARTED_PROMOTIONS = QuotaQuery(
+    ErrorCode.PROMOTION_LIMIT_REACHED,
+    Promotion.starts_at,
+    Promotion.user_id == bindparam("user_id"),
+    Promotion.kind == bindparam("kind"),
+)
 
 
 def _build_status(
@@ -45,13 +52,7 @@ async def start_promotion(context: Context, viewer: Member, kind: PromotionKind)
         if member.profile.hide_profile:
             raise ApiError(409, ErrorCode.PROFILE_HIDDEN, "a profile with hideProfile cannot be promoted")
         require_not_under_review(member, "a promotion")
-        await enforce_quota(
-            session,
-            get_promotion_quota(kind, member.is_upgraded),
-            used_at=Promotion.starts_at,
-            where=and_(Promotion.user_id == member.id, Promotion.kind == kind),
-            code=ErrorCode.PROMOTION_LIMIT_REACHED,
-            now=now,
-        )
+        quota = get_promotion_quota(kind, member.is_upgraded)
+        await _STARTED_PROMOTIONS.enforce(session, quota, now, user_id=member.id, kind=kind)
         await add_promotion(session, member.id, kind, now)
     return await get_overview(context, member)

@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.moderation import AuditAction, AuditEntry
 from porchlight.models.reports import Report
 from porchlight.modules.members.account import Member
@@ -17,6 +17,10 @@ from porchlight.modules.reports.schemas import ReportCreate, ReportReceipt
 from porchlight.modules.reports.snapshots import take_snapshot
 from porchlight.modules.reports.targets import get_target
 from porchlight.policies.moderation import AUTO_HIDE_REPORTER_COUNT, REPORT_QUOTA, ReportStatus, should_auto_hide
+
+_FILED_REPORTS = QuotaQuery(
+    ErrorCode.REPORT_LIMIT_REACHED, Report.created_at, Report.reporter_id == bindparam("reporter_id")
+)
 
 
 async def create_report(context: Context, viewer: Member, request: ReportCreate) -> ReportReceipt:
@@ -48,14 +52,7 @@ async def _find_repeated_report(session: AsyncSession, reporter_id: UUID, reques
 async def _store_report(
     session: AsyncSession, reporter_id: UUID, target: Target, request: ReportCreate, now: datetime
 ) -> Report:
-    await enforce_quota(
-        session,
-        REPORT_QUOTA,
-        used_at=Report.created_at,
-        where=Report.reporter_id == reporter_id,
-        code=ErrorCode.REPORT_LIMIT_REACHED,
-        now=now,
-    )
+    await _FILED_REPORTS.enforce(session, REPORT_QUOTA, now, reporter_id=reporter_id)
     snapshot = await take_snapshot(session, target, reporter_id, now)
     report = Report(
         reporter_id=reporter_id,

@@ -6,13 +6,13 @@ from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid
 from enum import Enum, auto
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.sign_in import EmailCode, EmailCodeFailure
 from porchlight.modules.sign_in.queries import compute_hash, create_authorization_code, lock_subject
 from porchlight.modules.sign_in.schemas import VerifiedIdentity
@@ -24,6 +24,10 @@ from porchlight.policies.sign_in import (
     EMAIL_CODE_LIFETIME,
     MAX_TRIES_PER_CODE,
     Provider,
+)
+
+_ADDRESS_FAILURES = QuotaQuery(
+    ErrorCode.RATE_LIMITED, EmailCodeFailure.failed_at, EmailCodeFailure.address_hash == bindparam("address_hash")
 )
 
 
@@ -53,14 +57,8 @@ def build_code_message(context: Context, address: str, code: str) -> EmailMessag
 
 
 async def enforce_failure_quota(context: Context, session: AsyncSession, address: str) -> None:
-    await enforce_quota(
-        session,
-        ADDRESS_FAILURE_QUOTA,
-        used_at=EmailCodeFailure.failed_at,
-        where=EmailCodeFailure.address_hash == compute_hash(context.settings, address),
-        code=ErrorCode.RATE_LIMITED,
-        now=context.now(),
-    )
+    address_hash = compute_hash(context.settings, address)
+    await _ADDRESS_FAILURES.enforce(session, ADDRESS_FAILURE_QUOTA, context.now(), address_hash=address_hash)
 
 
 async def get_pending_code(context: Context, code_challenge: str) -> EmailCode | None:
