@@ -4,6 +4,7 @@ import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from json import JSONDecodeError
+from typing import Any
 
 import httpx2
 from authlib.integrations.httpx_client import AsyncOAuth2Client
@@ -20,6 +21,9 @@ from porchlight.policies.sign_in import Provider, get_vouched_email
 
 PROVIDER_TIMEOUT_SECONDS = 10
 APPLE_SECRET_LIFETIME_SECONDS = 300
+
+# authlib creates a client for each request. One that loaded the CA certificates itself would block the worker.
+_HTTP_OPTIONS: dict[str, Any] = {"timeout": PROVIDER_TIMEOUT_SECONDS, "verify": httpx2.create_ssl_context()}
 
 AUTHORIZATION_PARAMETERS = {
     # Apple requires a form POST whenever the scope includes the address.
@@ -78,7 +82,7 @@ class OpenIdClient:
             client_kwargs={
                 "scope": "openid email",
                 "token_endpoint_auth_method": "client_secret_post",
-                "timeout": PROVIDER_TIMEOUT_SECONDS,
+                **_HTTP_OPTIONS,
             },
         )
         self._client.client_secret = client_secret
@@ -115,7 +119,7 @@ class OpenIdClient:
                 self._client_id,
                 self._client.client_secret,
                 revocation_endpoint_auth_method="client_secret_post",
-                timeout=PROVIDER_TIMEOUT_SECONDS,
+                **_HTTP_OPTIONS,
             ) as session:
                 response = await session.revoke_token(metadata["revocation_endpoint"], refresh_token, "refresh_token")
             response.raise_for_status()
