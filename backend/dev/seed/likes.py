@@ -2,8 +2,9 @@ from datetime import timedelta
 from uuid import UUID
 
 from porchlight.core.context import Context
-from porchlight.models.likes import Like, Match, Verdict
+from porchlight.models.likes import Like, Verdict
 from porchlight.models.visits import Visit
+from porchlight.modules.likes.queries import add_match
 
 # Each row is (first member, second member, hours ago). In a like or a visit, the first member acts.
 PENDING_LIKES = [
@@ -34,11 +35,8 @@ async def seed_likes(context: Context, user_ids: dict[str, UUID]) -> None:
                 Like(from_id=user_ids[sender], to_id=user_ids[recipient], verdict=Verdict.HOT, created_at=created_at)
             )
         for first, second, age_hours in MATCHES:
-            user_a, user_b = sorted([user_ids[first], user_ids[second]])
-            created_at = now - timedelta(hours=age_hours)
-            session.add(
-                Match(user_a=user_a, user_b=user_b, created_at=created_at, is_seen_by_a=True, is_seen_by_b=True)
-            )
+            match = await add_match(session, user_ids[first], user_ids[second], now - timedelta(hours=age_hours))
+            match.is_seen_by_a = match.is_seen_by_b = True
         for visitor, visited, age_hours in VISITS:
             at = now - timedelta(hours=age_hours)
             session.add(Visit(visitor_id=user_ids[visitor], visited_id=user_ids[visited], at=at))

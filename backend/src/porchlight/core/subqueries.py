@@ -1,6 +1,8 @@
 """Conditions that keep a statement's cost at that of the rows within its LIMIT."""
 
-from sqlalchemy import ColumnElement, case, literal_column, select, true
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, case, literal_column, select, true
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -12,9 +14,13 @@ def convert_to_row_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]
     return case((condition, true())).is_not(None)
 
 
-def exists_by_lookup(table: type[DeclarativeBase], *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Return an EXISTS over `table` that runs as one index lookup for each row of the enclosing statement.
+def has_row_by_lookup(statement: Select[Any]) -> ColumnElement[bool]:
+    """Return an EXISTS over `statement` that runs as one index lookup for each row of the enclosing statement.
 
     Without `OFFSET 0` the planner can hash every candidate row instead, because it ignores the enclosing LIMIT.
     """
-    return select(1).where(*conditions).correlate_except(table).offset(literal_column("0")).exists()
+    return statement.offset(literal_column("0")).exists()
+
+
+def exists_by_lookup(table: type[DeclarativeBase], *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    return has_row_by_lookup(select(1).where(*conditions).correlate_except(table))

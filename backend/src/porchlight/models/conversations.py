@@ -1,12 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid, false, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, PrimaryId, UserId
 from porchlight.policies.messaging import MessageKind
+
+_INBOX_COLUMNS = ("user_id", "last_message_at", "conversation_id")
 
 
 class Conversation(Base):
@@ -29,14 +31,15 @@ class Participant(Base):
     __tablename__ = "participants"
     __table_args__ = (
         UniqueConstraint("conversation_id", "user_id"),
-        Index(None, "user_id", "last_message_at", "conversation_id"),
+        Index(None, *_INBOX_COLUMNS),
         Index(
             "ix_participants_unread",
-            "user_id",
-            "last_message_at",
-            "conversation_id",
+            *_INBOX_COLUMNS,
+            postgresql_include=["other_id", "unread_count", "is_muted"],
             postgresql_where=text("unread_count > 0"),
         ),
+        Index("ix_participants_matches", *_INBOX_COLUMNS, postgresql_where=text("is_match")),
+        Index("ix_participants_new_people", *_INBOX_COLUMNS, postgresql_where=text("NOT has_written AND NOT is_match")),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
@@ -47,6 +50,8 @@ class Participant(Base):
     has_written: Mapped[bool] = mapped_column(default=False)
     is_muted: Mapped[bool] = mapped_column(default=False)
     is_read_only: Mapped[bool] = mapped_column(default=False)
+    # Whether the pair has a `Match`, copied here so that each inbox filter is one index.
+    is_match: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Message(Base):

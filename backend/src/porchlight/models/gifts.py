@@ -9,7 +9,7 @@ from porchlight.policies.gifts import GiftCode
 
 class Gift(Base):
     __tablename__ = "gifts"
-    __table_args__ = (Index(None, "to_id", "at", "id"), Index(None, "from_id", "at"))
+    __table_args__ = (Index(None, "to_id", "at", "id", postgresql_include=["from_id"]), Index(None, "from_id", "at"))
 
     id: Mapped[PrimaryId]
     catalog_code: Mapped[GiftCode]

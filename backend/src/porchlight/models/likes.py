@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, PrimaryId, UserId
@@ -16,13 +16,21 @@ class Like(Base):
     __tablename__ = "likes"
     __table_args__ = (
         Index(None, "to_id", "from_id"),
-        Index("ix_likes_received", "to_id", "created_at", "from_id", postgresql_where=text("verdict = 'hot'")),
+        Index(
+            "ix_likes_pending",
+            "to_id",
+            "created_at",
+            "from_id",
+            postgresql_where=text("verdict = 'hot' AND NOT is_match"),
+        ),
     )
 
     from_id: Mapped[UserId] = mapped_column(primary_key=True)
     to_id: Mapped[UserId] = mapped_column(primary_key=True)
     verdict: Mapped[Verdict]
     created_at: Mapped[datetime]
+    # Whether the pair has a `Match`, copied here so that "Likes you" is one index.
+    is_match: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Match(Base):

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Computed, DateTime, Index, String, Uuid, text
@@ -33,9 +34,14 @@ class Profile(Base):
             postgresql_include=_INCLUDED_COLUMNS,
         ),
         Index("ix_profiles_hobbies", "hobbies", postgresql_using="gin"),
-        Index("ix_profiles_promoted", "promotion_ends_at", postgresql_where=text("promotion_ends_at IS NOT NULL")),
+        # With `user_id`, a search reads only the index. A bitmap scan would revisit cleared rows until a vacuum.
+        Index(
+            "ix_profiles_promoted",
+            "promotion_ends_at",
+            postgresql_include=["user_id"],
+            postgresql_where=text("promotion_ends_at IS NOT NULL"),
+        ),
         Index("ix_profiles_under_review", "user_id", postgresql_where=text("is_under_review")),
-        Index("ix_profiles_unlisted", "user_id", postgresql_where=text("is_under_review OR hide_profile")),
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
@@ -66,3 +72,17 @@ class Profile(Base):
     # The running promotion, copied here so that Discover reads one index in rank order.
     promotion_tier: Mapped[int] = mapped_column(default=0)
     promotion_ends_at: Mapped[datetime | None]
+
+
+class CardFields(NamedTuple):
+    """The columns of `Profile` that a card needs. A list loads these, which is faster than loading entities."""
+
+    user_id: UUID
+    display_name: str
+    birth_date: date
+    leaning: Leaning
+    photo_keys: list[UUID]
+    hidden_photo_keys: list[UUID]
+    is_under_review: bool
+    hide_profile: bool
+    geohash5: str | None

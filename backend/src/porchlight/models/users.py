@@ -18,7 +18,10 @@ class User(Base):
     """An account. Deletion keeps the row, without `auth_subject`, because messages refer to it."""
 
     __tablename__ = "users"
-    __table_args__ = (Index("ix_users_suspended", "id", postgresql_where=text("suspension_reason IS NOT NULL")),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index("ix_users_suspended", "id", postgresql_where=text("suspension_reason IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryId]
     auth_subject: Mapped[str | None] = mapped_column(unique=True)

@@ -17,7 +17,7 @@ _PAYMENT_METHODS = (
 _REQUEST_VERBS = r"send|wire|transfer|lend|loan|borrow|need|spare|give\s+me|help\s+(?:me\s+)?(?:out\s+)?with"
 _AMOUNTS = r"[$€£]\s?\d|\b(?:money|cash|funds|dollars|bucks)\b"
 _PAYMENT_REQUEST_PATTERN = re.compile(
-    rf"\b(?:{_PAYMENT_METHODS})\b|\b(?:{_REQUEST_VERBS})\b[^.!?]{{0,30}}(?:{_AMOUNTS})", re.IGNORECASE
+    rf"\b(?:(?:{_PAYMENT_METHODS})\b|(?:{_REQUEST_VERBS})\b[^.!?]{{0,30}}(?:{_AMOUNTS}))"
 )
 
 
@@ -36,4 +36,4 @@ def is_new_account(created_at: datetime, now: datetime) -> bool:
 
 def is_payment_request(body: str) -> bool:
     """Return whether `body` appears to ask for money, gift cards or crypto."""
-    return _PAYMENT_REQUEST_PATTERN.search(body) is not None
+    return _PAYMENT_REQUEST_PATTERN.search(body.lower()) is not None

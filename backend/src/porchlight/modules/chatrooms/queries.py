@@ -10,17 +10,16 @@ from porchlight.core.pagination import ListQuery
 from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.chatrooms import Chatroom, RoomMessage, RoomPresence
 from porchlight.models.profiles import Profile
-from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.members.cards import CARD
 from porchlight.modules.visibility.queries import VIEWER_ID, is_reachable, is_unobstructed
 
 _SELECT_ACTIVE_ROOM = select(Chatroom).where(Chatroom.id == bindparam("room_id"), Chatroom.is_active)
 MESSAGE_LIST = ListQuery(
     "room",
-    select(RoomMessage, Profile)
+    select(RoomMessage, CARD)
     .outerjoin(Profile, Profile.user_id == RoomMessage.sender_id)
     .where(RoomMessage.room_id == bindparam("room_id"), ~RoomMessage.is_hidden)
-    .where(convert_to_row_filter(is_unobstructed(VIEWER_ID, RoomMessage.sender_id)))
-    .options(CARD_COLUMNS),
+    .where(convert_to_row_filter(is_unobstructed(VIEWER_ID, RoomMessage.sender_id))),
     [RoomMessage.at, RoomMessage.id],
 )
 

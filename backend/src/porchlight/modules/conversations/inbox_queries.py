@@ -4,28 +4,24 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_column, select, true
+from sqlalchemy import ColumnElement, and_, bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from porchlight.core.errors import NotFoundError
 from porchlight.core.pagination import ListQuery
-from porchlight.core.subqueries import convert_to_row_filter, exists_by_lookup
+from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.conversations import Conversation, Message, Participant
-from porchlight.models.likes import Match
 from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.responses import build_summary
 from porchlight.modules.conversations.schemas import ConversationSummary, InboxFilter
 from porchlight.modules.members.account import Member
-from porchlight.modules.members.queries import CARD_COLUMNS
-from porchlight.modules.visibility.queries import VIEWER_ID, is_unobstructed
+from porchlight.modules.members.cards import CARD
+from porchlight.modules.visibility.queries import VIEWER_ID, is_unobstructed, select_obstructed_ids
+from porchlight.modules.visibility.totals import select_total
 
 _IS_IN_INBOX = and_(
     Participant.user_id == VIEWER_ID, convert_to_row_filter(is_unobstructed(VIEWER_ID, Participant.other_id))
-)
-_IS_MATCH = exists_by_lookup(
-    Match,
-    Match.user_a == func.least(Participant.user_id, Participant.other_id),
-    Match.user_b == func.greatest(Participant.user_id, Participant.other_id),
 )
 # The bound is a literal so that a prepared statement can use the partial index `ix_participants_unread`.
 _IS_UNREAD = Participant.unread_count > literal_column("0")
@@ -33,21 +29,20 @@ _IS_LAST_MESSAGE = and_(
     Message.conversation_id == Conversation.id, Message.sequence_number == Conversation.last_sequence_number
 )
 
-_FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
+_FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool] | InstrumentedAttribute[bool]] = {
     InboxFilter.ALL: true(),
     InboxFilter.UNREAD: _IS_UNREAD,
-    InboxFilter.MATCHES: _IS_MATCH,
-    InboxFilter.NEW_PEOPLE: and_(~Participant.has_written, ~_IS_MATCH),
+    InboxFilter.MATCHES: Participant.is_match,
+    InboxFilter.NEW_PEOPLE: and_(~Participant.has_written, ~Participant.is_match),
 }
 
 # The columns are the positional arguments of `build_summary`.
 _SELECT_SUMMARIES = (
-    select(Participant, Profile, Message, _IS_MATCH)
+    select(Participant, CARD, Message)
     .select_from(Participant)
     .join(Conversation, Conversation.id == Participant.conversation_id)
     .join(Message, _IS_LAST_MESSAGE)
     .outerjoin(Profile, Profile.user_id == Participant.other_id)
-    .options(CARD_COLUMNS)
 )
 _SELECT_SUMMARY = _SELECT_SUMMARIES.where(_IS_IN_INBOX, Participant.other_id == bindparam("other_id"))
 _SELECT_BOTH_SUMMARIES = _SELECT_SUMMARIES.where(
@@ -57,11 +52,13 @@ _SELECT_BOTH_SUMMARIES = _SELECT_SUMMARIES.where(
 _SELECT_PARTICIPANT = select(Participant).where(
     _IS_IN_INBOX, Participant.conversation_id == bindparam("conversation_id")
 )
-_COUNT_UNREAD_MESSAGES: Select[int] = select(func.coalesce(func.sum(Participant.unread_count), 0)).where(
-    Participant.user_id == VIEWER_ID,
+_COUNT_UNREAD_MESSAGES = select_total(
+    func.coalesce(func.sum(Participant.unread_count), 0),
     _IS_UNREAD,
     ~Participant.is_muted,
-    is_unobstructed(VIEWER_ID, Participant.other_id),
+    owner_id=Participant.user_id,
+    member_id=Participant.other_id,
+    excluded_ids=select_obstructed_ids(VIEWER_ID),
 )
 
 INBOX_LISTS = {

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Integer, bindparam, case, select, tuple_, update
+from sqlalchemy import Integer, bindparam, case, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
@@ -14,6 +14,7 @@ from porchlight.models.media import Media
 from porchlight.modules.conversations.inbox_queries import list_both_summaries
 from porchlight.modules.conversations.responses import build_chat_message
 from porchlight.modules.conversations.schemas import MessageNewEvent
+from porchlight.modules.likes.queries import find_match
 from porchlight.modules.members.account import Member, require_not_under_review
 from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.visibility.queries import get_visible_profile
@@ -152,9 +153,16 @@ async def ensure_conversation(session: AsyncSession, sender_id: UUID, recipient_
     )
     session.add(conversation)
     await session.flush()
+    is_match = await find_match(session, sender_id, recipient_id) is not None
     for user_id, other_id in (member_ids, reversed(member_ids)):
         session.add(
-            Participant(user_id=user_id, other_id=other_id, conversation_id=conversation.id, last_message_at=now)
+            Participant(
+                user_id=user_id,
+                other_id=other_id,
+                conversation_id=conversation.id,
+                last_message_at=now,
+                is_match=is_match,
+            )
         )
 
 
@@ -167,9 +175,3 @@ async def build_delivery(
         for viewer, summary in await list_both_summaries(session, message.conversation_id, (sender, recipient), now)
     }
     return MessageDelivery(events_by_user_id)
-
-
-async def set_read_only(session: AsyncSession, first_id: UUID, second_id: UUID, is_read_only: bool) -> None:
-    """Close or reopen the pair's conversation, if they have one."""
-    is_pair = tuple_(Participant.user_id, Participant.other_id).in_([(first_id, second_id), (second_id, first_id)])
-    await session.execute(update(Participant).where(is_pair).values(is_read_only=is_read_only))

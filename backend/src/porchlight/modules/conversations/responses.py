@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from porchlight.models.conversations import Message, Participant
-from porchlight.models.profiles import Profile
+from porchlight.models.profiles import CardFields
 from porchlight.modules.conversations.schemas import ChatMessage, ConversationSummary
 from porchlight.modules.members.account import Member
 from porchlight.modules.members.schemas import build_profile_card
@@ -35,9 +35,8 @@ def build_chat_message(message: Message, viewer: Member) -> ChatMessage:
 
 def build_summary(
     participant: Participant,
-    other_profile: Profile | None,
+    other_profile: CardFields | None,
     last_message: Message,
-    is_match: bool,
     *,
     viewer: Member,
     now: datetime,
@@ -50,7 +49,7 @@ def build_summary(
         last_message_at=participant.last_message_at,
         unread_count=participant.unread_count,
         has_written=participant.has_written,
-        is_match=is_match,
+        is_match=participant.is_match,
         is_muted=participant.is_muted,
         is_read_only=participant.is_read_only or other_profile is None,
     )

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime
 from uuid import UUID
 
@@ -44,13 +45,26 @@ _SENT_MESSAGES = QuotaQuery(
 async def list_conversations(
     context: Context, viewer: Member, inbox_filter: InboxFilter, cursor: str | None
 ) -> ConversationPage:
+    # The worker builds the rows while the database counts.
+    unread_count, (items, next_cursor) = await asyncio.gather(
+        _count_unread_messages(context, viewer), _list_summaries(context, viewer, inbox_filter, cursor)
+    )
+    return ConversationPage(items=items, next_cursor=next_cursor, total_unread_count=unread_count)
+
+
+async def _count_unread_messages(context: Context, viewer: Member) -> int:
+    async with context.database.read() as session:
+        return await inbox_queries.count_unread_messages(session, viewer.id)
+
+
+async def _list_summaries(
+    context: Context, viewer: Member, inbox_filter: InboxFilter, cursor: str | None
+) -> tuple[list[ConversationSummary], str | None]:
     query = inbox_queries.INBOX_LISTS[inbox_filter]
     async with context.database.read() as session:
         rows, next_cursor = await context.paginator.fetch_page(session, query, cursor, viewer_id=viewer.id)
-        unread_count = await inbox_queries.count_unread_messages(session, viewer.id)
     now = context.now()
-    items = [build_summary(*row, viewer=viewer, now=now) for row in rows]
-    return ConversationPage(items=items, next_cursor=next_cursor, total_unread_count=unread_count)
+    return [build_summary(*row, viewer=viewer, now=now) for row in rows], next_cursor
 
 
 async def look_up_conversation(context: Context, viewer: Member, other_id: UUID) -> ConversationLookup:

@@ -50,5 +50,10 @@ def build_parameters(viewer: Member, request: SearchRequest, now: datetime) -> d
     if request.distance_band in BAND_RADIUS_KM:
         if viewer.profile.geohash5 is None:
             raise InvalidRequestError(FieldError(field="distanceBand", reason="requires the viewer's geohash5"))
-        parameters["cell_groups"] = get_cell_groups(viewer.profile.geohash5, BAND_RADIUS_KM[request.distance_band])
+        groups = get_cell_groups(viewer.profile.geohash5, BAND_RADIUS_KM[request.distance_band])
+        parameters.update(
+            first_cells=[group.first_cell for group in groups],
+            last_cells=[group.last_cell for group in groups],
+            cell_masks=[group.mask for group in groups],
+        )
     return parameters

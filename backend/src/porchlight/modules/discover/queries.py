@@ -9,6 +9,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    LargeBinary,
     SQLColumnExpression,
     Text,
     and_,
@@ -30,10 +31,10 @@ from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.likes import Like
 from porchlight.models.profiles import Profile
 from porchlight.modules.discover.filters import FILTER_CONDITIONS
-from porchlight.modules.members.queries import CARD_COLUMNS
+from porchlight.modules.members.cards import CARD
 from porchlight.modules.visibility.queries import VIEWER_ID, is_listed
 from porchlight.policies.promotions import NO_PROMOTION_TIER
-from porchlight.policies.search_area import PREFIX_LENGTH, SUFFIX_LENGTH
+from porchlight.policies.search_area import GEOHASH_ALPHABET, PREFIX_LENGTH
 
 CURSOR_PARAMETERS = ("cursor_tier", "cursor_active_at", "cursor_user_id")
 
@@ -41,33 +42,39 @@ _NO_PROMOTION: ColumnElement[int] = literal_column(str(NO_PROMOTION_TIER))
 
 _NOW = bindparam("now", type_=Profile.last_active_at.type)
 _GENDERS = bindparam("genders", type_=ARRAY(Text))
-_CELL_GROUPS = bindparam("cell_groups", type_=ARRAY(Text))
 _IS_UNRATED = ~exists().where(Like.from_id == VIEWER_ID, Like.to_id == Profile.user_id).correlate_except(Like)
 
 # A row for each result of `get_cell_groups`.
-_GROUPS = func.unnest(_CELL_GROUPS).table_valued("cells").render_derived("cell_groups")
-_PREFIX = func.left(_GROUPS.c.cells, PREFIX_LENGTH)
-_FIRST_SUFFIX = func.split_part(_GROUPS.c.cells, ",", 2)
-_LAST_SUFFIX = func.right(_GROUPS.c.cells, SUFFIX_LENGTH)
+_GROUPS = (
+    func.unnest(
+        bindparam("first_cells", type_=ARRAY(Text)),
+        bindparam("last_cells", type_=ARRAY(Text)),
+        bindparam("cell_masks", type_=ARRAY(LargeBinary)),
+    )
+    .table_valued("first_cell", "last_cell", "mask")
+    .render_derived("cell_groups")
+)
+_HIGH_DIGIT, _LOW_DIGIT = (
+    func.strpos(GEOHASH_ALPHABET, func.substr(Profile.geohash5, PREFIX_LENGTH + position, 1)) - 1 for position in (1, 2)
+)
 _IS_IN_GROUP = and_(
-    Profile.geohash3 == _PREFIX,
-    # The group's first and last cell let the index reject most other cells of the prefix.
-    Profile.geohash5.between(func.concat(_PREFIX, _FIRST_SUFFIX), func.concat(_PREFIX, _LAST_SUFFIX)),
-    func.strpos(_GROUPS.c.cells, func.concat(",", func.right(Profile.geohash5, SUFFIX_LENGTH))) != 0,
+    Profile.geohash3 == func.left(_GROUPS.c.first_cell, PREFIX_LENGTH),
+    # The range lets the index reject most other cells of the prefix.
+    Profile.geohash5.between(_GROUPS.c.first_cell, _GROUPS.c.last_cell),
+    func.get_bit(_GROUPS.c.mask, _HIGH_DIGIT * len(GEOHASH_ALPHABET) + _LOW_DIGIT) != 0,
 )
 
 
 @cache
 def build_search_statement(parameter_names: frozenset[str], *, excludes_rated: bool) -> AnySelect:
-    """Return the statement for `parameter_names`. Its rows are a profile followed by its rank, and overfill a page."""
+    """Return the statement for `parameter_names`. Its rows are a card followed by its rank, and overfill a page."""
     ranks = union_all(
         _select_by_stored_tier(parameter_names, excludes_rated), _select_expired(parameter_names, excludes_rated)
     ).subquery("ranks")
     top_ranks = _limit_to_page(select(ranks)).subquery("top_ranks")
     return (
-        select(Profile, top_ranks)
+        select(CARD, top_ranks)
         .join_from(top_ranks, Profile, Profile.user_id == top_ranks.c.user_id)
-        .options(CARD_COLUMNS)
         .order_by(*(column.desc() for column in top_ranks.c))
     )
 
@@ -80,8 +87,8 @@ def _select_ranks(tier: SQLColumnExpression[int], parameter_names: frozenset[str
     rank = (tier, Profile.last_active_at, Profile.user_id)
     is_eligible = and_(
         bindparam("viewer_gender", type_=Text) == any_(Profile.seeking),
-        is_listed(VIEWER_ID),
         _IS_UNRATED if excludes_rated else true(),
+        is_listed(VIEWER_ID),
     )
     statement: AnySelect = select(tier.label("tier"), Profile.last_active_at, Profile.user_id).where(
         Profile.user_id != VIEWER_ID,
@@ -105,7 +112,7 @@ def _select_by_stored_tier(parameter_names: frozenset[str], excludes_rated: bool
         or_(Profile.promotion_tier == _NO_PROMOTION, Profile.promotion_ends_at > _NOW),
     )
     sources: Any = genders
-    if "cell_groups" in parameter_names:
+    if "cell_masks" in parameter_names:
         sources = genders.join(_GROUPS, true())
         scan = scan.where(_IS_IN_GROUP)
     else:
@@ -123,6 +130,6 @@ def _select_expired(parameter_names: frozenset[str], excludes_rated: bool) -> An
         Profile.promotion_tier != _NO_PROMOTION,
         Profile.gender == any_(_GENDERS),
     )
-    if "cell_groups" in parameter_names:
+    if "cell_masks" in parameter_names:
         statement = statement.where(select(_GROUPS).where(_IS_IN_GROUP).correlate(Profile).exists())
     return statement

@@ -37,7 +37,7 @@ async def finish_run(context: Context, viewer: Member, run_id: UUID, score: int)
         GameRun.id == run_id, GameRun.user_id == viewer.id, GameRun.started_at > now - RUN_LIFETIME
     )
     async with context.database.begin() as session:
-        require_member(await lock_account(session, viewer.id, now))
+        member = require_member(await lock_account(session, viewer.id, now))
         run = await session.scalar(statement)
         if run is None:
             raise NotFoundError("run")
@@ -45,7 +45,7 @@ async def finish_run(context: Context, viewer: Member, run_id: UUID, score: int)
             _check_score(run, score, now)
             run.score = score
             run.is_personal_best = score > 0 and await queries.record_best_score(
-                session, viewer.id, run.game, score, now
+                session, member.profile, run.game, score, now
             )
         elif run.score != score:
             raise ApiError(409, ErrorCode.CONFLICT, f"run is already finished with score {run.score}")

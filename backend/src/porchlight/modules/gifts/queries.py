@@ -11,23 +11,23 @@ from porchlight.models.gifts import Gift
 from porchlight.models.profiles import Profile
 from porchlight.modules.conversations.queries import append_message
 from porchlight.modules.gifts.schemas import GiftAllowance, GiftRequest
-from porchlight.modules.members.queries import CARD_COLUMNS
-from porchlight.modules.visibility.queries import VIEWER_ID, is_visible
+from porchlight.modules.members.cards import CARD
+from porchlight.modules.visibility.queries import VIEWER_ID, is_visible_contact, select_invisible_contact_ids
+from porchlight.modules.visibility.totals import select_total
 from porchlight.policies.gifts import GIFT_QUOTA
 from porchlight.policies.messaging import MessageKind
 from porchlight.policies.quotas import get_next_available_at
 
-_SELECT_GIFTS = (
-    select(Gift.id, Gift.catalog_code, Gift.at)
-    .join(Profile, Profile.user_id == Gift.from_id)
-    .where(Gift.to_id == VIEWER_ID, convert_to_row_filter(is_visible(VIEWER_ID)))
+_COUNT_GIFTS = select_total(
+    func.count(), owner_id=Gift.to_id, member_id=Gift.from_id, excluded_ids=select_invisible_contact_ids(VIEWER_ID)
 )
-_COUNT_GIFTS = (
-    select(func.count())
+GIFT_LIST = ListQuery(
+    "gifts",
+    select(Gift.id, Gift.catalog_code, Gift.at, CARD)
     .join_from(Gift, Profile, Profile.user_id == Gift.from_id)
-    .where(Gift.to_id == VIEWER_ID, is_visible(VIEWER_ID))
+    .where(Gift.to_id == VIEWER_ID, convert_to_row_filter(is_visible_contact(VIEWER_ID, Gift.from_id))),
+    [Gift.at, Gift.id],
 )
-GIFT_LIST = ListQuery("gifts", _SELECT_GIFTS.add_columns(Profile).options(CARD_COLUMNS), [Gift.at, Gift.id])
 
 
 async def count_received_gifts(session: AsyncSession, viewer_id: UUID) -> int:

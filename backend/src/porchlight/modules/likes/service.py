@@ -1,21 +1,20 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import case, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode, NotFoundError
 from porchlight.models.likes import Like, Match, Verdict
 from porchlight.modules.conversations.events import publish_conversation_update
-from porchlight.modules.conversations.queries import set_read_only
 from porchlight.modules.likes.events import publish_like, publish_match, publish_unmatch, publish_withdrawal
 from porchlight.modules.likes.queries import (
     MATCH_LIST,
     PENDING_LIKE_LIST,
     UNSEEN_MATCH_LIST,
+    add_match,
     build_match_summary,
     count_pending_likes,
+    delete_match,
     find_match,
     find_match_summary,
 )
@@ -41,7 +40,7 @@ async def save_verdict(context: Context, viewer: Member, member_id: UUID, verdic
             raise ApiError(409, ErrorCode.ALREADY_MATCHED, "a match ends only by DELETE with its matchId")
         await session.merge(Like(from_id=actor.id, to_id=target.id, verdict=verdict, created_at=now))
         if verdict is Verdict.HOT and await session.scalar(select(has_liked(target.id, actor.id))):
-            await _create_match(session, actor.id, target.id, now)
+            await add_match(session, actor.id, target.id, now)
         match = await find_match_summary(session, actor, target.id, now)
     if match is not None:
         await publish_match(context, actor, target)
@@ -52,12 +51,6 @@ async def save_verdict(context: Context, viewer: Member, member_id: UUID, verdic
     elif previous_verdict is Verdict.HOT:
         await publish_withdrawal(context, actor, target)
     return VerdictResult(match=match)
-
-
-async def _create_match(session: AsyncSession, first_id: UUID, second_id: UUID, now: datetime) -> None:
-    user_a, user_b = sorted([first_id, second_id])
-    session.add(Match(user_a=user_a, user_b=user_b, created_at=now))
-    await set_read_only(session, first_id, second_id, False)
 
 
 async def withdraw_verdict(context: Context, viewer: Member, member_id: UUID, match_id: UUID | None) -> None:
@@ -80,8 +73,7 @@ async def withdraw_verdict(context: Context, viewer: Member, member_id: UUID, ma
         else:
             like.verdict = Verdict.NOT
         if match is not None:
-            await session.delete(match)
-            await set_read_only(session, viewer.id, member_id, True)
+            await delete_match(session, match)
         if not is_reachable:
             return
         target = require_member(await get_account(session, member_id, context.now()))

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
 from porchlight.core.errors import NotFoundError
 from porchlight.models.profiles import Profile
@@ -16,18 +15,6 @@ SELECT_ACCOUNTS = (
     select(User, Profile, Subscription)
     .outerjoin(Profile, Profile.user_id == User.id)
     .outerjoin(Subscription, Subscription.user_id == User.id)
-)
-# The loader option of a list: the columns that a profile card needs.
-CARD_COLUMNS = load_only(
-    Profile.display_name,
-    Profile.birth_date,
-    Profile.leaning,
-    Profile.photo_keys,
-    Profile.hidden_photo_keys,
-    Profile.is_under_review,
-    Profile.hide_profile,
-    Profile.geohash5,
-    raiseload=True,
 )
 
 _LOCK_USERS = (

@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from porchlight.core.schemas import ApiModel
-from porchlight.models.profiles import Profile
+from porchlight.models.profiles import CardFields, Profile
 from porchlight.modules.visibility.queries import get_visible_photo_keys
 from porchlight.policies.age import get_age
 from porchlight.policies.distance import DistanceBand, get_distance_band
@@ -27,7 +27,7 @@ class MeUpdatedEvent(ApiModel):
     type: Literal["me.updated"] = "me.updated"
 
 
-def build_profile_card(profile: Profile, viewer_geohash: str | None, now: datetime) -> ProfileCard:
+def build_profile_card(profile: Profile | CardFields, viewer_geohash: str | None, now: datetime) -> ProfileCard:
     return ProfileCard(
         user_id=profile.user_id,
         display_name=profile.display_name,

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, union
+from sqlalchemy import delete, or_, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.locks import acquire_lock
@@ -115,6 +115,10 @@ def queue_token_revocations(session: AsyncSession, identities: Sequence[Identity
 async def delete_user_data(session: AsyncSession, user: User) -> None:
     for column in DELETED_REFERENCES:
         await session.execute(delete(column.class_).where(column == user.id))
+    conversation_ids = select(Participant.conversation_id).where(Participant.user_id == user.id, Participant.is_match)
+    await session.execute(
+        update(Participant).where(Participant.conversation_id.in_(conversation_ids)).values(is_match=False)
+    )
     # Nobody can read a conversation between two deleted members.
     orphaned_ids = (
         select(Participant.conversation_id)

@@ -1,4 +1,5 @@
 from porchlight.core.context import Context
+from porchlight.modules.games.queries import set_scores_hidden
 from porchlight.modules.me.responses import build_me
 from porchlight.modules.me.schemas import Me
 from porchlight.modules.members.account import Member, require_member, require_upgrade
@@ -18,5 +19,6 @@ async def save_privacy(context: Context, viewer: Member, update: PrivacyUpdate) 
             require_upgrade(member, "hideProfile")
         profile.hide_visits = update.hide_visits
         profile.hide_profile = update.hide_profile
+        await set_scores_hidden(session, member.id, update.hide_profile)
     await context.publish_to_member(viewer.id, MeUpdatedEvent())
     return build_me(context, member)

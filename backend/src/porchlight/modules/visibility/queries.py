@@ -7,18 +7,19 @@ The three `is_...` conditions apply to a statement that selects from `Profile`. 
 - `is_listed`: lists of strangers (Discover, Swipe, leaderboards).
 """
 
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from porchlight.core.errors import NotFoundError
-from porchlight.core.subqueries import exists_by_lookup
+from porchlight.core.subqueries import exists_by_lookup, has_row_by_lookup
 from porchlight.models.blocks import Block
 from porchlight.models.conversations import Participant
 from porchlight.models.likes import Like, Verdict
-from porchlight.models.profiles import Profile
+from porchlight.models.profiles import CardFields, Profile
 from porchlight.models.reports import Report
 from porchlight.models.users import User
 from porchlight.models.visits import Visit
@@ -37,16 +38,45 @@ _report = aliased(Report)
 _user = aliased(User)
 _visit = aliased(Visit)
 
+_IS_UNLISTED = or_(Profile.is_under_review, Profile.hide_profile)
+
+
+class ExcludedIds(NamedTuple):
+    """Statements that select member ids. Those `for_everyone` grow with the number of members."""
+
+    for_viewer: list[Select[UUID]]
+    for_everyone: list[Select[UUID]]
+
+
+def select_obstructed_ids(viewer_id: UserIdExpression) -> ExcludedIds:
+    """The members whom the viewer has blocked, who have blocked the viewer, and who are suspended."""
+    blocked_ids = select(_block.blocked_id).where(_block.blocker_id == viewer_id).correlate_except(_block)
+    blocker_ids = select(_block.blocker_id).where(_block.blocked_id == viewer_id).correlate_except(_block)
+    # Unlike the status, the reason outlasts the deletion of the account.
+    suspended_ids = select(_user.id).where(_user.suspension_reason.is_not(None)).correlate_except(_user)
+    return ExcludedIds([blocked_ids, blocker_ids], [suspended_ids])
+
+
+def select_invisible_contact_ids(viewer_id: UserIdExpression) -> ExcludedIds:
+    """The members whom the viewer may not see even after their like, visit or gift."""
+    for_viewer, for_everyone = select_obstructed_ids(viewer_id)
+    under_review_ids = select(_profile.user_id).where(_profile.is_under_review).correlate_except(_profile)
+    return ExcludedIds(for_viewer, [*for_everyone, under_review_ids])
+
+
+def is_absent(member_id: UserIdExpression, excluded_ids: ExcludedIds) -> ColumnElement[bool]:
+    def select_member(ids: Select[UUID]) -> Select[UUID]:
+        return ids.where(ids.selected_columns[0] == member_id)
+
+    return and_(
+        *(~select_member(ids).exists() for ids in excluded_ids.for_viewer),
+        *(~has_row_by_lookup(select_member(ids)) for ids in excluded_ids.for_everyone),
+    )
+
 
 def is_unobstructed(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
     """Neither has blocked the other, and the member is not suspended. Unlike the rest, it admits a deleted member."""
-    # Unlike the status, the reason outlasts the deletion of the account.
-    is_suspended = _user.suspension_reason.is_not(None)
-    return and_(
-        ~exists().where(_block.blocker_id == viewer_id, _block.blocked_id == member_id).correlate_except(_block),
-        ~exists().where(_block.blocker_id == member_id, _block.blocked_id == viewer_id).correlate_except(_block),
-        ~exists().where(_user.id == member_id, is_suspended).correlate_except(_user),
-    )
+    return is_absent(member_id, select_obstructed_ids(viewer_id))
 
 
 def is_reachable(viewer_id: UserIdExpression) -> ColumnElement[bool]:
@@ -74,33 +104,22 @@ def is_visible(viewer_id: UserIdExpression) -> ColumnElement[bool]:
 
 
 def is_visible_contact(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
-    """`is_visible` for a member who has liked or visited the viewer. It needs no join, which keeps counts cheap."""
-    is_under_review = exists().where(_profile.user_id == member_id, _profile.is_under_review).correlate_except(_profile)
-    return and_(is_unobstructed(viewer_id, member_id), ~is_under_review)
-
-
-def _is_unlisted(profile: type[Profile]) -> ColumnElement[bool]:
-    return or_(profile.is_under_review, profile.hide_profile)
+    """`is_visible` for a member who has liked, visited or written to the viewer. It needs no join."""
+    return is_absent(member_id, select_invisible_contact_ids(viewer_id))
 
 
 def is_listed(viewer_id: UserIdExpression) -> ColumnElement[bool]:
-    return and_(is_reachable(viewer_id), ~_is_unlisted(Profile))
-
-
-def is_listed_member(viewer_id: UserIdExpression, member_id: UserIdExpression) -> ColumnElement[bool]:
-    """`is_listed` for a member who is known to have a profile. It needs no join, which keeps counts cheap."""
-    is_unlisted = exists().where(_profile.user_id == member_id, _is_unlisted(_profile)).correlate_except(_profile)
-    return and_(is_unobstructed(viewer_id, member_id), ~is_unlisted)
+    return and_(is_reachable(viewer_id), ~_IS_UNLISTED)
 
 
 def is_name_known(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     """For the blocked list. Any id can be blocked, so a block must not name a member who is withdrawn from view."""
     is_suspended = exists_by_lookup(_user, _user.id == Profile.user_id, _user.suspension_reason.is_not(None))
     has_reported = exists_by_lookup(_report, _report.reporter_id == viewer_id, _report.reported_id == Profile.user_id)
-    return or_(and_(~is_suspended, ~_is_unlisted(Profile)), _has_revealed_self(viewer_id), has_reported)
+    return or_(and_(~is_suspended, ~_IS_UNLISTED), _has_revealed_self(viewer_id), has_reported)
 
 
-def get_visible_photo_keys(profile: Profile) -> list[UUID]:
+def get_visible_photo_keys(profile: Profile | CardFields) -> list[UUID]:
     """Return the photos of `profile` that other members may see."""
     if profile.is_under_review:
         return []

@@ -8,20 +8,25 @@ from porchlight.core.subqueries import convert_to_row_filter
 from porchlight.models.profiles import Profile
 from porchlight.models.visits import Visit
 from porchlight.modules.members.account import Member
-from porchlight.modules.members.queries import CARD_COLUMNS, lock_pair
+from porchlight.modules.members.cards import CARD
+from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.members.schemas import build_profile_card
-from porchlight.modules.visibility.queries import VIEWER_ID, has_liked, is_visible_contact
+from porchlight.modules.visibility.queries import VIEWER_ID, has_liked, is_visible_contact, select_invisible_contact_ids
+from porchlight.modules.visibility.totals import select_total
 from porchlight.modules.visits.schemas import ReceivedVisit, ReceivedVisitPage
 from porchlight.policies.discovery import VISIT_COLLAPSE_WINDOW
 
-_IS_VISITOR_VISIBLE = is_visible_contact(VIEWER_ID, Visit.visitor_id)
-_COUNT_VISITS = select(func.count()).where(Visit.visited_id == VIEWER_ID, _IS_VISITOR_VISIBLE)
+_COUNT_VISITS = select_total(
+    func.count(),
+    owner_id=Visit.visited_id,
+    member_id=Visit.visitor_id,
+    excluded_ids=select_invisible_contact_ids(VIEWER_ID),
+)
 _VISIT_LIST = ListQuery(
     "visits",
-    select(Visit.id, Visit.at, Profile, has_liked(Visit.visitor_id, VIEWER_ID))
+    select(Visit.id, Visit.at, CARD, has_liked(Visit.visitor_id, VIEWER_ID))
     .join_from(Visit, Profile, Profile.user_id == Visit.visitor_id)
-    .where(Visit.visited_id == VIEWER_ID, convert_to_row_filter(_IS_VISITOR_VISIBLE))
-    .options(CARD_COLUMNS),
+    .where(Visit.visited_id == VIEWER_ID, convert_to_row_filter(is_visible_contact(VIEWER_ID, Visit.visitor_id))),
     [Visit.at, Visit.id],
 )
 
