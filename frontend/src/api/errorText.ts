@@ -26,6 +26,7 @@ const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   birth_date_locked: 'Contact support to correct your birth date.',
   media_unavailable: 'That photo is no longer available. Please add it again.',
   invalid_image: 'That file isn’t a photo we can open. Try a JPEG, HEIC or PNG.',
+  storage_limit_reached: 'You’ve added as many photos as you can in a week.',
   location_limit_reached: 'Your area has changed too many times today.',
 
   already_matched: 'You two have already matched.',

@@ -27,6 +27,7 @@ class ErrorCode(StrEnum):
     BIRTH_DATE_LOCKED = auto()
     MEDIA_UNAVAILABLE = auto()
     INVALID_IMAGE = auto()
+    STORAGE_LIMIT_REACHED = auto()
     LOCATION_LIMIT_REACHED = auto()
 
     ALREADY_MATCHED = auto()

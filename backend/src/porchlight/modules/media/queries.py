@@ -6,8 +6,10 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
+from porchlight.core.quotas import enforce_quota
 from porchlight.models.media import Media, MediaUsage
 from porchlight.modules.media.renditions import Renditions
+from porchlight.policies.media import STORAGE_QUOTA
 
 
 def build_media(owner_id: UUID, renditions: Renditions, usage: MediaUsage, now: datetime) -> Media:
@@ -20,6 +22,17 @@ def build_media(owner_id: UUID, renditions: Renditions, usage: MediaUsage, now: 
         content=renditions.content,
         thumbnail=renditions.thumbnail,
         created_at=now,
+    )
+
+
+async def enforce_storage_quota(session: AsyncSession, owner_id: UUID, now: datetime) -> None:
+    await enforce_quota(
+        session,
+        STORAGE_QUOTA,
+        used_at=Media.created_at,
+        where=Media.owner_id == owner_id,
+        code=ErrorCode.STORAGE_LIMIT_REACHED,
+        now=now,
     )
 
 

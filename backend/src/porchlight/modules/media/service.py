@@ -8,7 +8,7 @@ from porchlight.core.context import Context
 from porchlight.core.errors import ApiError, ErrorCode, NotFoundError
 from porchlight.models.media import Media, MediaUsage
 from porchlight.models.users import UserStatus
-from porchlight.modules.media.queries import build_media
+from porchlight.modules.media.queries import build_media, enforce_storage_quota
 from porchlight.modules.media.renditions import create_renditions
 from porchlight.modules.media.schemas import MediaSize, UploadedMedia
 from porchlight.modules.members.account import Account, require_active
@@ -29,12 +29,15 @@ async def store_upload(context: Context, viewer: Account, data: bytes) -> Upload
     if len(data) > MAX_UPLOAD_BYTES:
         message = f"file size {len(data)} exceeds MAX_UPLOAD_BYTES={MAX_UPLOAD_BYTES}"
         raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
+    async with context.database.read() as session:
+        await enforce_storage_quota(session, viewer.id, context.now())
     renditions = await asyncio.get_running_loop().run_in_executor(_DECODER_POOL, create_renditions, data)
     now = context.now()
     media = build_media(viewer.id, renditions, MediaUsage.UNATTACHED, now)
     async with context.database.begin() as session:
-        # The account can be deleted while the image is decoded.
+        # While the image is decoded, the account can be deleted and a concurrent upload can use up the quota.
         require_active(await lock_account(session, viewer.id, now))
+        await enforce_storage_quota(session, viewer.id, now)
         session.add(media)
     return UploadedMedia.model_validate(media)
 
