@@ -1,7 +1,7 @@
 import re
 from uuid import UUID, uuid4
 
-import httpx
+import httpx2
 import pytest
 
 from porchlight.backoffice import sign_in
@@ -25,7 +25,7 @@ def sign_in_by_email(anonymous_client, stand_ins):
     """A function that goes through the e-mail pages in `anonymous_client` and returns the callback's response."""
 
     async def complete(address):
-        query = httpx.URL((await anonymous_client.get(f"{SIGN_IN_PATH}/email")).headers["location"]).params
+        query = httpx2.URL((await anonymous_client.get(f"{SIGN_IN_PATH}/email")).headers["location"]).params
         await anonymous_client.post("/auth/email/send", params=query, data={"address": address})
         code = stand_ins.mail_inbox.mail[0].code
         response = await anonymous_client.post("/auth/email/verify", params=query, data={"code": code})

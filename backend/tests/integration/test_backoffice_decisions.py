@@ -13,11 +13,6 @@ async def author(create_member):
     return await create_member(display_name="Victor", photos=["man-01", "scene-01"])
 
 
-@pytest.fixture
-async def reporter(create_member):
-    return await create_member()
-
-
 async def get_statuses(context, report_ids):
     return [(await get_report(context, report_id)).status for report_id in report_ids]
 

@@ -9,11 +9,6 @@ ROOM_FIELDS = {"name": "Gardening", "topic": "Tomatoes", "banner": "front_porch"
 IMAGE_FILES = {"image": ("ad.jpg", (IMAGE_DIRECTORY / "scene-01.jpg").read_bytes())}
 
 
-@pytest.fixture
-async def member(create_member):
-    return await create_member()
-
-
 async def list_ads(member):
     return {ad["title"]: ad for ad in get_items(await member.client.get("/ads"))}
 

@@ -5,13 +5,8 @@ from tests.support.city import join_city, receive_changed_positions
 
 
 @pytest.fixture
-async def member(create_member):
-    return await create_member(is_upgraded=True)
-
-
-@pytest.fixture
-async def socket(member):
-    return await join_city(member, x=0, z=0)
+async def socket(subscriber):
+    return await join_city(subscriber, x=0, z=0)
 
 
 async def test_move_reaches_another_member(socket, create_member):
@@ -39,8 +34,8 @@ async def test_non_finite_or_out_of_bounds_position_is_refused(socket, value):
     assert (await socket.receive("error"))["error"]["code"] == "invalid_request"
 
 
-async def test_join_outside_the_bounds_is_refused(member):
-    socket = await member.connect()
+async def test_join_outside_the_bounds_is_refused(subscriber):
+    socket = await subscriber.connect()
 
     await socket.send("city.join", location="superyacht", position={"x": 20, "z": 0})
 
@@ -55,8 +50,8 @@ async def test_move_above_the_speed_limit_is_corrected(socket):
     assert (await socket.receive("city.corrected"))["position"] == {"x": 1, "y": 0, "z": 0}
 
 
-async def test_crossing_the_edge_of_endless_city_is_a_short_move(member):
-    socket = await join_city(member, "endless_city", x=71.8, z=24)
+async def test_crossing_the_edge_of_endless_city_is_a_short_move(subscriber):
+    socket = await join_city(subscriber, "endless_city", x=71.8, z=24)
 
     await socket.send("city.move", x=-71.8, z=24)
 
@@ -70,17 +65,17 @@ async def test_moves_above_the_event_rate_are_refused(socket):
     assert (await socket.receive("error"))["error"]["code"] == "rate_limited"
 
 
-async def test_joins_above_the_quota_are_refused(member):
+async def test_joins_above_the_quota_are_refused(subscriber):
     for _ in range(JOIN_QUOTA.count):
-        socket = await join_city(member)
+        socket = await join_city(subscriber)
 
     await socket.send("city.join", location="toy_forest")
 
     assert (await socket.receive("error"))["error"]["code"] == "rate_limited"
 
 
-async def test_move_before_joining_is_refused(member):
-    socket = await member.connect()
+async def test_move_before_joining_is_refused(subscriber):
+    socket = await subscriber.connect()
 
     await socket.send("city.move", x=0, z=0)
 

@@ -19,7 +19,7 @@ async def viewer(create_member):
 
 
 @pytest.fixture
-async def other(create_member):
+async def other_member(create_member):
     return await create_member(is_upgraded=True, display_name="Wyatt", gender="man")
 
 
@@ -46,13 +46,13 @@ async def test_free_member_cannot_join(create_member):
     assert (await socket.receive("error"))["error"]["code"] == "upgrade_required"
 
 
-async def test_member_list_holds_only_what_an_avatar_needs(viewer, other):
-    await join_city(other)
+async def test_member_list_holds_only_what_an_avatar_needs(viewer, other_member):
+    await join_city(other_member)
 
-    [member] = await wait_for_members(await join_city(viewer), other)
+    [member] = await wait_for_members(await join_city(viewer), other_member)
 
     assert member.pop("photoKey") is not None
-    assert member == {"userId": other.user_id, "displayName": "Wyatt", "gender": "man"}
+    assert member == {"userId": other_member.user_id, "displayName": "Wyatt", "gender": "man"}
 
 
 async def test_hidden_member_appears_without_a_photo(viewer, create_member):
@@ -64,27 +64,27 @@ async def test_hidden_member_appears_without_a_photo(viewer, create_member):
     assert member["photoKey"] is None
 
 
-async def test_locations_are_separate(viewer, other):
-    await join_city(other, "superyacht")
+async def test_locations_are_separate(viewer, other_member):
+    await join_city(other_member, "superyacht")
 
     socket = await join_city(viewer, "toy_forest")
 
     assert (await socket.receive("city.members"))["members"] == []
 
 
-async def test_disconnected_member_leaves_the_scene(viewer, other):
-    other_socket = await join_city(other)
+async def test_disconnected_member_leaves_the_scene(viewer, other_member):
+    other_socket = await join_city(other_member)
     socket = await join_city(viewer)
-    await wait_for_members(socket, other)
+    await wait_for_members(socket, other_member)
 
     await other_socket.close()
 
     assert (await socket.receive("city.members"))["members"] == []
 
 
-async def test_counts_follow_joins_and_leaves(viewer, other, create_member):
+async def test_counts_follow_joins_and_leaves(viewer, other_member, create_member):
     await join_city(viewer, "superyacht")
-    other_socket = await join_city(other, "toy_forest")
+    other_socket = await join_city(other_member, "toy_forest")
     await other_socket.send("city.leave")
     await other_socket.drain("error")
 
@@ -93,36 +93,36 @@ async def test_counts_follow_joins_and_leaves(viewer, other, create_member):
     assert counts == {"endless_city": 0, "toy_forest": 0, "superyacht": 1}
 
 
-async def test_counts_exclude_a_blocked_member(viewer, other, create_block):
-    await join_city(other)
+async def test_counts_exclude_a_blocked_member(viewer, other_member, create_block):
+    await join_city(other_member)
 
-    await create_block(other, viewer)
+    await create_block(other_member, viewer)
 
     assert (await get_member_counts(viewer))["toy_forest"] == 0
 
 
-async def test_counts_exclude_the_presence_of_a_stopped_worker(viewer, other, insert_rows, context):
+async def test_counts_exclude_the_presence_of_a_stopped_worker(viewer, other_member, insert_rows, context):
     at = context.now() - policy.PRESENCE_TIMEOUT
     fields = {"location": "toy_forest", "instance_index": 0, "x": 0, "y": 0, "z": 0}
-    await insert_rows(CityPresence(user_id=UUID(other.user_id), connection_id=UUID(int=1), at=at, **fields))
+    await insert_rows(CityPresence(user_id=UUID(other_member.user_id), connection_id=UUID(int=1), at=at, **fields))
 
     assert (await get_member_counts(viewer))["toy_forest"] == 0
 
 
-async def test_blocked_pair_never_see_each_other(viewer, other, create_block):
-    await create_block(viewer, other)
+async def test_blocked_pair_never_see_each_other(viewer, other_member, create_block):
+    await create_block(viewer, other_member)
 
-    sockets = [await join_city(viewer), await join_city(other)]
+    sockets = [await join_city(viewer), await join_city(other_member)]
 
     assert (await sockets[1].receive("city.members"))["members"] == []
     assert [event["members"] for event in await sockets[0].drain("city.members")] == [[]]
 
 
-async def test_block_removes_both_members_from_an_open_scene(viewer, other):
-    sockets = [await join_city(viewer), await join_city(other)]
-    await asyncio.gather(wait_for_members(sockets[0], other), wait_for_members(sockets[1], viewer))
+async def test_block_removes_both_members_from_an_open_scene(viewer, other_member):
+    sockets = [await join_city(viewer), await join_city(other_member)]
+    await asyncio.gather(wait_for_members(sockets[0], other_member), wait_for_members(sockets[1], viewer))
 
-    (await viewer.client.put(f"/blocks/{other.user_id}")).raise_for_status()
+    (await viewer.client.put(f"/blocks/{other_member.user_id}")).raise_for_status()
 
     assert [(await socket.receive("city.members"))["members"] for socket in sockets] == [[], []]
 
@@ -157,9 +157,9 @@ async def test_member_is_removed_when_the_upgrade_ends(viewer, advance_clock):
     assert (await socket.receive("city.removed"))["reason"] == "upgrade_required"
 
 
-async def test_members_on_different_workers_share_a_scene(viewer, other, second_worker_url):
-    other.server_url = second_worker_url
-    other_socket = await join_city(other, x=1, z=1)
+async def test_members_on_different_workers_share_a_scene(viewer, other_member, second_worker_url):
+    other_member.server_url = second_worker_url
+    other_socket = await join_city(other_member, x=1, z=1)
     socket = await join_city(viewer, x=0, z=0)
     await wait_for_members(other_socket, viewer)
 
@@ -167,4 +167,4 @@ async def test_members_on_different_workers_share_a_scene(viewer, other, second_
     await send_bubble(other_socket)
 
     assert await receive_changed_positions(socket, [[1, 1, True]]) == [[2, 1, True]]
-    assert (await socket.receive("city.bubble"))["senderId"] == other.user_id
+    assert (await socket.receive("city.bubble"))["senderId"] == other_member.user_id

@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-from pathlib import Path
 
 import pytest
 import schemathesis
@@ -11,20 +10,10 @@ from hypothesis import strategies as st
 from schemathesis.checks import not_a_server_error
 from websockets.sync.client import connect
 
-OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
-OPERATIONS = [(method.upper(), path) for path, methods in OPENAPI["paths"].items() for method in methods]
-CLIENT_EVENT_SCHEMAS = {
-    event_type: OPENAPI["components"]["schemas"][reference.rpartition("/")[2]]
-    for event_type, reference in OPENAPI["components"]["schemas"]["ClientEvent"]["discriminator"]["mapping"].items()
-}
-FUZZ_SETTINGS = settings(
-    max_examples=15,
-    derandomize=True,
-    database=None,
-    deadline=None,
-    phases=[Phase.generate],
-    suppress_health_check=list(HealthCheck),
-)
+from tests.support.openapi import CLIENT_EVENT_SCHEMAS, OPENAPI, OPERATIONS, resolve_reference
+from tests.support.sockets import get_socket_url
+
+FUZZ_SETTINGS = settings(max_examples=15, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
 
 JSON_VALUES = st.recursive(
     st.none() | st.booleans() | st.integers() | st.floats() | st.text(st.characters(), max_size=20),
@@ -60,7 +49,7 @@ async def test_route_never_fails_on_generated_requests(api_schema, member, serve
 def create_field_strategy(field_schema, user_id):
     """Mix arbitrary JSON with values of the right type, so that some frames pass validation and reach a service."""
     if "$ref" in field_schema:
-        field_schema = OPENAPI["components"]["schemas"][field_schema["$ref"].rpartition("/")[2]]
+        field_schema = resolve_reference(field_schema["$ref"])
     if "enum" in field_schema:
         typed_values = st.sampled_from(field_schema["enum"])
     elif field_schema.get("format") == "uuid":
@@ -73,8 +62,7 @@ def create_field_strategy(field_schema, user_id):
 
 
 @pytest.mark.parametrize("event_type", CLIENT_EVENT_SCHEMAS)
-async def test_socket_never_fails_on_generated_frames(member, create_member, server_url, event_type):
-    other_member = await create_member()
+async def test_socket_never_fails_on_generated_frames(member, other_member, server_url, event_type):
     schema = CLIENT_EVENT_SCHEMAS[event_type]
     fields = {name: create_field_strategy(field, other_member.user_id) for name, field in schema["properties"].items()}
     required_fields = {name: fields.pop(name) for name in schema["required"]}
@@ -89,7 +77,7 @@ async def test_socket_never_fails_on_generated_frames(member, create_member, ser
             error_statuses.append(response.get("status", 200))
 
     def send_frames():
-        with connect(f"{server_url.replace('http', 'ws', 1)}/ws", proxy=None) as socket:
+        with connect(get_socket_url(server_url), proxy=None) as socket:
             socket.send(json.dumps({"type": "auth", "token": member.token}))
             socket.recv(timeout=10)
             send_frame(socket)

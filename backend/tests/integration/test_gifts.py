@@ -16,11 +16,6 @@ async def sender(create_member):
     return await create_member(display_name="Daniel")
 
 
-@pytest.fixture
-async def recipient(create_member):
-    return await create_member()
-
-
 async def exhaust_allowance(sender, recipient):
     for _ in range(GIFT_QUOTA.count):
         (await send_gift(sender, recipient)).raise_for_status()

@@ -4,16 +4,6 @@ from porchlight.core.pagination import PAGE_SIZE
 from tests.support.responses import get_error_code, get_items, get_user_ids
 
 
-@pytest.fixture
-async def viewer(create_member):
-    return await create_member()
-
-
-@pytest.fixture
-async def sender(create_member):
-    return await create_member()
-
-
 async def get_inbox(member):
     return (await member.client.get("/conversations")).raise_for_status().json()
 

@@ -1,19 +1,7 @@
 import asyncio
 
-import pytest
-
 from tests.support.likes import create_match, rate_member
 from tests.support.responses import get_error_code, get_items, get_user_ids
-
-
-@pytest.fixture
-async def viewer(create_member):
-    return await create_member()
-
-
-@pytest.fixture
-async def member(create_member):
-    return await create_member()
 
 
 async def end_match(viewer, member, match):

@@ -16,11 +16,6 @@ async def offender(create_member):
     return await create_member(email=ADDRESS, bio="Reported bio")
 
 
-@pytest.fixture
-async def reporter(create_member):
-    return await create_member()
-
-
 async def count_rows(context, model):
     async with context.database.read() as session:
         return await session.scalar(select(func.count()).select_from(model))

@@ -9,11 +9,6 @@ from tests.support.responses import get_error_code, get_user_ids
 
 
 @pytest.fixture
-async def member(create_member):
-    return await create_member()
-
-
-@pytest.fixture
 def get_tier(context):
     async def get(member):
         async with context.database.read() as session:

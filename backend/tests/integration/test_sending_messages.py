@@ -11,16 +11,6 @@ from tests.support.responses import get_items
 
 
 @pytest.fixture
-async def sender(create_member):
-    return await create_member()
-
-
-@pytest.fixture
-async def recipient(create_member):
-    return await create_member()
-
-
-@pytest.fixture
 def use_message_quota(context):
     """A function that leaves `sender` one message short of the free quota."""
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from porchlight.core.broker import get_member_channel
 from porchlight.websocket.endpoint import SocketCounts
-from tests.support.processes import wait_until
+from tests.support.polling import wait_until
 
 
 async def test_client_that_stops_reading_is_disconnected_while_others_are_served(create_member, context):

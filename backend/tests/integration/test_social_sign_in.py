@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 
 from dev.openid_provider import create_signing_key
@@ -31,7 +31,7 @@ async def test_browser_stays_on_the_host_that_it_used(attempt, anonymous_client)
 
     response = await anonymous_client.get("/auth/google/authorize", params=attempt.query, headers=headers)
 
-    assert httpx.URL(response.headers["location"]).is_relative_url
+    assert httpx2.URL(response.headers["location"]).is_relative_url
     assert get_redirect_parameters(response)["redirect_uri"] == "http://laptop.example:8000/auth/google/callback"
 
 

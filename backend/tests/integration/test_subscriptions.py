@@ -5,17 +5,6 @@ import pytest
 from tests.support.store import apply_store_action, buy_plan, get_entitlement, get_period_end, submit_receipt
 
 
-@pytest.fixture
-async def free_member(create_member):
-    return await create_member()
-
-
-@pytest.fixture
-async def subscriber(create_member):
-    """A member on the first day of a 30-day period."""
-    return await create_member(is_upgraded=True)
-
-
 async def test_job_records_renewal_before_period_end(subscriber, advance_clock, run_jobs):
     first_period_end = await get_period_end(subscriber)
     advance_clock(days=29, hours=23, minutes=1)
@@ -154,8 +143,8 @@ async def test_refresh_reads_cancellation_from_store(subscriber):
     assert response.json()["subscription"]["status"] == "cancelled"
 
 
-async def test_refresh_without_subscription_changes_nothing(free_member):
-    response = await free_member.client.post("/subscriptions/refresh")
+async def test_refresh_without_subscription_changes_nothing(member):
+    response = await member.client.post("/subscriptions/refresh")
 
     assert response.json()["subscription"] is None
 

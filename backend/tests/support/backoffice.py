@@ -1,7 +1,7 @@
 import re
 from dataclasses import dataclass
 
-import httpx
+import httpx2
 
 from tests.support.members import MemberClient
 
@@ -11,7 +11,7 @@ class ModeratorClient:
     """A browser that is signed in to the back office. Paths are relative to `/backoffice`."""
 
     member: MemberClient
-    browser: httpx.AsyncClient
+    browser: httpx2.AsyncClient
 
     async def get(self, path="", **parameters):
         return await self.browser.get(f"/backoffice{path}", params=parameters or None)

@@ -1,7 +1,7 @@
 from dataclasses import dataclass, field
 from uuid import uuid4
 
-import httpx
+import httpx2
 
 from tests.support.sockets import Socket
 
@@ -22,7 +22,7 @@ PROFILE_FIELDS = {
 def create_client(server_url, token=None):
     headers = {"Authorization": f"Bearer {token}"} if token else {}
     # The server speaks plain HTTP, and loading certificates would take longer than most tests.
-    return httpx.AsyncClient(base_url=server_url, headers=headers, verify=False, trust_env=False, timeout=30)
+    return httpx2.AsyncClient(base_url=server_url, headers=headers, verify=False, trust_env=False, timeout=30)
 
 
 @dataclass
@@ -32,8 +32,12 @@ class MemberClient:
     user_id: str
     token: str
     server_url: str
-    client: httpx.AsyncClient
+    client: httpx2.AsyncClient
     sockets: list[Socket] = field(default_factory=list)
+
+    @classmethod
+    def open(cls, server_url, user_id, token):
+        return cls(user_id, token, server_url, create_client(server_url, token))
 
     async def connect(self):
         """Open one more authenticated socket."""
@@ -46,7 +50,7 @@ class MemberClient:
         return self.sockets[-1] if self.sockets else await self.connect()
 
     async def sign_in_again(self):
-        """Replace a revoked token with a new one, and forget the closed sockets."""
+        """Replace a revoked token with a new one, and discard the closed sockets."""
         response = await self.client.post("/dev/sessions", json={"userId": self.user_id})
         self.token = response.raise_for_status().json()["token"]
         self.client.headers["Authorization"] = f"Bearer {self.token}"
@@ -77,3 +81,12 @@ class MemberClient:
         for socket in self.sockets:
             await socket.close()
         await self.client.aclose()
+
+
+async def open_new_member(exit_stack, server_url, **fields):
+    """Create a member with the fields of `dev.members.MemberTemplate`. `exit_stack` closes the returned client."""
+    async with create_client(server_url) as client:
+        credentials = (await client.post("/dev/members", json=fields)).raise_for_status().json()
+    member = MemberClient.open(server_url, credentials["userId"], credentials["token"])
+    exit_stack.push_async_callback(member.close)
+    return member

@@ -6,24 +6,18 @@ import socket
 import sys
 from pathlib import Path
 
-import httpx
+import httpx2
 
 from tests.support.members import create_client
+from tests.support.polling import wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 START_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
 
 
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
-
-
-async def wait_until(predicate, timeout_seconds=30):
-    async with asyncio.timeout(timeout_seconds):
-        while not await predicate():  # noqa: ASYNC110 (another process cannot set an asyncio.Event)
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ServerProcess:
@@ -66,7 +60,7 @@ def create_dev_worker(database_url, redis_url):
 async def is_serving(member):
     try:
         return (await member.client.get("/me")).is_success
-    except httpx.TransportError:
+    except httpx2.TransportError:
         return False
 
 

@@ -3,7 +3,7 @@ import re
 import secrets
 from dataclasses import dataclass, field
 
-import httpx
+import httpx2
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from dev.stand_ins import StandIns
@@ -13,7 +13,7 @@ APP_REDIRECT_URI = "porchlight://sign-in"
 
 def get_redirect_parameters(response):
     assert response.status_code == 303
-    return dict(httpx.URL(response.headers["location"]).params)
+    return dict(httpx2.URL(response.headers["location"]).params)
 
 
 def get_page_error(response):
@@ -25,7 +25,7 @@ def get_page_error(response):
 class SignInAttempt:
     """What the app and its browser do during one sign-in."""
 
-    client: httpx.AsyncClient
+    client: httpx2.AsyncClient
     stand_ins: StandIns
     redirect_uri: str = APP_REDIRECT_URI
     state: str = field(default_factory=secrets.token_urlsafe)

@@ -6,6 +6,10 @@ from websockets.asyncio.client import connect
 RECEIVE_TIMEOUT_SECONDS = 10
 
 
+def get_socket_url(server_url):
+    return f"{server_url.replace('http', 'ws', 1)}/ws"
+
+
 class Socket:
     """A client of `/ws`. It keeps the events that a test has not asked for yet."""
 
@@ -15,7 +19,7 @@ class Socket:
 
     @classmethod
     async def open(cls, server_url):
-        return cls(await connect(f"{server_url.replace('http', 'ws', 1)}/ws", proxy=None, max_queue=None))
+        return cls(await connect(get_socket_url(server_url), proxy=None, max_queue=None))
 
     async def authenticate(self, token):
         await self.send("auth", token=token)

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from porchlight.policies.search_area import get_cell_groups, list_cells_in_radius
 
 
-@settings(max_examples=30, deadline=None)
+@settings(max_examples=30)
 @given(st.floats(-80, 80), st.floats(-180, 180), st.sampled_from([10, 50]))
 def test_cells_are_exactly_those_within_the_radius(latitude, longitude, radius_km):
     centre = pygeohash.encode(latitude, longitude, 5)

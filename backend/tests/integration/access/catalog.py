@@ -1,12 +1,9 @@
 """Classifies every route and socket event. `test_access_matrix.py` fails until a new one is listed here."""
 
-import json
-from pathlib import Path
+from tests.support.openapi import CLIENT_EVENT_SCHEMAS, OPERATIONS
 
-_SCHEMA = json.loads((Path(__file__).parents[3] / "openapi.json").read_text(encoding="utf-8"))
-
-ROUTES = {f"{method.upper()} {path}" for path, operations in _SCHEMA["paths"].items() for method in operations}
-EVENTS = set(_SCHEMA["components"]["schemas"]["ClientEvent"]["discriminator"]["mapping"]) - {"auth"}
+ROUTES = {f"{method} {path}" for method, path in OPERATIONS}
+EVENTS = CLIENT_EVENT_SCHEMAS.keys() - {"auth"}
 
 PUBLIC_ROUTES = {"GET /health", "GET /auth/providers", "GET /auth/{provider}/authorize", "POST /auth/sessions"}
 

@@ -1,13 +1,12 @@
 """Two server processes that share a database of their own and Redis."""
 
 import os
-from uuid import uuid4
+from contextlib import AsyncExitStack
 
 import pytest
 
-from dev.database import create_database, drop_database, replace_database_name
-from dev.settings import DevSettings
-from tests.support.members import MemberClient, create_client
+from tests.support.databases import create_temporary_database
+from tests.support.members import open_new_member
 from tests.support.processes import create_dev_worker
 
 
@@ -20,16 +19,14 @@ def redis_url_setting():
 
 @pytest.fixture(scope="module")
 def redis_url(redis_url_setting):
+    """Override this fixture in a test file to use another Redis."""
     return redis_url_setting
 
 
 @pytest.fixture(scope="module")
 async def cluster_settings():
-    database_url = replace_database_name(DevSettings().database_url, f"porchlight_test_{uuid4().hex[:12]}")
-    settings = DevSettings(database_url=database_url)
-    await create_database(settings)
-    yield settings
-    await drop_database(settings)
+    async with create_temporary_database() as settings:
+        yield settings
 
 
 @pytest.fixture(scope="module")
@@ -49,31 +46,23 @@ async def workers(worker_processes):
 
 
 @pytest.fixture
-async def create_member_on():
-    """A function that creates a member whose client and sockets use `worker`."""
-    members = []
+async def connect_new_member(workers):
+    """A function that creates an upgraded member whose client and socket use the worker at `worker_index`."""
+    async with AsyncExitStack() as exit_stack:
 
-    async def create(worker, **fields):
-        async with create_client(worker.url) as client:
-            credentials = (await client.post("/dev/members", json=fields)).raise_for_status().json()
-        token = credentials["token"]
-        members.append(MemberClient(credentials["userId"], token, worker.url, create_client(worker.url, token)))
-        return members[-1]
+        async def connect_member(worker_index):
+            member = await open_new_member(exit_stack, workers[worker_index].url, is_upgraded=True)
+            await member.connect()
+            return member
 
-    yield create
-    for member in members:
-        await member.close()
+        yield connect_member
 
 
 @pytest.fixture
-async def first_member(workers, create_member_on):
-    member = await create_member_on(workers[0], is_upgraded=True)
-    await member.connect()
-    return member
+async def first_member(connect_new_member):
+    return await connect_new_member(worker_index=0)
 
 
 @pytest.fixture
-async def second_member(workers, create_member_on):
-    member = await create_member_on(workers[1], is_upgraded=True)
-    await member.connect()
-    return member
+async def second_member(connect_new_member):
+    return await connect_new_member(worker_index=1)

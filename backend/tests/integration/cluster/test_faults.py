@@ -7,7 +7,8 @@ from sqlalchemy import text
 from porchlight.core.database import Database
 from porchlight.policies.chatrooms import PRESENCE_LIFETIME
 from tests.support.calls import connect_call, send_event
-from tests.support.processes import ServerProcess, advance_worker_clock, find_free_port, is_serving, wait_until
+from tests.support.polling import wait_until
+from tests.support.processes import ServerProcess, advance_worker_clock, find_free_port, is_serving
 from tests.support.resending_sender import ResendingSender
 from tests.support.responses import get_items
 
