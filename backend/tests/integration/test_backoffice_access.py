@@ -24,14 +24,14 @@ PROTECTED_OPERATIONS = [
 def sign_in_by_email(anonymous_client, stand_ins):
     """A function that goes through the e-mail pages in `anonymous_client` and returns the callback's response."""
 
-    async def complete(address):
+    async def complete_sign_in(address):
         query = httpx2.URL((await anonymous_client.get(f"{SIGN_IN_PATH}/email")).headers["location"]).params
         await anonymous_client.post("/auth/email/send", params=query, data={"address": address})
         code = stand_ins.mail_inbox.mail[0].code
         response = await anonymous_client.post("/auth/email/verify", params=query, data={"code": code})
         return await anonymous_client.get(response.headers["location"])
 
-    return complete
+    return complete_sign_in
 
 
 async def request_every_operation(client):
@@ -42,11 +42,18 @@ async def request_every_operation(client):
 async def test_moderator_signs_in_by_email_code(create_member, anonymous_client, sign_in_by_email):
     await create_member(email="staff@example.com", is_moderator=True)
 
+    await sign_in_by_email("staff@example.com")
+
+    assert (await anonymous_client.get("/backoffice")).status_code == 200
+
+
+async def test_session_cookie_is_limited_to_the_back_office(create_member, sign_in_by_email):
+    await create_member(email="staff@example.com", is_moderator=True)
+
     response = await sign_in_by_email("staff@example.com")
 
     [cookie] = [header for header in response.headers.get_list("set-cookie") if "backoffice_session" in header]
-    assert all(attribute in cookie for attribute in ("HttpOnly", "SameSite=lax", "Path=/backoffice"))
-    assert (await anonymous_client.get("/backoffice")).status_code == 200
+    assert {"HttpOnly", "SameSite=lax", "Path=/backoffice"} <= set(cookie.split("; "))
 
 
 @pytest.mark.parametrize("address", ["member@example.com", "unknown@example.com"])
@@ -120,11 +127,15 @@ async def test_moderator_cannot_see_or_decide_a_report_about_themselves(moderato
     assert report_id not in await moderator.get_text()
 
 
-async def test_pages_allow_no_script_and_are_not_cached(moderator):
-    headers = (await moderator.get()).headers
+async def test_pages_allow_no_script(moderator):
+    policy = (await moderator.get()).headers["content-security-policy"]
 
-    assert headers["content-security-policy"].startswith("default-src 'none'; style-src 'self';")
-    assert headers["cache-control"] == "no-store"
+    assert policy.startswith("default-src 'none'; style-src 'self';")
+    assert "script-src" not in policy
+
+
+async def test_pages_are_not_cacheable(moderator):
+    assert (await moderator.get()).headers["cache-control"] == "no-store"
 
 
 @pytest.mark.parametrize(

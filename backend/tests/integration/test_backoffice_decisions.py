@@ -46,7 +46,7 @@ async def test_dismissal_keeps_content_that_a_moderator_hid(moderator, create_me
     assert (await author.get_profile())["isUnderReview"]
 
 
-async def test_hidden_message_leaves_the_open_conversation(moderator, author, reporter):
+async def test_hiding_a_message_is_announced_without_its_body(moderator, author, reporter):
     report_id = await create_report(reporter, "message", (await author.send_message(reporter, "Insult"))["id"])
     socket = await reporter.connect()
 
@@ -66,7 +66,7 @@ async def test_hidden_message_can_be_restored_from_its_report(moderator, author,
     assert conversation["lastMessage"]["body"] == "Harmless"
 
 
-async def test_hidden_room_message_leaves_the_open_room(moderator, author, reporter):
+async def test_hiding_a_room_message_is_announced_to_the_room(moderator, author, reporter):
     room_id = (await list_room_ids(author))[0]
     await join_room(reporter, room_id)
     await join_room(author, room_id)
@@ -78,7 +78,7 @@ async def test_hidden_room_message_leaves_the_open_room(moderator, author, repor
     assert event["messageId"] == message["id"]
 
 
-async def test_hiding_and_restoring_a_photo_reach_open_apps(moderator, author, reporter):
+async def test_hiding_and_restoring_a_photo_are_announced(moderator, author, reporter):
     photo_key = await author.get_photo_key()
     socket = await reporter.connect()
 
@@ -89,13 +89,15 @@ async def test_hiding_and_restoring_a_photo_reach_open_apps(moderator, author, r
 
 
 async def test_two_moderators_cannot_decide_one_report_twice(create_moderator, author, reporter):
-    first, second = await create_moderator(), await create_moderator()
+    first_moderator, second_moderator = await create_moderator(), await create_moderator()
     report_id = await create_report(reporter, "profile", author.user_id)
 
-    responses = await asyncio.gather(first.decide(report_id, "dismiss"), second.decide(report_id, "hide"))
+    responses = await asyncio.gather(
+        first_moderator.decide(report_id, "dismiss"), second_moderator.decide(report_id, "hide")
+    )
 
     assert sorted(response.status_code for response in responses) == [303, 409]
-    assert "1 action ·" in await first.get_text("/audit")
+    assert "1 action ·" in await first_moderator.get_text("/audit")
 
 
 async def test_decision_without_a_reason_is_refused(context, moderator, author, reporter):
@@ -107,14 +109,14 @@ async def test_decision_without_a_reason_is_refused(context, moderator, author, 
     assert "This is required." in response.text
 
 
-async def test_refused_form_keeps_what_was_typed(moderator, author):
+async def test_refused_form_keeps_its_input(moderator, author):
     response = await moderator.act_on(author, "suspend", reason="A long explanation")
 
     assert response.status_code == 422
     assert "A long explanation</textarea>" in response.text
 
 
-async def test_decision_leads_to_the_next_report(moderator, create_member, author, reporter):
+async def test_decision_redirects_to_the_next_report(moderator, create_member, author, reporter):
     first_id = await create_report(reporter, "profile", author.user_id)
     second_id = await create_report(reporter, "profile", (await create_member()).user_id)
 
@@ -123,7 +125,7 @@ async def test_decision_leads_to_the_next_report(moderator, create_member, autho
     assert response.headers["location"] == f"/backoffice/reports/{second_id}?done=dismiss"
 
 
-async def test_audit_log_records_who_what_and_why(moderator, author, reporter):
+async def test_audit_log_records_moderator_action_target_and_reason(moderator, author, reporter):
     await moderator.decide(await create_report(reporter, "profile", author.user_id), "hide", reason="Stock photos")
 
     text = await moderator.get_text("/audit")

@@ -19,17 +19,28 @@ async def test_new_ad_reaches_members(moderator, member):
     await moderator.submit("/ads/editor", IMAGE_FILES, **fields)
 
     assert (await list_ads(member))["County fair"]["linkUrl"] == "https://fair.example/tickets"
+
+
+async def test_saved_ad_is_in_the_audit_log(moderator):
+    await moderator.submit("/ads/editor", IMAGE_FILES, **AD_FIELDS)
+
     assert "Saved ad: County fair" in await moderator.get_text("/audit")
 
 
-async def test_paused_ad_keeps_its_image_and_leaves_the_app(moderator, member):
+@pytest.fixture
+async def paused_ad_id(moderator, member):
     await moderator.submit("/ads/editor", IMAGE_FILES, **AD_FIELDS)
     ad_id = (await list_ads(member))["County fair"]["id"]
-
     await moderator.submit(f"/ads/editor?ad_id={ad_id}", **{**AD_FIELDS, "is_active": ""})
+    return ad_id
 
-    assert "County fair" not in await list_ads(member)
-    assert (await moderator.get(f"/ads/{ad_id}/image")).headers["content-type"] == "image/jpeg"
+
+async def test_paused_ad_is_not_listed(member, paused_ad_id):
+    assert paused_ad_id not in [ad["id"] for ad in (await list_ads(member)).values()]
+
+
+async def test_paused_ad_keeps_its_image(moderator, paused_ad_id):
+    assert (await moderator.get(f"/ads/{paused_ad_id}/image")).headers["content-type"] == "image/jpeg"
 
 
 @pytest.mark.parametrize(

@@ -19,10 +19,12 @@ def get_listed_names(text):
 
 
 async def test_queue_groups_by_member_with_underage_and_auto_hidden_first(moderator, create_member, reporter):
-    oldest, hidden, underage = [await create_member(display_name=name) for name in ("Oldest", "Hidden", "Underage")]
-    await create_report(reporter, "profile", oldest.user_id)
-    await create_reports(create_member, "profile", hidden.user_id)
-    await create_report(reporter, "profile", underage.user_id, "underage")
+    oldest_member, hidden_member, underage_member = [
+        await create_member(display_name=name) for name in ("Oldest", "Hidden", "Underage")
+    ]
+    await create_report(reporter, "profile", oldest_member.user_id)
+    await create_reports(create_member, "profile", hidden_member.user_id)
+    await create_report(reporter, "profile", underage_member.user_id, "underage")
 
     assert get_listed_names(await moderator.get_text()) == ["Underage", "Hidden", "Oldest"]
 
@@ -48,7 +50,7 @@ async def test_queue_continues_on_a_second_page(moderator, create_member):
     assert get_listed_names(await moderator.get_text(page=2)) == [f"Member {ROWS_PER_PAGE}"]
 
 
-async def test_members_text_renders_as_text(moderator, create_member, reporter):
+async def test_member_input_is_escaped(moderator, create_member, reporter):
     author = await create_member(display_name=HTML, bio=HTML)
     profile_report_id = await create_report(reporter, "profile", author.user_id, note=HTML)
     message_report_id = await create_report(reporter, "message", (await author.send_message(reporter, HTML))["id"])
@@ -99,10 +101,11 @@ async def test_member_search(moderator, create_member, reporter, query, expected
     assert get_listed_names((await moderator.submit("/members", query=query)).text) == expected_names
 
 
-async def test_member_search_by_id_and_by_status(moderator, create_member, reporter):
+async def test_member_search_by_id(moderator, reporter):
+    assert get_listed_names((await moderator.submit("/members", query=reporter.user_id)).text) == ["Rita"]
+
+
+async def test_member_search_by_status(moderator, create_member):
     await moderator.suspend(await create_member(display_name="Victor"))
 
-    by_id = await moderator.submit("/members", query=reporter.user_id)
-    by_status = await moderator.submit("/members", member_filter="suspended")
-
-    assert (get_listed_names(by_id.text), get_listed_names(by_status.text)) == (["Rita"], ["Victor"])
+    assert get_listed_names((await moderator.submit("/members", member_filter="suspended")).text) == ["Victor"]

@@ -99,7 +99,7 @@ async def test_repeated_block_is_listed_once_with_name_and_date_only(blocker, ot
     assert item["displayName"] == "Ben"
 
 
-async def test_member_can_block_someone_who_blocked_first(blocker, other_member):
+async def test_member_can_block_their_blocker(blocker, other_member):
     await block_member(other_member, blocker)
     await block_member(blocker, other_member)
     await unblock_member(other_member, blocker)
@@ -121,7 +121,7 @@ async def test_unblock_restores_the_conversation(blocker, other_member):
     assert (await other_member.send_message(blocker, "After"))["body"] == "After"
 
 
-async def test_blocked_member_cannot_lift_the_block(blocker, other_member):
+async def test_blocked_member_cannot_remove_the_block(blocker, other_member):
     await block_member(blocker, other_member)
 
     await unblock_member(other_member, blocker)

@@ -11,7 +11,7 @@ WINDOW_IDS = ["minute", "day"]
 
 
 @pytest.fixture
-def leave_one_use(context):
+def consume_all_but_one_use(context):
     async def consume_quota(name, quota, member):
         for _ in range(quota.count - 1):
             await context.rate_limiter.consume(name, quota, member.user_id)
@@ -21,9 +21,9 @@ def leave_one_use(context):
 
 @pytest.mark.parametrize("quota", SEARCH_PAGE_QUOTAS, ids=WINDOW_IDS)
 @pytest.mark.parametrize("paths", [SEARCH_PATHS, SEARCH_PATHS[::-1]])
-async def test_discover_and_swipe_share_each_page_quota(create_member, leave_one_use, quota, paths):
+async def test_discover_and_swipe_share_each_page_quota(create_member, consume_all_but_one_use, quota, paths):
     viewer = await create_member()
-    await leave_one_use("search_page", quota, viewer)
+    await consume_all_but_one_use("search_page", quota, viewer)
 
     responses = [await viewer.client.post(path, json={}) for path in paths]
 
@@ -32,18 +32,18 @@ async def test_discover_and_swipe_share_each_page_quota(create_member, leave_one
 
 
 @pytest.mark.parametrize("quota", PROFILE_READ_QUOTAS, ids=WINDOW_IDS)
-async def test_profile_read_over_quota_is_refused(create_member, leave_one_use, quota):
+async def test_profile_read_over_quota_is_refused(create_member, consume_all_but_one_use, quota):
     viewer, member = await create_member(), await create_member()
-    await leave_one_use("profile_read", quota, viewer)
+    await consume_all_but_one_use("profile_read", quota, viewer)
 
     responses = [await viewer.client.get(f"/profiles/{member.user_id}") for _ in range(2)]
 
     assert [response.status_code for response in responses] == [200, 429]
 
 
-async def test_daily_refusal_says_when_it_lifts(create_member, leave_one_use, context):
+async def test_daily_refusal_has_its_available_time(create_member, consume_all_but_one_use, context):
     viewer = await create_member()
-    await leave_one_use("search_page", SEARCH_PAGE_QUOTAS[1], viewer)
+    await consume_all_but_one_use("search_page", SEARCH_PAGE_QUOTAS[1], viewer)
     await viewer.client.post("/discover/search", json={})
 
     error = (await viewer.client.post("/discover/search", json={})).json()["error"]
@@ -52,17 +52,16 @@ async def test_daily_refusal_says_when_it_lifts(create_member, leave_one_use, co
     assert abs(DAY - remaining_time) < 5 * MINUTE
 
 
-async def test_refused_member_keeps_their_inbox(create_member, leave_one_use):
-    viewer = await create_member()
-    await leave_one_use("search_page", SEARCH_PAGE_QUOTAS[1], viewer)
+async def test_exhausted_search_quota_does_not_affect_the_inbox(viewer, consume_all_but_one_use):
+    await consume_all_but_one_use("search_page", SEARCH_PAGE_QUOTAS[1], viewer)
     await viewer.client.post("/discover/search", json={})
 
     assert (await viewer.client.get("/conversations")).status_code == 200
 
 
-async def test_quota_is_per_member(create_member, leave_one_use):
-    scraper, viewer = await create_member(), await create_member()
-    await leave_one_use("search_page", SEARCH_PAGE_QUOTAS[0], scraper)
-    await scraper.client.post("/discover/search", json={})
+async def test_quota_is_per_member(create_member, consume_all_but_one_use):
+    other_member, viewer = await create_member(), await create_member()
+    await consume_all_but_one_use("search_page", SEARCH_PAGE_QUOTAS[0], other_member)
+    await other_member.client.post("/discover/search", json={})
 
     assert (await viewer.client.post("/discover/search", json={})).status_code == 200

@@ -22,13 +22,13 @@ async def sender_socket(sender):
 def join_listener(create_member, sender, sender_socket):
     """A function that returns a second member and their socket, `distance` metres from the sender."""
 
-    async def join(distance):
+    async def join_at_distance(distance):
         listener = await create_member(is_upgraded=True)
         socket = await join_city(listener, x=distance, z=0)
         await wait_for_members(socket, sender)
         return listener, socket
 
-    return join
+    return join_at_distance
 
 
 async def test_bubble_reaches_a_member_at_the_chat_radius(sender, sender_socket, join_listener):

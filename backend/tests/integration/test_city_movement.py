@@ -1,6 +1,6 @@
 import pytest
 
-from porchlight.policies.city import JOIN_QUOTA
+from porchlight.policies.city import JOIN_QUOTA, MAX_BURST_SECONDS, MAX_MOVES_PER_SECOND
 from tests.support.city import join_city, receive_changed_positions
 
 
@@ -58,8 +58,9 @@ async def test_crossing_the_edge_of_endless_city_is_a_short_move(subscriber):
     assert await socket.drain("city.corrected") == []
 
 
+@pytest.mark.usefixtures("frozen_clock")
 async def test_moves_above_the_event_rate_are_refused(socket):
-    for _ in range(80):
+    for _ in range(MAX_MOVES_PER_SECOND * MAX_BURST_SECONDS + 1):
         await socket.send("city.move", x=0, z=0)
 
     assert (await socket.receive("error"))["error"]["code"] == "rate_limited"

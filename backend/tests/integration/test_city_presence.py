@@ -46,7 +46,7 @@ async def test_free_member_cannot_join(create_member):
     assert (await socket.receive("error"))["error"]["code"] == "upgrade_required"
 
 
-async def test_member_list_holds_only_what_an_avatar_needs(viewer, other_member):
+async def test_member_list_holds_only_avatar_fields(viewer, other_member):
     await join_city(other_member)
 
     [member] = await wait_for_members(await join_city(viewer), other_member)

@@ -19,10 +19,10 @@ async def viewer(create_member):
 
 @pytest.fixture
 def promote_member(context, update_profile):
-    async def promote(member, tier):
+    async def write_promotion(member, tier):
         await update_profile(member, promotion_tier=tier, promotion_ends_at=context.now() + timedelta(minutes=30))
 
-    return promote
+    return write_promotion
 
 
 async def test_results_hold_only_the_public_card(viewer, create_member):
@@ -110,11 +110,11 @@ async def test_rated_member_leaves_swipe_and_stays_in_discover(viewer, create_me
     assert get_user_ids(await viewer.client.post("/discover/search", json={})) == [member.user_id]
 
 
-@pytest.mark.parametrize("hours_later", [0, 25])
-async def test_pages_hold_each_member_once(context, viewer, advance_clock, hours_later):
+@pytest.mark.parametrize("elapsed_hours", [0, 25])
+async def test_pages_hold_each_member_once(context, viewer, advance_clock, elapsed_hours):
     async with context.database.begin() as session:
         await insert_population(session, 6 * PAGE_SIZE, context.now())
-    advance_clock(hours=hours_later)
+    advance_clock(hours=elapsed_hours)
     pages, cursor = [], None
 
     for _ in range(3):

@@ -61,7 +61,7 @@ async def test_known_and_unknown_addresses_get_the_same_page(attempt, create_mem
     assert (await attempt.open()).text == unknown_page
 
 
-async def test_mail_does_not_say_what_the_service_is(attempt, stand_ins):
+async def test_mail_does_not_identify_the_service(attempt, stand_ins):
     await attempt.request_code(ADDRESS)
 
     [mail] = stand_ins.mail_inbox.mail
@@ -82,7 +82,7 @@ async def test_reopened_attempt_resumes_at_the_code_step(attempt):
     assert f"<strong>{ADDRESS}</strong>" in (await attempt.open()).text
 
 
-async def test_going_back_keeps_the_address_for_editing(attempt):
+async def test_restart_keeps_the_address_for_editing(attempt):
     await attempt.request_code(ADDRESS)
 
     response = await attempt.submit_form("restart", address=ADDRESS)
@@ -134,7 +134,7 @@ async def test_reused_code_is_refused(attempt):
     assert "already used" in get_page_error(await attempt.submit_code(code))
 
 
-async def test_replaced_code_is_refused_with_a_pointer_to_the_newest(attempt):
+async def test_refusal_of_a_replaced_code_mentions_the_newest_mail(attempt):
     first_code = await attempt.request_code(ADDRESS)
     await attempt.request_code(ADDRESS)
 

@@ -2,15 +2,8 @@ import pytest
 from sqlalchemy import func, select
 
 from porchlight.models.games import GameRun
+from tests.support.games import start_run, submit_score
 from tests.support.responses import get_error_code, get_items, get_user_ids
-
-
-async def start_run(member, game="busy_road"):
-    return (await member.client.post(f"/games/{game}/runs")).raise_for_status().json()["id"]
-
-
-async def submit_score(member, run_id, score):
-    return await member.client.put(f"/game-runs/{run_id}/score", json={"score": score})
 
 
 async def get_leaderboard(member):
@@ -19,12 +12,12 @@ async def get_leaderboard(member):
 
 @pytest.fixture
 def play_game(advance_clock):
-    async def play(member, score, game="busy_road"):
+    async def complete_run(member, score, game="busy_road"):
         run_id = await start_run(member, game)
         advance_clock(minutes=1)
         return (await submit_score(member, run_id, score)).raise_for_status().json()
 
-    return play
+    return complete_run
 
 
 async def test_first_score_is_a_personal_best(create_member, play_game):
@@ -161,7 +154,7 @@ async def test_own_rank_is_given_beyond_the_listed_scores(create_member, play_ga
     assert (len(leaderboard["items"]), leaderboard["standing"]) == (2, {"bestScore": 10, "rank": 3})
 
 
-async def test_hidden_blocked_and_suspended_members_take_no_row_or_rank(
+async def test_hidden_blocked_and_suspended_members_are_not_ranked(
     create_member, create_block, play_game, mark_suspended
 ):
     viewer, blocker, suspended_member = [await create_member() for _ in range(3)]

@@ -5,7 +5,7 @@ from porchlight.policies.sign_in import SESSION_LIFETIME
 from tests.support.responses import get_error_code
 
 
-async def test_health_answers_without_session(anonymous_client):
+async def test_health_responds_without_session(anonymous_client):
     assert (await anonymous_client.get("/health")).json() == {"status": "ok"}
 
 

@@ -87,7 +87,7 @@ async def test_not_verdict_is_never_revealed(sender, recipient):
     assert await socket.drain("like.withdrawn") == []
 
 
-async def test_passing_on_a_liker_does_not_reveal_them_by_the_count(sender, create_member):
+async def test_not_verdict_on_a_liker_does_not_change_the_count(sender, create_member):
     free_member = await create_member()
     await rate_member(sender, free_member)
 
@@ -125,14 +125,29 @@ async def test_received_likes_are_paged_with_a_constant_query_count(recipient, c
     assert len(executed_statements) == 2 * first_query_count
 
 
-async def test_withdrawn_like_leaves_the_list_and_returns_the_member_to_swipe(sender, recipient):
+async def test_withdrawal_is_announced_to_the_recipient(sender, recipient):
     await rate_member(sender, recipient)
     socket = await recipient.connect()
 
     await sender.client.delete(f"/likes/{recipient.user_id}")
 
     assert await socket.drain("like.withdrawn") == [{"type": "like.withdrawn"}]
+
+
+async def test_withdrawn_like_is_not_listed(sender, recipient):
+    await rate_member(sender, recipient)
+
+    await sender.client.delete(f"/likes/{recipient.user_id}")
+
     assert get_items(await recipient.client.get("/likes/received")) == []
+
+
+@pytest.mark.parametrize("verdict", ["hot", "not"])
+async def test_undone_verdict_returns_the_member_to_swipe(sender, recipient, verdict):
+    await rate_member(sender, recipient, verdict)
+
+    await sender.client.delete(f"/likes/{recipient.user_id}")
+
     assert get_user_ids(await sender.client.post("/swipe/candidates")) == [recipient.user_id]
 
 
@@ -145,7 +160,7 @@ async def test_like_can_be_withdrawn_from_a_member_who_has_since_hidden(sender, 
     assert get_items(await recipient.client.get("/likes/received")) == []
 
 
-async def test_withdrawal_answers_alike_for_hidden_and_missing_members(sender, create_member):
+async def test_withdrawal_response_is_identical_for_hidden_and_missing_members(sender, create_member):
     hidden_member = await create_member(is_upgraded=True, hide_profile=True)
 
     responses = [await sender.client.delete(f"/likes/{user_id}") for user_id in (hidden_member.user_id, uuid4())]

@@ -198,7 +198,7 @@ async def test_sign_out_removes_the_push_token(actor, recipient, pushes):
     assert list(pushes) == []
 
 
-async def test_next_member_on_a_device_takes_over_its_token(actor, recipient, create_member, pushes):
+async def test_token_is_reassigned_to_the_next_member_on_its_device(actor, recipient, create_member, pushes):
     await register_token(await create_member(), "phone")
 
     await send_text(actor, recipient)

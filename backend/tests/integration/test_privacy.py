@@ -56,13 +56,15 @@ async def test_lapse_keeps_visits_hidden(lapsed_member, create_member):
     assert (await visited_member.client.get("/visits")).json()["totalCount"] == 0
 
 
+@pytest.mark.parametrize("flag", ["hide_visits", "hide_profile"])
 @pytest.mark.parametrize(
     ("method", "path"), [("POST", "/discover/search"), ("POST", "/swipe/candidates"), ("GET", "/profiles/{user_id}")]
 )
-async def test_lapse_locks_browsing(lapsed_member, create_member, method, path):
-    other_member = await create_member()
+async def test_lapse_with_either_flag_locks_browsing(create_member, other_member, flag, method, path):
+    member = await create_member(is_upgraded=True, **{flag: True})
+    await apply_store_action(member, "expire")
 
-    response = await lapsed_member.client.request(method, path.format(user_id=other_member.user_id))
+    response = await member.client.request(method, path.format(user_id=other_member.user_id))
 
     assert (response.status_code, get_error_code(response)) == (403, "browsing_locked")
 

@@ -10,11 +10,11 @@ from tests.support.responses import get_error_code, get_user_ids
 
 @pytest.fixture
 def get_tier(context):
-    async def get(member):
+    async def read_tier(member):
         async with context.database.read() as session:
             return (await session.get_one(Profile, UUID(member.user_id))).promotion_tier
 
-    return get
+    return read_tier
 
 
 async def start_promotion(member, kind):
@@ -57,19 +57,19 @@ async def test_refusal_states_next_free_date(member):
     ("is_upgraded", "kind", "interval_days"),
     [(False, "boost", 7), (False, "spotlight", 7), (True, "boost", 1), (True, "spotlight", 7)],
 )
-async def test_allowance_returns_after_its_interval(create_member, advance_clock, is_upgraded, kind, interval_days):
+async def test_allowance_resets_after_its_interval(create_member, advance_clock, is_upgraded, kind, interval_days):
     member = await create_member(is_upgraded=is_upgraded)
     await start_promotion(member, kind)
 
     advance_clock(days=interval_days, minutes=-1)
     early_response = await start_promotion(member, kind)
     advance_clock(minutes=1)
-    timely_response = await start_promotion(member, kind)
+    due_response = await start_promotion(member, kind)
 
-    assert (early_response.status_code, timely_response.status_code) == (429, 200)
+    assert (early_response.status_code, due_response.status_code) == (429, 200)
 
 
-async def test_concurrent_requests_spend_one_allowance(member):
+async def test_concurrent_requests_start_one_promotion(member):
     responses = await asyncio.gather(*(start_promotion(member, "boost") for _ in range(5)))
 
     assert sorted(response.status_code for response in responses) == [200, 429, 429, 429, 429]
@@ -100,7 +100,7 @@ async def test_job_clears_ended_promotion(member, advance_clock, run_jobs, get_t
 
 
 @pytest.mark.parametrize("kinds", [("boost", "spotlight"), ("spotlight", "boost")])
-async def test_spotlight_outlasts_an_overlapping_boost(member, advance_clock, run_jobs, get_tier, kinds):
+async def test_spotlight_tier_remains_after_an_overlapping_boost_ends(member, advance_clock, run_jobs, get_tier, kinds):
     for kind in kinds:
         await start_promotion(member, kind)
     advance_clock(minutes=31)
@@ -110,7 +110,7 @@ async def test_spotlight_outlasts_an_overlapping_boost(member, advance_clock, ru
     assert await get_tier(member) == 2
 
 
-async def test_boost_takes_over_from_an_ended_spotlight(member, advance_clock, run_jobs, get_tier):
+async def test_boost_tier_applies_after_an_overlapping_spotlight_ends(member, advance_clock, run_jobs, get_tier):
     await start_promotion(member, "spotlight")
     advance_clock(hours=23, minutes=50)
     await start_promotion(member, "boost")

@@ -13,9 +13,13 @@ from tests.support.store import apply_store_action, buy_plan, get_entitlement, g
 
 @pytest.mark.parametrize(("plan", "day_count"), PLAN_DAYS.items())
 async def test_receipt_activates_its_plan(member, context, plan, day_count):
-    me = (await submit_receipt(member, await buy_plan(member, plan))).json()
+    account = (await submit_receipt(member, await buy_plan(member, plan))).json()
 
-    assert (me["isUpgraded"], me["subscription"]["status"], me["subscription"]["plan"]) == (True, "active", plan)
+    assert (account["isUpgraded"], account["subscription"]["status"], account["subscription"]["plan"]) == (
+        True,
+        "active",
+        plan,
+    )
     assert abs(await get_period_end(member) - context.now() - timedelta(days=day_count)) < timedelta(minutes=1)
 
 
@@ -119,7 +123,7 @@ async def test_longer_purchase_replaces_a_shorter_one(subscriber, member):
     assert (await subscriber.get_me())["subscription"]["plan"] == "m12"
 
 
-async def test_unavailable_store_asks_for_a_retry(member, stand_ins):
+async def test_unavailable_store_gives_a_retryable_error(member, stand_ins):
     receipt = await buy_plan(member)
     stand_ins.store.is_available = False
 

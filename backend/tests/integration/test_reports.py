@@ -103,7 +103,7 @@ async def test_second_open_report_on_a_target_is_refused(reporter, author):
     assert get_error_code(response) == "already_reported"
 
 
-async def test_report_21_of_a_day_is_refused_with_its_time(reporter, author):
+async def test_report_21_of_a_day_is_refused_with_its_available_time(reporter, author):
     for _ in range(REPORT_QUOTA.count):
         await create_report(reporter, "message", (await author.send_message(reporter))["id"])
 
@@ -137,16 +137,22 @@ async def test_three_reporters_hide_only_the_reported_photo(create_member, repor
     assert (await author.get_profile())["hiddenPhotoKeys"] == photo_keys[:1]
 
 
-async def test_auto_hide_reaches_open_apps(create_member, reporter, author):
-    viewer_socket, author_socket = await reporter.connect(), await author.connect()
+async def test_auto_hide_is_announced_to_other_members(create_member, reporter, author):
+    socket = await reporter.connect()
 
     await create_reports(create_member, "profile", author.user_id)
 
-    assert await viewer_socket.drain("member.removed") == [
+    assert await socket.drain("member.removed") == [
         {"type": "member.removed", "userId": author.user_id, "scope": "profile"}
     ]
-    assert len(await author_socket.drain("me.updated")) == 1
-    assert await author_socket.drain("member.removed") == []
+
+
+async def test_auto_hide_reaches_its_owner_as_an_update_only(create_member, author):
+    socket = await author.connect()
+
+    await create_reports(create_member, "profile", author.user_id)
+
+    assert (len(await socket.drain("me.updated")), await socket.drain("member.removed")) == (1, [])
 
 
 async def test_auto_hide_is_not_announced_to_a_blocked_member(create_member, reporter, author, create_block):

@@ -90,15 +90,25 @@ async def test_resend_does_not_restore_a_hidden_message(sender, room_id, execute
     assert (error_event["error"]["code"], await get_history_bodies(sender, room_id)) == ("conflict", [])
 
 
-async def test_message_21_in_a_minute_is_refused_until_the_minute_has_passed(sender, room_id, advance_clock):
+async def exhaust_quota(sender, room_id):
     for _ in range(20):
-        await send_room_message(sender, room_id)
+        assert (await send_room_message(sender, room_id))["body"] == "Hello"
+
+
+async def test_message_21_in_a_minute_is_refused_with_its_available_time(sender, room_id):
+    await exhaust_quota(sender, room_id)
 
     error = (await send_room_message(sender, room_id))["error"]
-    advance_clock(minutes=1)
 
     assert error["code"] == "room_message_limit_reached"
     assert error["details"]["availableAt"] is not None
+
+
+async def test_quota_is_available_again_after_a_minute(sender, room_id, advance_clock):
+    await exhaust_quota(sender, room_id)
+
+    advance_clock(minutes=1)
+
     assert (await send_room_message(sender, room_id, "Again"))["body"] == "Again"
 
 

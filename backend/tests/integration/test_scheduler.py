@@ -27,7 +27,7 @@ async def test_job_that_one_worker_runs_is_skipped_by_another(context):
     assert run_count == 1
 
 
-async def test_more_jobs_than_connections_can_be_due_at_once(context):
+async def test_concurrent_jobs_can_outnumber_the_connections(context):
     results = []
 
     async def run_job(_context):

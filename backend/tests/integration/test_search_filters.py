@@ -30,6 +30,7 @@ async def test_gender_filter_defaults_to_the_viewers_seeking(create_member):
     assert get_user_ids(await search_members(viewer, genders=["man", "woman"])) == [woman.user_id, man.user_id]
 
 
+@pytest.mark.usefixtures("frozen_clock")
 async def test_age_range_includes_both_ends_to_the_day(context, create_member):
     viewer = await create_member()
     today, one_day = context.now().date(), timedelta(days=1)

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from dev.simulation import run_simulation
+from tests.support.city import join_city, receive_changed_positions
 from tests.support.responses import get_user_ids
 from tests.support.rooms import list_room_ids
 
@@ -28,7 +29,7 @@ async def persona(create_member, viewer, context, server_url, monkeypatch):
     await asyncio.wait([task])
 
 
-async def test_persona_answers_a_direct_message(viewer, persona):
+async def test_persona_replies_to_a_direct_message(viewer, persona):
     socket = viewer.sockets[0]
 
     await socket.send("message.send", clientId=str(uuid4()), recipientId=persona.user_id, kind="text", body="Hi")
@@ -37,7 +38,7 @@ async def test_persona_answers_a_direct_message(viewer, persona):
     assert sender_ids == [viewer.user_id, persona.user_id]
 
 
-async def test_persona_chats_in_its_room(viewer, persona):
+async def test_persona_sends_a_room_message(viewer, persona):
     assert (await viewer.sockets[0].receive("room.message"))["message"]["senderId"] == persona.user_id
 
 
@@ -48,12 +49,17 @@ async def test_persona_likes_back(viewer, persona):
     assert get_user_ids(await viewer.client.get("/matches")) == [persona.user_id]
 
 
-async def test_persona_walks_and_talks_in_the_city(viewer, persona):
-    socket = viewer.sockets[0]
+@pytest.mark.usefixtures("persona")
+async def test_persona_moves_in_the_city(viewer):
+    socket = await join_city(viewer, "endless_city")
 
-    await socket.send("city.join", location="endless_city")
+    first_positions = await receive_changed_positions(socket, [])
+    second_positions = await receive_changed_positions(socket, first_positions)
 
-    positions = set()
-    while len(positions) < 3:
-        positions.update(tuple(position[:2]) for position in (await socket.receive("city.snapshot"))["positions"])
+    assert first_positions[0][:2] != second_positions[0][:2]
+
+
+async def test_persona_sends_a_bubble_in_the_city(viewer, persona):
+    socket = await join_city(viewer, "endless_city")
+
     assert (await socket.receive("city.bubble"))["senderId"] == persona.user_id

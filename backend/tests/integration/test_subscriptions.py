@@ -41,7 +41,7 @@ async def test_job_expires_purchase_that_store_does_not_know(subscriber, stand_i
 
 
 async def test_failed_renewal_moves_period_end_three_days_once(subscriber, advance_clock, run_jobs):
-    paid_until = await get_period_end(subscriber)
+    paid_period_end = await get_period_end(subscriber)
     await apply_store_action(subscriber, "fail_renewal", is_server_notified=False)
 
     for day_count in (30, 1, 1):
@@ -49,7 +49,7 @@ async def test_failed_renewal_moves_period_end_three_days_once(subscriber, advan
         await run_jobs()
 
     assert await get_entitlement(subscriber) == (True, "grace")
-    assert await get_period_end(subscriber) == paid_until + timedelta(days=3)
+    assert await get_period_end(subscriber) == paid_period_end + timedelta(days=3)
 
 
 async def test_grace_expires_after_three_days(subscriber, advance_clock, run_jobs):

@@ -10,26 +10,31 @@ async def offender(create_member):
     return await create_member(display_name="Victor")
 
 
-async def test_suspension_revokes_tokens_and_closes_sockets(moderator, offender):
+async def test_suspension_revokes_tokens(moderator, offender):
+    await moderator.suspend(offender)
+
+    assert (await offender.client.get("/me")).status_code == 401
+
+
+async def test_suspension_closes_sockets(moderator, offender):
     socket = await offender.connect()
 
     await moderator.suspend(offender)
 
     assert await socket.wait_for_close_code() == 4401
-    assert (await offender.client.get("/me")).status_code == 401
 
 
 async def test_suspended_member_sees_the_category_but_not_the_moderators_reason(moderator, offender):
     await moderator.suspend(offender, "nudity", reason="Internal note")
     await offender.sign_in_again()
 
-    me = await offender.get_me()
+    account = await offender.get_me()
 
-    assert (me["status"], me["suspensionReason"]) == ("suspended", "nudity")
-    assert "Internal note" not in str(me)
+    assert (account["status"], account["suspensionReason"]) == ("suspended", "nudity")
+    assert "Internal note" not in str(account)
 
 
-async def test_suspended_member_leaves_open_apps_and_the_inbox(moderator, offender, other_member):
+async def test_suspended_member_is_removed_from_a_contacts_inbox(moderator, offender, other_member):
     await offender.send_message(other_member)
     socket = await other_member.connect()
 

@@ -16,3 +16,13 @@ async def upload_image(member, data=None):
 async def create_upload(member):
     """Upload a small image and return its key."""
     return (await upload_image(member)).raise_for_status().json()["key"]
+
+
+async def get_media_status(viewer, key):
+    return (await viewer.client.get(f"/media/{key}")).status_code
+
+
+async def send_image(sender, recipient):
+    key = await create_upload(sender)
+    await sender.send_message(recipient, "", kind="image", mediaKey=key)
+    return key

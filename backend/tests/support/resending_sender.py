@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from websockets.exceptions import WebSocketException
 
-from tests.support.sockets import Socket
+from tests.support.sockets import RECEIVE_TIMEOUT_SECONDS, Socket
 
 RETRY_DELAY_SECONDS = 0.1
 
@@ -14,7 +14,7 @@ class ResendingSender:
     """Sends as the app's outbox does: one message at a time, on any worker, until it is acknowledged."""
 
     def __init__(self, member, server_urls):
-        self.acknowledged_bodies = []
+        self.first_acknowledgement = asyncio.Event()
         self._token = member.token
         self._server_urls = itertools.cycle(server_urls)
         self._socket = None
@@ -24,7 +24,7 @@ class ResendingSender:
             fields = {"clientId": str(uuid4()), "recipientId": recipient.user_id, "kind": "text", "body": body}
             while not await self._try_send(fields):  # noqa: ASYNC110 (the delay is the retry's backoff)
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
-            self.acknowledged_bodies.append(body)
+            self.first_acknowledgement.set()
         await self._socket.close()
 
     async def _try_send(self, fields):
@@ -39,7 +39,7 @@ class ResendingSender:
             return False
 
     async def _receive_outcome(self, client_id):
-        async with asyncio.timeout(10):
+        async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
             while True:
                 event = json.loads(await self._socket.connection.recv())
                 if event["type"] == "error":

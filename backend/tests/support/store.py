@@ -16,8 +16,8 @@ async def apply_store_action(member, action, is_server_notified=True):
 
 
 async def get_entitlement(member):
-    me = await member.get_me()
-    return me["isUpgraded"], me["subscription"] and me["subscription"]["status"]
+    account = await member.get_me()
+    return account["isUpgraded"], account["subscription"] and account["subscription"]["status"]
 
 
 async def get_period_end(member):

@@ -47,7 +47,7 @@ def test_allowance_refills_at_the_maximum_speed():
     assert allowance.meters == MAX_SPEED_METERS_PER_SECOND
 
 
-def test_standing_still_accumulates_only_one_burst():
-    later = NOW + timedelta(hours=1)
+def test_idle_time_accumulates_only_one_burst():
+    refill_time = NOW + timedelta(hours=1)
 
-    assert refill_allowance(MoveAllowance(NOW), later) == MoveAllowance(later)
+    assert refill_allowance(MoveAllowance(NOW), refill_time) == MoveAllowance(refill_time)

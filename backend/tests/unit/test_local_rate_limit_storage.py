@@ -16,7 +16,7 @@ def set_elapsed_seconds(monkeypatch):
     return set_time
 
 
-async def test_uses_within_a_window_add_up_and_keep_its_end(set_elapsed_seconds):
+async def test_increments_within_a_window_accumulate_and_keep_its_expiry(set_elapsed_seconds):
     storage = LocalRateLimitStorage()
     await storage.incr("key", 60)
     set_elapsed_seconds(59)

@@ -20,7 +20,7 @@ UNEXPORTED_TABLES = {
 }
 
 
-def test_deletion_decides_on_every_reference_to_a_user():
+def test_deletion_classifies_every_reference_to_a_user():
     columns = [*DELETED_REFERENCES, *RETAINED_REFERENCES]
 
     assert sorted(f"{column.table.name}.{column.name}" for column in columns) == sorted(list_user_references())

@@ -30,9 +30,9 @@ def encode_png_header(width, height):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "HEIF"])
 def test_supported_format_is_stored_as_jpeg(image_format):
-    stored = convert_image(Image.new("RGB", (80, 64), "blue"), image_format)
+    stored_image = convert_image(Image.new("RGB", (80, 64), "blue"), image_format)
 
-    assert (stored.format, stored.size) == ("JPEG", (80, 64))
+    assert (stored_image.format, stored_image.size) == ("JPEG", (80, 64))
 
 
 @pytest.mark.parametrize(
@@ -54,10 +54,10 @@ def test_exif_orientation_is_applied():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
-    stored = convert_image(image, exif=exif).convert("L")
+    stored_image = convert_image(image, exif=exif).convert("L")
 
-    assert stored.size == (40, 80)
-    assert [stored.getpixel((20, 10)), stored.getpixel((20, 70))] == pytest.approx([255, 0], abs=4)
+    assert stored_image.size == (40, 80)
+    assert [stored_image.getpixel((20, 10)), stored_image.getpixel((20, 70))] == pytest.approx([255, 0], abs=4)
 
 
 def test_metadata_is_removed():
@@ -73,15 +73,15 @@ def test_colour_profile_is_applied():
     srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped_profile = srgb_profile.replace(b"rXYZ", b"TEMP").replace(b"bXYZ", b"rXYZ").replace(b"TEMP", b"bXYZ")
 
-    stored = convert_image(Image.new("RGB", (16, 16), "red"), "PNG", icc_profile=swapped_profile)
+    stored_image = convert_image(Image.new("RGB", (16, 16), "red"), "PNG", icc_profile=swapped_profile)
 
-    assert stored.getpixel((8, 8)) == pytest.approx((0, 0, 255), abs=4)
+    assert stored_image.getpixel((8, 8)) == pytest.approx((0, 0, 255), abs=4)
 
 
 def test_malformed_colour_profile_is_ignored():
-    stored = convert_image(Image.new("RGB", (16, 16), "red"), icc_profile=b"malformed")
+    stored_image = convert_image(Image.new("RGB", (16, 16), "red"), icc_profile=b"malformed")
 
-    assert stored.getpixel((8, 8)) == pytest.approx((255, 0, 0), abs=4)
+    assert stored_image.getpixel((8, 8)) == pytest.approx((255, 0, 0), abs=4)
 
 
 def test_transparency_becomes_white():
@@ -89,9 +89,9 @@ def test_transparency_becomes_white():
 
 
 def test_16_bit_grey_keeps_its_brightness():
-    stored = convert_image(Image.new("I;16", (16, 16), 0x4000), "PNG")
+    stored_image = convert_image(Image.new("I;16", (16, 16), 0x4000), "PNG")
 
-    assert stored.getpixel((8, 8)) == pytest.approx((64, 64, 64), abs=2)
+    assert stored_image.getpixel((8, 8)) == pytest.approx((64, 64, 64), abs=2)
 
 
 @pytest.mark.parametrize("size", [(11_000, 11_000), (60_000, 60_000)])

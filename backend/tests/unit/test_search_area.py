@@ -8,14 +8,14 @@ from porchlight.policies.search_area import get_cell_groups, list_cells_in_radiu
 @settings(max_examples=30)
 @given(st.floats(-80, 80), st.floats(-180, 180), st.sampled_from([10, 50]))
 def test_cells_are_exactly_those_within_the_radius(latitude, longitude, radius_km):
-    centre = pygeohash.encode(latitude, longitude, 5)
+    center_cell = pygeohash.encode(latitude, longitude, 5)
     candidates = pygeohash.geohashes_in_radius(latitude, longitude, (radius_km + 10) * 1000, 5)
 
     expected_cells = [
-        cell for cell in candidates if pygeohash.geohash_haversine_distance(centre, cell) < radius_km * 1000
+        cell for cell in candidates if pygeohash.geohash_haversine_distance(center_cell, cell) < radius_km * 1000
     ]
 
-    assert list_cells_in_radius(centre, radius_km) == expected_cells
+    assert list_cells_in_radius(center_cell, radius_km) == expected_cells
 
 
 def test_search_at_a_pole_covers_no_cells():

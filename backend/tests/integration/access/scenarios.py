@@ -1,6 +1,6 @@
 """For each operation that involves another member, a scenario that returns whether the caller reached that member.
 
-A scenario prepares its data, awaits `pair.separate()`, which blocks the caller in one of its two runs, and then acts.
+A scenario prepares its data, awaits `pair.apply_block()` and then acts. Only one of its two runs blocks the caller.
 """
 
 from collections.abc import Awaitable, Callable
@@ -9,6 +9,7 @@ from functools import partial
 from uuid import uuid4
 
 from tests.support.calls import OFFER, connect_call, place_call, send_event
+from tests.support.games import start_run, submit_score
 from tests.support.gifts import send_gift
 from tests.support.likes import create_match, rate_member, visit_member
 from tests.support.members import MemberClient
@@ -20,23 +21,23 @@ from tests.support.rooms import join_room, list_room_ids, send_room_message
 class Pair:
     caller: MemberClient
     target: MemberClient
-    separate: Callable[[], Awaitable[None]]
+    apply_block: Callable[[], Awaitable[None]]
     advance_clock: Callable[..., None]
 
     async def is_accepted(self, method, path, body=None):
-        await self.separate()
+        await self.apply_block()
         response = await self.caller.client.request(method, path, json=body)
         assert response.is_success or response.status_code == 404
         return response.is_success
 
     async def is_listed(self, method, path, body=None):
-        await self.separate()
+        await self.apply_block()
         response = await self.caller.client.request(method, path, json=body)
         return self.target.user_id in response.raise_for_status().text
 
     async def is_delivered(self, event_type, expected_type, **fields):
         socket = await self.target.get_socket()
-        await self.separate()
+        await self.apply_block()
         await socket.drain(expected_type)
         await send_event(self.caller, event_type, **fields)
         return await socket.drain(expected_type) != []
@@ -44,7 +45,7 @@ class Pair:
     async def start_conversation(self):
         return await self.target.send_message(self.caller)
 
-    async def share_room(self, *members):
+    async def join_first_room(self, *members):
         room_id = (await list_room_ids(self.target))[0]
         for member in (self.target, *members):
             await join_room(member, room_id)
@@ -64,13 +65,13 @@ async def search_members(path, pair):
     return await pair.is_listed("POST", path, {})
 
 
-async def list_after(send_to_caller, path, pair):
-    await send_to_caller(pair.target, pair.caller)
+async def list_after_action(act_on_caller, path, pair):
+    await act_on_caller(pair.target, pair.caller)
     return await pair.is_listed("GET", path)
 
 
 async def get_photo(pair):
-    return await pair.is_accepted("GET", f"/media/{(await pair.target.get_profile())['photoKeys'][0]}")
+    return await pair.is_accepted("GET", f"/media/{await pair.target.get_photo_key()}")
 
 
 async def record_visit(pair):
@@ -78,7 +79,7 @@ async def record_visit(pair):
 
 
 async def deliver_gift(pair):
-    await pair.separate()
+    await pair.apply_block()
     return (await send_gift(pair.caller, pair.target)).is_success
 
 
@@ -95,15 +96,15 @@ async def mark_match_seen(pair):
 
 
 async def list_room_messages(pair):
-    room_id = await pair.share_room()
+    room_id = await pair.join_first_room()
     await send_room_message(pair.target, room_id)
     return await pair.is_listed("GET", f"/chatrooms/{room_id}/messages")
 
 
 async def list_leaderboard(pair):
-    run_id = (await pair.target.client.post("/games/busy_road/runs")).json()["id"]
+    run_id = await start_run(pair.target)
     pair.advance_clock(minutes=1)
-    await pair.target.client.put(f"/game-runs/{run_id}/score", json={"score": 5})
+    await submit_score(pair.target, run_id, 5)
     return await pair.is_listed("GET", "/games/busy_road/leaderboard")
 
 
@@ -113,7 +114,7 @@ async def list_blocks(pair):
 
 
 async def report_profile(pair):
-    await pair.separate()
+    await pair.apply_block()
     return (await send_report(pair.caller, "profile", pair.target.user_id)).is_success
 
 
@@ -133,17 +134,17 @@ async def send_typing(pair):
     return await pair.is_delivered("message.typing", "message.typing", conversationId=message["conversationId"])
 
 
-async def enter_room(pair):
-    return await pair.is_delivered("room.join", "room.member_joined", roomId=await pair.share_room())
+async def send_room_join(pair):
+    return await pair.is_delivered("room.join", "room.member_joined", roomId=await pair.join_first_room())
 
 
-async def leave_room(pair):
-    await pair.share_room(pair.caller)
+async def send_room_leave(pair):
+    await pair.join_first_room(pair.caller)
     return await pair.is_delivered("room.leave", "room.member_left")
 
 
-async def write_in_room(pair):
-    fields = {"clientId": str(uuid4()), "roomId": await pair.share_room(pair.caller), "body": "Hello"}
+async def send_message_to_room(pair):
+    fields = {"clientId": str(uuid4()), "roomId": await pair.join_first_room(pair.caller), "body": "Hello"}
     return await pair.is_delivered("room.send", "room.message", **fields)
 
 
@@ -162,9 +163,9 @@ async def send_signal(pair):
 
 
 async def query_call(event_type, pair):
-    """Return whether the caller learns that the call from the target is still connected."""
+    """Return whether the caller is told that the call from the target is still connected."""
     call_id = await connect_call(pair.target, pair.caller)
-    await pair.separate()
+    await pair.apply_block()
     await send_event(pair.caller, event_type, **({"callId": call_id} if event_type == "call.keep_alive" else {}))
     updates = await (await pair.caller.get_socket()).drain("call.updated")
     return updates[-1]["call"]["state"] == "connected"
@@ -187,19 +188,19 @@ BLOCKABLE_SCENARIOS = {
     "POST /gifts": deliver_gift,
     "POST /discover/search": partial(search_members, "/discover/search"),
     "POST /swipe/candidates": partial(search_members, "/swipe/candidates"),
-    "GET /conversations": partial(list_after, MemberClient.send_message, "/conversations"),
-    "GET /likes/received": partial(list_after, rate_member, "/likes/received"),
-    "GET /matches": partial(list_after, create_match, "/matches"),
-    "GET /visits": partial(list_after, visit_member, "/visits"),
-    "GET /gifts/received": partial(list_after, send_gift, "/gifts/received"),
+    "GET /conversations": partial(list_after_action, MemberClient.send_message, "/conversations"),
+    "GET /likes/received": partial(list_after_action, rate_member, "/likes/received"),
+    "GET /matches": partial(list_after_action, create_match, "/matches"),
+    "GET /visits": partial(list_after_action, visit_member, "/visits"),
+    "GET /gifts/received": partial(list_after_action, send_gift, "/gifts/received"),
     "GET /chatrooms/{id}/messages": list_room_messages,
     "GET /games/{game}/leaderboard": list_leaderboard,
     "message.send": send_message,
     "message.read": read_message,
     "message.typing": send_typing,
-    "room.join": enter_room,
-    "room.leave": leave_room,
-    "room.send": write_in_room,
+    "room.join": send_room_join,
+    "room.leave": send_room_leave,
+    "room.send": send_message_to_room,
     "call.invite": invite_to_call,
     "call.accept": partial(answer_call, "call.accept"),
     "call.decline": partial(answer_call, "call.decline"),
@@ -214,6 +215,6 @@ UNBLOCKABLE_SCENARIOS = {
     **_bind_request(request_member, "PUT /blocks/{userId}"),
     **_bind_request(request_member, "DELETE /blocks/{userId}"),
     "GET /blocks": list_blocks,
-    "GET /recent-senders": partial(list_after, MemberClient.send_message, "/recent-senders"),
+    "GET /recent-senders": partial(list_after_action, MemberClient.send_message, "/recent-senders"),
     "POST /reports": report_profile,
 }

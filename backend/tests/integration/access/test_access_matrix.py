@@ -18,16 +18,16 @@ async def suspended_member(create_member, moderator):
 
 @pytest.fixture
 def create_pair(create_member, advance_clock):
-    async def create(is_blocked):
+    async def create_members(is_blocked):
         caller, target = await create_member(is_upgraded=True), await create_member(is_upgraded=True)
 
-        async def separate():
+        async def apply_block():
             if is_blocked:
                 (await target.client.put(f"/blocks/{caller.user_id}")).raise_for_status()
 
-        return Pair(caller, target, separate, advance_clock)
+        return Pair(caller, target, apply_block, advance_clock)
 
-    return create
+    return create_members
 
 
 async def get_statuses(client, routes):
@@ -39,9 +39,12 @@ async def get_statuses(client, routes):
 
 
 def test_every_operation_is_classified():
-    classified = {*catalog.PUBLIC_ROUTES, *catalog.OWN_DATA_OPERATIONS, *catalog.CITY_EVENTS}
+    classified_operations = {*catalog.PUBLIC_ROUTES, *catalog.OWN_DATA_OPERATIONS, *catalog.CITY_EVENTS}
 
-    assert classified | BLOCKABLE_SCENARIOS.keys() | UNBLOCKABLE_SCENARIOS.keys() == catalog.ROUTES | catalog.EVENTS
+    assert (
+        classified_operations | BLOCKABLE_SCENARIOS.keys() | UNBLOCKABLE_SCENARIOS.keys()
+        == catalog.ROUTES | catalog.EVENTS
+    )
 
 
 async def test_anonymous_caller_is_refused_by_every_route(anonymous_client):
@@ -89,5 +92,5 @@ async def test_caller_reaches_the_member_unless_blocked(create_pair, operation, 
 
 
 @pytest.mark.parametrize("operation", UNBLOCKABLE_SCENARIOS)
-async def test_blocked_caller_keeps_the_safety_tools(create_pair, operation):
+async def test_blocked_caller_can_block_and_report(create_pair, operation):
     assert await UNBLOCKABLE_SCENARIOS[operation](await create_pair(is_blocked=True))

@@ -7,6 +7,7 @@ from sqlalchemy import text
 from porchlight.core.database import Database
 from porchlight.policies.chatrooms import PRESENCE_LIFETIME
 from tests.support.calls import connect_call, send_event
+from tests.support.conversations import get_only_conversation
 from tests.support.polling import wait_until
 from tests.support.processes import ServerProcess, advance_worker_clock, find_free_port, is_serving
 from tests.support.resending_sender import ResendingSender
@@ -35,21 +36,17 @@ def redis_url(redis_server):
 
 @pytest.fixture
 def send_during_fault(workers, first_member, second_member):
-    """A function that causes a fault while both members send `BODIES`, and returns what is stored of each one's."""
+    """A function that injects a fault while both members send `BODIES`, and returns each one's stored bodies."""
 
-    async def send(cause_fault):
+    async def send_bodies(inject_fault):
         urls = [worker.url for worker in workers]
         senders = [ResendingSender(first_member, urls), ResendingSender(second_member, urls[::-1])]
-
-        async def has_traffic_started():
-            return len(senders[0].acknowledged_bodies) > 0
 
         async with asyncio.timeout(TRAFFIC_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
             tasks.create_task(senders[0].send_messages(second_member, BODIES))
             tasks.create_task(senders[1].send_messages(first_member, BODIES))
-            await wait_until(has_traffic_started)
-            assert len(senders[0].acknowledged_bodies) < len(BODIES), "the fault must fall within the traffic"
-            await cause_fault()
+            await senders[0].first_acknowledgement.wait()
+            await inject_fault()
         await wait_until(lambda: is_serving(second_member))
         messages = await list_all_messages(second_member)
         return [
@@ -57,11 +54,11 @@ def send_during_fault(workers, first_member, second_member):
             for member in (first_member, second_member)
         ]
 
-    return send
+    return send_bodies
 
 
 async def list_all_messages(member):
-    [conversation] = get_items(await member.client.get("/conversations"))
+    conversation = await get_only_conversation(member)
     messages, parameters = [], {}
     while True:
         page = (await member.client.get(f"/conversations/{conversation['id']}/messages", params=parameters)).json()
@@ -71,7 +68,7 @@ async def list_all_messages(member):
         parameters = {"cursor": page["nextCursor"]}
 
 
-async def test_messages_survive_redis_restart(send_during_fault, redis_server):
+async def test_each_message_is_stored_once_across_a_redis_restart(send_during_fault, redis_server):
     async def restart_redis():
         await redis_server.kill()
         await redis_server.start()
@@ -88,18 +85,18 @@ async def test_worker_that_loses_redis_closes_its_sockets(first_member, redis_se
     assert close_code == 1013
 
 
-async def test_messages_survive_cut_database_connections(send_during_fault, cluster_settings):
-    async def cut_connections():
+async def test_each_message_is_stored_once_across_terminated_database_connections(send_during_fault, cluster_settings):
+    async def terminate_connections():
         database = Database(cluster_settings)
-        others = "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        from_clause = "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
         async with database.read() as session:
-            await session.execute(text(f"SELECT pg_terminate_backend(pid) {others} AND usename = current_user"))
+            await session.execute(text(f"SELECT pg_terminate_backend(pid) {from_clause} AND usename = current_user"))
         await database.engine.dispose()
 
-    assert await send_during_fault(cut_connections) == [BODIES, BODIES]
+    assert await send_during_fault(terminate_connections) == [BODIES, BODIES]
 
 
-async def test_messages_survive_killed_worker(send_during_fault, workers):
+async def test_each_message_is_stored_once_across_a_killed_worker(send_during_fault, workers):
     assert await send_during_fault(workers[0].kill) == [BODIES, BODIES]
 
 
@@ -112,9 +109,9 @@ async def test_killed_worker_leaves_no_presence_or_call(workers, first_member, s
     await workers[0].kill()
     await advance_worker_clock(workers[1], PRESENCE_LIFETIME.total_seconds())
 
-    spaces = [
+    rooms_and_locations = [
         item for path in ("/chatrooms", "/city/locations") for item in get_items(await second_member.client.get(path))
     ]
-    [conversation] = get_items(await second_member.client.get("/conversations"))
-    assert {space["memberCount"] for space in spaces} == {0}
+    conversation = await get_only_conversation(second_member)
+    assert {item["memberCount"] for item in rooms_and_locations} == {0}
     assert conversation["lastMessage"]["body"].startswith("video:ended")

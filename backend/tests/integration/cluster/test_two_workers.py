@@ -5,22 +5,19 @@ from uuid import uuid4
 
 from porchlight.policies.media import UPLOAD_QUOTA
 from tests.support.calls import OFFER, connect_call, send_event
+from tests.support.city import receive_changed_positions
 from tests.support.members import create_client
-from tests.support.responses import get_error_code, get_items
+from tests.support.responses import get_error_code
+from tests.support.rooms import list_room_ids
 
 
 async def receive_event(member, event_type):
     return await (await member.get_socket()).receive(event_type)
 
 
-async def receive_until(member, event_type, predicate):
-    while not predicate(event := await receive_event(member, event_type)):
-        pass
-    return event
-
-
-async def join_first_room(*members):
-    room_id = get_items(await members[0].client.get("/chatrooms"))[0]["id"]
+async def join_room_together(*members, room_index):
+    """Each test uses its own room, because the previous test's members may still be leaving theirs."""
+    room_id = (await list_room_ids(members[0]))[room_index]
     for member in members:
         await send_event(member, "room.join", roomId=room_id)
     return room_id
@@ -45,7 +42,7 @@ async def test_simultaneous_likes_on_two_workers_make_one_match(first_member, se
 
 
 async def test_room_message_crosses_workers(first_member, second_member):
-    room_id = await join_first_room(first_member, second_member)
+    room_id = await join_room_together(first_member, second_member, room_index=0)
 
     await send_event(first_member, "room.send", clientId=str(uuid4()), roomId=room_id, body="Evening, all")
 
@@ -53,11 +50,11 @@ async def test_room_message_crosses_workers(first_member, second_member):
 
 
 async def test_block_removes_room_member_on_other_worker(first_member, second_member):
-    await join_first_room(first_member, second_member)
+    await join_room_together(first_member, second_member, room_index=1)
 
     await first_member.client.put(f"/blocks/{second_member.user_id}")
 
-    assert await receive_until(second_member, "room.member_left", lambda event: event["userId"] == first_member.user_id)
+    assert (await receive_event(second_member, "room.member_left"))["userId"] == first_member.user_id
 
 
 async def test_call_signal_crosses_workers(first_member, second_member):
@@ -74,7 +71,7 @@ async def test_city_movement_crosses_workers(first_member, second_member):
 
     await send_event(first_member, "city.move", x=1.5, z=2)
 
-    assert await receive_until(second_member, "city.snapshot", lambda event: [1.5, 2, True] in event["positions"])
+    assert await receive_changed_positions(await second_member.get_socket(), [[0, 0, True]]) == [[1.5, 2, True]]
 
 
 async def test_sign_out_closes_socket_on_other_worker(workers, first_member):
