@@ -1,7 +1,10 @@
 import pytest
 
 from porchlight.core.pagination import PAGE_SIZE
+from tests.support.conversations import get_only_conversation
+from tests.support.likes import create_match
 from tests.support.responses import get_error_code, get_items, get_user_ids
+from tests.support.store import buy_plan, submit_receipt
 
 
 async def get_inbox(member):
@@ -47,6 +50,14 @@ async def test_free_sender_receives_no_read_receipt(viewer, sender):
     assert (await get_inbox(sender))["items"][0]["lastMessage"]["readAt"] is None
 
 
+async def test_read_time_is_stored_for_a_free_sender(viewer, sender):
+    await read_message(viewer, await sender.send_message(viewer))
+
+    await submit_receipt(sender, await buy_plan(sender))
+
+    assert (await get_only_conversation(sender))["lastMessage"]["readAt"] is not None
+
+
 async def test_muted_conversation_is_excluded_from_total_unread_count(viewer, sender):
     message = await sender.send_message(viewer)
 
@@ -64,6 +75,22 @@ async def test_filter_omits_conversation_that_viewer_started(viewer, sender, cre
     response = await viewer.client.get("/conversations", params={"filter": inbox_filter})
 
     assert get_user_ids(response) == [sender.user_id]
+
+
+async def test_matches_filter_lists_only_matches(viewer, sender, other_member):
+    await create_match(viewer, sender)
+    await sender.send_message(viewer)
+    await other_member.send_message(viewer)
+
+    response = await viewer.client.get("/conversations", params={"filter": "matches"})
+
+    assert get_user_ids(response) == [sender.user_id]
+
+
+async def test_has_written_is_true_only_for_the_sender(viewer, sender):
+    await sender.send_message(viewer)
+
+    assert [(await get_only_conversation(member))["hasWritten"] for member in (sender, viewer)] == [True, False]
 
 
 async def test_pages_hold_every_message_after_a_sequence_number(viewer, sender):

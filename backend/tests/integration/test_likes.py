@@ -6,6 +6,7 @@ import pytest
 from porchlight.core.pagination import PAGE_SIZE
 from tests.support.likes import create_match, rate_member
 from tests.support.responses import get_error_code, get_items, get_user_ids
+from tests.support.store import buy_plan, submit_receipt
 
 
 @pytest.fixture
@@ -40,6 +41,18 @@ async def test_free_member_gets_the_count_and_nothing_else(sender, create_member
     response = await free_member.client.get("/likes/received")
 
     assert response.json() == {"items": [], "nextCursor": None, "totalCount": 1}
+
+
+async def test_free_count_equals_the_rows_after_upgrading(member, create_member, create_block):
+    senders = [await create_member() for _ in range(5)]
+    for sender in senders:
+        await rate_member(sender, member)
+    await create_block(senders[0], member)
+    free_count = (await member.client.get("/likes/received")).json()["totalCount"]
+
+    await submit_receipt(member, await buy_plan(member))
+
+    assert free_count == len(get_items(await member.client.get("/likes/received"))) == 4
 
 
 async def test_like_event_names_nobody_to_a_free_member(sender, create_member):

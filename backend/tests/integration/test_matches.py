@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.support.conversations import list_bodies
 from tests.support.likes import create_match, rate_member
 from tests.support.responses import get_error_code, get_items, get_user_ids
 
@@ -127,6 +128,15 @@ async def test_withdrawal_makes_the_conversation_read_only_for_both(viewer, memb
 
     assert (await viewer.send_message(member))["error"]["code"] == "conversation_read_only"
     assert (await member.send_message(viewer))["error"]["code"] == "conversation_read_only"
+
+
+async def test_withdrawal_keeps_the_messages(viewer, member):
+    match = await create_match(member, viewer)
+    conversation_id = (await viewer.send_message(member))["conversationId"]
+
+    await end_match(viewer, member, match)
+
+    assert [await list_bodies(reader, conversation_id) for reader in (viewer, member)] == [["Hello"], ["Hello"]]
 
 
 async def test_matching_again_reopens_the_conversation(viewer, member):

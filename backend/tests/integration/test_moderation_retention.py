@@ -3,6 +3,7 @@ from sqlalchemy import func, select
 
 from porchlight.models.moderation import RetainedIdentity
 from porchlight.models.reports import SnapshotImage
+from tests.support.images import create_upload
 from tests.support.reports import create_report, get_report
 from tests.support.responses import get_items
 
@@ -26,6 +27,17 @@ async def test_snapshot_and_its_image_are_retained_after_deletion(moderator, off
 
     assert "Reported bio" in await moderator.get_text(f"/reports/{report_id}")
     assert (await moderator.get(f"/reports/{report_id}/images/{photo_key}")).content == expected_image
+
+
+async def test_reported_message_image_is_retained_after_deletion(moderator, subscriber, reporter):
+    key = await create_upload(subscriber)
+    message = await subscriber.send_message(reporter, "", kind="image", mediaKey=key)
+    expected_image = (await reporter.client.get(f"/media/{key}")).content
+    report_id = await create_report(reporter, "message", message["id"])
+
+    await subscriber.delete_account()
+
+    assert (await moderator.get(f"/reports/{report_id}/images/{key}")).content == expected_image
 
 
 async def test_deleted_sender_can_be_reported_and_blocked(moderator, offender, reporter):

@@ -1,10 +1,11 @@
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
 from dev.photos import build_photo
 from porchlight.models.media import Media, MediaUsage
+from porchlight.policies.profile import Hobby
 from tests.support.members import PROFILE_FIELDS
 from tests.support.responses import get_error_code
 
@@ -62,6 +63,10 @@ async def test_name_in_any_script_is_stored_without_extra_spaces(save_profile, t
     assert response.json()["profile"]["displayName"] == expected_name
 
 
+async def test_bio_limit_counts_code_points(save_profile):
+    assert (await save_profile(bio="🌻" * 500)).json()["profile"]["bio"] == "🌻" * 500
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [
@@ -73,6 +78,9 @@ async def test_name_in_any_script_is_stored_without_extra_spaces(save_profile, t
         ("bio", "a\x00b"),
         ("seeking", []),
         ("photoKeys", []),
+        ("photoKeys", [str(uuid4()) for _ in range(7)]),
+        ("hobbies", list(Hobby)[:11]),
+        ("religion", "unknown"),
         ("birthDate", "1899-12-31"),
         ("isModerator", True),
     ],

@@ -3,6 +3,8 @@ from uuid import UUID, uuid4
 import pytest
 
 from tests.support.likes import create_match, rate_member, visit_member
+from tests.support.members import MemberClient
+from tests.support.responses import get_error_code
 
 
 async def get_detail(viewer, member):
@@ -72,6 +74,14 @@ async def test_hidden_photo_is_omitted(create_member, update_profile):
     assert (profile["photoKey"], profile["photoKeys"]) == (visible_key, [visible_key])
 
 
+async def test_member_whose_only_photo_is_hidden_has_no_photo(viewer, member, update_profile):
+    await update_profile(member, hidden_photo_keys=[UUID(await member.get_photo_key())])
+
+    profile = (await get_detail(viewer, member))["profile"]
+
+    assert (profile["photoKey"], profile["photoKeys"]) == (None, [])
+
+
 async def test_forbidden_profile_is_indistinguishable_from_a_missing_one(create_member, create_block):
     viewer, blocker = await create_member(), await create_member()
     hidden_member = await create_member(is_upgraded=True, hide_profile=True)
@@ -84,9 +94,18 @@ async def test_forbidden_profile_is_indistinguishable_from_a_missing_one(create_
         assert (response.status_code, response.json()) == (404, missing_response.json())
 
 
-async def test_hidden_profile_opens_for_a_member_whom_it_has_visited(create_member):
-    viewer, hidden_member = await create_member(), await create_member(is_upgraded=True, hide_profile=True)
+@pytest.mark.parametrize("contact_viewer", [visit_member, rate_member, MemberClient.send_message])
+async def test_hidden_profile_opens_for_a_member_whom_it_has_contacted(viewer, create_member, contact_viewer):
+    hidden_member = await create_member(is_upgraded=True, hide_profile=True)
 
-    await visit_member(hidden_member, viewer)
+    await contact_viewer(hidden_member, viewer)
 
     assert (await get_detail(viewer, hidden_member))["profile"]["userId"] == hidden_member.user_id
+
+
+async def test_not_verdict_does_not_open_a_hidden_profile(viewer, create_member):
+    hidden_member = await create_member(is_upgraded=True, hide_profile=True)
+
+    await rate_member(hidden_member, viewer, "not")
+
+    assert get_error_code(await viewer.client.get(f"/profiles/{hidden_member.user_id}")) == "not_found"

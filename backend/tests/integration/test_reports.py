@@ -77,6 +77,12 @@ async def test_author_who_blocked_first_can_be_reported(reporter, author, create
     assert response.json()["status"] == "open"
 
 
+async def test_hidden_profile_can_be_reported(reporter, author, update_profile):
+    await update_profile(author, hide_profile=True)
+
+    assert (await send_report(reporter, "profile", author.user_id)).json()["status"] == "open"
+
+
 @pytest.mark.parametrize("target_type", ["profile", "photo", "message", "roomMessage", "cityBubble"])
 async def test_unknown_target_is_not_found(reporter, target_type):
     assert (await send_report(reporter, target_type, str(uuid4()))).status_code == 404

@@ -70,6 +70,26 @@ async def test_distance_filter_admits_its_band_and_nearer_ones(create_member, di
     assert [item["profile"]["distanceBand"] for item in get_items(response)] == expected_bands
 
 
+async def test_distance_does_not_affect_the_order(create_member):
+    viewer = await create_member(geohash5="dn6m9")
+    cells = ["dn6hr", "dn6m9", "dn5r6"]
+    members = [await create_member(geohash5=cell, inactive_minutes=index) for index, cell in enumerate(cells)]
+
+    response = await search_members(viewer, distanceBand="under_200_km")
+
+    assert get_user_ids(response) == [member.user_id for member in members]
+
+
+async def test_swipe_applies_the_same_filters(create_member):
+    viewer, member = await create_member(geohash5="dn6m9"), await create_member(geohash5="dn6m9")
+    await create_member(geohash5="9vg4m")
+    await create_member(geohash5="dn6m9", gender="man")
+
+    response = await viewer.client.post("/swipe/candidates", json={"genders": ["woman"], "distanceBand": "under_10_km"})
+
+    assert get_user_ids(response) == [member.user_id]
+
+
 async def test_distance_filter_crosses_longitude_180(create_member):
     viewer = await create_member(geohash5=pygeohash.encode(52, 179.99, 5))
     await create_member(geohash5=pygeohash.encode(52, -179.99, 5))

@@ -1,9 +1,12 @@
 import asyncio
+import io
 from uuid import uuid4
 
 import pytest
+from PIL import Image
 
 from tests.support.conversations import list_bodies
+from tests.support.images import encode_image, upload_image
 from tests.support.responses import get_items
 
 
@@ -119,3 +122,28 @@ async def test_reused_client_id_does_not_distinguish_hidden_member_from_missing_
     result = await sender.send_message(hidden_member, clientId=message["clientId"])
 
     assert result["error"]["code"] == "not_found"
+
+
+@pytest.mark.parametrize("kind", ["sticker", "gif"])
+async def test_free_member_sends_a_bundled_code(sender, recipient, kind):
+    message = await sender.send_message(recipient, "howdy", kind=kind)
+
+    assert (message["kind"], message["body"]) == (kind, "howdy")
+
+
+async def test_image_arrives_resized(subscriber, recipient):
+    socket = await recipient.connect()
+    upload = (await upload_image(subscriber, encode_image(Image.new("RGB", (4000, 3000))))).json()
+
+    await subscriber.send_message(recipient, "", kind="image", mediaKey=upload["key"])
+
+    key = (await socket.receive("message.new"))["message"]["mediaKey"]
+    assert Image.open(io.BytesIO((await recipient.client.get(f"/media/{key}")).content)).size == (1600, 1200)
+
+
+async def test_existing_conversation_continues_after_a_profile_is_hidden(sender, recipient, update_profile):
+    await sender.send_message(recipient)
+
+    await update_profile(recipient, hide_profile=True)
+
+    assert (await sender.send_message(recipient))["sequenceNumber"] == 2

@@ -69,3 +69,19 @@ async def test_open_sockets_hold_no_database_connection(create_member, context):
     await member.connect()
 
     assert context.database.engine.pool.checkedout() == 0
+
+
+async def test_socket_without_auth_is_closed_after_its_timeout(server_url, monkeypatch):
+    monkeypatch.setattr("porchlight.websocket.endpoint.SOCKET_AUTH_TIMEOUT_SECONDS", 0.01)
+
+    socket = await Socket.open(server_url)
+
+    assert await socket.wait_for_close_code() == 4408
+
+
+async def test_idle_socket_is_closed_after_its_timeout(member, monkeypatch):
+    monkeypatch.setattr("porchlight.websocket.endpoint.SOCKET_IDLE_TIMEOUT_SECONDS", 0.01)
+
+    socket = await member.connect()
+
+    assert await socket.wait_for_close_code() == 4408

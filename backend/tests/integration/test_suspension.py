@@ -34,6 +34,20 @@ async def test_suspended_member_sees_the_category_but_not_the_moderators_reason(
     assert "Internal note" not in str(account)
 
 
+async def test_suspended_member_gets_the_support_address(offender, mark_suspended, settings):
+    await mark_suspended(offender)
+
+    assert (await offender.get_me())["supportEmail"] == settings.support_email
+
+
+async def test_suspended_member_can_sign_out(offender, mark_suspended):
+    await mark_suspended(offender)
+
+    await offender.client.delete("/auth/sessions/current")
+
+    assert (await offender.client.get("/me")).status_code == 401
+
+
 async def test_suspended_member_is_removed_from_a_contacts_inbox(moderator, offender, other_member):
     await offender.send_message(other_member)
     socket = await other_member.connect()

@@ -3,6 +3,7 @@ import pytest
 from porchlight.policies.calls import MAX_UNANSWERED_CALL_COUNT
 from tests.support.calls import OFFER, connect_call, get_latest_call, place_call, send_event, send_invite
 from tests.support.conversations import get_only_conversation
+from tests.support.likes import create_match
 
 
 async def place_unanswered_calls(caller, callee):
@@ -18,6 +19,20 @@ async def test_blocked_caller_is_refused(caller, callee, create_block):
     await create_block(callee, caller)
 
     assert await send_invite(caller, callee) == "not_found"
+
+
+async def test_call_to_a_hidden_stranger_is_refused(caller, callee, update_profile):
+    await update_profile(callee, hide_profile=True)
+
+    assert await send_invite(caller, callee) == "not_found"
+
+
+async def test_call_to_a_former_match_is_refused(caller, callee):
+    match = await create_match(caller, callee)
+    await caller.send_message(callee)
+    await callee.client.delete(f"/likes/{caller.user_id}", params={"matchId": match["id"]})
+
+    assert await send_invite(caller, callee) == "conversation_read_only"
 
 
 @pytest.mark.parametrize(

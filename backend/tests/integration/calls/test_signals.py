@@ -1,10 +1,15 @@
+import pytest
+
 from tests.support.calls import OFFER, connect_call, place_call, send_event
 
+CANDIDATE = {"kind": "candidate", "candidate": "candidate:1", "sdpMid": "0", "sdpMLineIndex": 0}
 
-async def test_signal_is_refused_before_accept(caller, callee):
+
+@pytest.mark.parametrize("signal", [OFFER, CANDIDATE], ids=["offer", "candidate"])
+async def test_signal_is_refused_before_accept(caller, callee, signal):
     call_id = await place_call(caller, callee)
 
-    assert await send_event(caller, "call.signal", callId=call_id, signal=OFFER) == "conflict"
+    assert await send_event(caller, "call.signal", callId=call_id, signal=signal) == "conflict"
     assert await (await callee.get_socket()).drain("call.signal") == []
 
 
