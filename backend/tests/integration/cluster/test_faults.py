@@ -78,11 +78,12 @@ async def test_each_message_is_stored_once_across_a_redis_restart(send_during_fa
 
 async def test_worker_that_loses_redis_closes_its_sockets(first_member, redis_server):
     await redis_server.kill()
-    close_code = await (await first_member.get_socket()).wait_for_close_code()
-    await redis_server.start()
-    await wait_until(lambda: is_serving(first_member))
 
-    assert close_code == 1013
+    try:
+        assert await (await first_member.get_socket()).wait_for_close_code() == 1013
+    finally:
+        await redis_server.start()
+        await wait_until(lambda: is_serving(first_member))
 
 
 async def test_each_message_is_stored_once_across_terminated_database_connections(send_during_fault, cluster_settings):
