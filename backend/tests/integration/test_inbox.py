@@ -1,17 +1,10 @@
 import pytest
 
 from porchlight.core.pagination import PAGE_SIZE
+from tests.support.conversations import get_only_conversation
+from tests.support.likes import create_match
 from tests.support.responses import get_error_code, get_items, get_user_ids
-
-
-@pytest.fixture
-async def viewer(create_member):
-    return await create_member()
-
-
-@pytest.fixture
-async def sender(create_member):
-    return await create_member()
+from tests.support.store import buy_plan, submit_receipt
 
 
 async def get_inbox(member):
@@ -50,23 +43,22 @@ async def test_upgraded_sender_receives_read_receipt(viewer, create_member):
     assert (await (await sender.get_socket()).receive("message.read"))["messageId"] == message["id"]
 
 
-async def test_free_sender_never_learns_of_read(viewer, sender):
+async def test_free_sender_receives_no_read_receipt(viewer, sender):
     await read_message(viewer, await sender.send_message(viewer))
 
     assert await (await sender.get_socket()).drain("message.read") == []
     assert (await get_inbox(sender))["items"][0]["lastMessage"]["readAt"] is None
 
 
-async def test_block_removes_row_and_unread_count_together(viewer, sender, create_block):
-    await sender.send_message(viewer)
-    await create_block(viewer, sender)
+async def test_read_time_is_stored_for_a_free_sender(viewer, sender):
+    await read_message(viewer, await sender.send_message(viewer))
 
-    inbox = await get_inbox(viewer)
+    await submit_receipt(sender, await buy_plan(sender))
 
-    assert (inbox["items"], inbox["totalUnreadCount"]) == ([], 0)
+    assert (await get_only_conversation(sender))["lastMessage"]["readAt"] is not None
 
 
-async def test_muted_conversation_is_left_out_of_total_unread_count(viewer, sender):
+async def test_muted_conversation_is_excluded_from_total_unread_count(viewer, sender):
     message = await sender.send_message(viewer)
 
     await viewer.client.put(f"/conversations/{message['conversationId']}/mute", json={"isMuted": True})
@@ -85,7 +77,23 @@ async def test_filter_omits_conversation_that_viewer_started(viewer, sender, cre
     assert get_user_ids(response) == [sender.user_id]
 
 
-async def test_catch_up_pages_through_every_missed_message(viewer, sender):
+async def test_matches_filter_lists_only_matches(viewer, sender, other_member):
+    await create_match(viewer, sender)
+    await sender.send_message(viewer)
+    await other_member.send_message(viewer)
+
+    response = await viewer.client.get("/conversations", params={"filter": "matches"})
+
+    assert get_user_ids(response) == [sender.user_id]
+
+
+async def test_has_written_is_true_only_for_the_sender(viewer, sender):
+    await sender.send_message(viewer)
+
+    assert [(await get_only_conversation(member))["hasWritten"] for member in (sender, viewer)] == [True, False]
+
+
+async def test_pages_hold_every_message_after_a_sequence_number(viewer, sender):
     messages = [await sender.send_message(viewer) for _ in range(PAGE_SIZE + 5)]
     path = f"/conversations/{messages[0]['conversationId']}/messages"
 
@@ -111,7 +119,7 @@ async def test_forged_cursor_is_refused(viewer):
     assert get_error_code(response) == "invalid_request"
 
 
-async def test_lookup_before_first_message_gives_profile_alone(viewer, sender):
+async def test_lookup_before_first_message_returns_only_the_profile(viewer, sender):
     lookup = (await viewer.client.get(f"/conversations/with/{sender.user_id}")).json()
 
     assert (lookup["profile"]["userId"], lookup["conversation"]) == (sender.user_id, None)

@@ -6,24 +6,26 @@ import socket
 import sys
 from pathlib import Path
 
-import httpx
+import httpx2
 
 from tests.support.members import create_client
+from tests.support.polling import wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 START_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
+# Production logging: structlog's default traceback renderer blocks the event loop for seconds during a fault.
+WORKER_SCRIPT = """
+from dev.__main__ import main
+from porchlight.core.logging import configure_logging
+
+configure_logging()
+main()
+"""
 
 
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
-
-
-async def wait_until(predicate, timeout_seconds=30):
-    async with asyncio.timeout(timeout_seconds):
-        while not await predicate():  # noqa: ASYNC110 (another process cannot set an asyncio.Event)
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ServerProcess:
@@ -59,14 +61,14 @@ class ServerProcess:
 def create_dev_worker(database_url, redis_url):
     port = find_free_port()
     settings = {"HOST": "127.0.0.1", "PORT": str(port), "DATABASE_URL": str(database_url), "REDIS_URL": redis_url}
-    command = [sys.executable, "-m", "dev", "--no-seed"]
+    command = [sys.executable, "-c", WORKER_SCRIPT, "--no-seed"]
     return ServerProcess(command, port, cwd=BACKEND_DIRECTORY, env={**os.environ, **settings})
 
 
 async def is_serving(member):
     try:
         return (await member.client.get("/me")).is_success
-    except httpx.TransportError:
+    except httpx2.TransportError:
         return False
 
 
