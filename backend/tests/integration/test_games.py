@@ -174,3 +174,16 @@ async def test_hidden_member_has_a_personal_best_but_no_rank(create_member, play
     result = await play_game(await create_member(is_upgraded=True, hide_profile=True), 9)
 
     assert result["standing"] == {"bestScore": 9, "rank": None}
+
+
+@pytest.mark.parametrize(("hide_profile", "expected_rank"), [(True, 1), (False, 2)])
+async def test_rank_follows_a_later_change_of_hide_profile(
+    viewer, create_member, play_game, hide_profile, expected_rank
+):
+    leader = await create_member(is_upgraded=True, hide_profile=not hide_profile)
+    await play_game(leader, 50)
+    await play_game(viewer, 5)
+
+    await leader.client.put("/me/privacy", json={"hideVisits": False, "hideProfile": hide_profile})
+
+    assert (await get_leaderboard(viewer)).json()["standing"]["rank"] == expected_rank

@@ -2,13 +2,17 @@ import pytest
 
 from porchlight.core.pagination import PAGE_SIZE
 from tests.support.conversations import get_only_conversation
-from tests.support.likes import create_match
+from tests.support.likes import create_match, end_match
 from tests.support.responses import get_error_code, get_items, get_user_ids
 from tests.support.store import buy_plan, submit_receipt
 
 
 async def get_inbox(member):
     return (await member.client.get("/conversations")).raise_for_status().json()
+
+
+async def list_matched_conversations(member):
+    return get_items(await member.client.get("/conversations", params={"filter": "matches"}))
 
 
 async def read_message(member, message):
@@ -85,6 +89,32 @@ async def test_matches_filter_lists_only_matches(viewer, sender, other_member):
     response = await viewer.client.get("/conversations", params={"filter": "matches"})
 
     assert get_user_ids(response) == [sender.user_id]
+
+
+async def test_matches_filter_includes_a_conversation_that_preceded_the_match(viewer, sender):
+    await sender.send_message(viewer)
+
+    await create_match(viewer, sender)
+
+    assert [item["otherId"] for item in await list_matched_conversations(viewer)] == [sender.user_id]
+
+
+async def test_matches_filter_omits_an_ended_match(viewer, sender):
+    match = await create_match(viewer, sender)
+    await sender.send_message(viewer)
+
+    await end_match(sender, viewer, match)
+
+    assert await list_matched_conversations(viewer) == []
+
+
+async def test_matches_filter_omits_a_deleted_member(viewer, sender):
+    await create_match(viewer, sender)
+    await sender.send_message(viewer)
+
+    (await sender.client.delete("/me")).raise_for_status()
+
+    assert await list_matched_conversations(viewer) == []
 
 
 async def test_has_written_is_true_only_for_the_sender(viewer, sender):

@@ -1,13 +1,8 @@
 import asyncio
 
 from tests.support.conversations import list_bodies
-from tests.support.likes import create_match, rate_member
+from tests.support.likes import create_match, end_match, rate_member
 from tests.support.responses import get_error_code, get_items, get_user_ids
-
-
-async def end_match(viewer, member, match):
-    response = await viewer.client.delete(f"/likes/{member.user_id}", params={"matchId": match["id"]})
-    response.raise_for_status()
 
 
 async def list_unseen_matches(viewer):
@@ -109,6 +104,12 @@ async def test_withdrawal_removes_the_match_for_both(viewer, member):
     assert (await socket.receive("match.removed"))["matchId"] == match["id"]
     assert get_items(await viewer.client.get("/matches")) == []
     assert get_items(await member.client.get("/matches")) == []
+
+
+async def test_withdrawal_makes_the_remaining_like_pending_again(viewer, member):
+    await end_match(viewer, member, await create_match(member, viewer))
+
+    assert (await viewer.client.get("/likes/received")).json()["totalCount"] == 1
 
 
 async def test_former_match_stays_out_of_swipe_after_a_resent_withdrawal(viewer, member):

@@ -32,6 +32,8 @@ def count_read_profiles(nodes):
 def format_literal(value):
     if isinstance(value, list | tuple):
         return f"ARRAY[{', '.join(map(format_literal, value))}]"
+    if isinstance(value, bytes):
+        return f"decode('{value.hex()}', 'hex')"
     return f"'{value}'"
 
 

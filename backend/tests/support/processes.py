@@ -13,14 +13,6 @@ from tests.support.polling import wait_until
 
 BACKEND_DIRECTORY = Path(__file__).parents[2]
 START_TIMEOUT_SECONDS = 120
-# Production logging: structlog's default traceback renderer blocks the event loop for seconds during a fault.
-WORKER_SCRIPT = """
-from dev.__main__ import main
-from porchlight.core.logging import configure_logging
-
-configure_logging()
-main()
-"""
 
 
 def find_free_port():
@@ -61,7 +53,7 @@ class ServerProcess:
 def create_dev_worker(database_url, redis_url):
     port = find_free_port()
     settings = {"HOST": "127.0.0.1", "PORT": str(port), "DATABASE_URL": str(database_url), "REDIS_URL": redis_url}
-    command = [sys.executable, "-c", WORKER_SCRIPT, "--no-seed"]
+    command = [sys.executable, "-m", "dev", "--no-seed"]
     return ServerProcess(command, port, cwd=BACKEND_DIRECTORY, env={**os.environ, **settings})
 
 

@@ -1,3 +1,5 @@
+from itertools import groupby
+
 import pygeohash
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -22,10 +24,9 @@ def test_search_at_a_pole_covers_no_cells():
     assert list_cells_in_radius("zzzzz", 200) == []
 
 
-def test_each_group_holds_a_prefix_and_its_sorted_suffixes():
-    groups = [group.split(",") for group in get_cell_groups("dn6m9", 200)]
+def test_each_group_spans_the_cells_of_its_prefix():
+    cells_by_prefix = [list(cells) for _, cells in groupby(list_cells_in_radius("dn6m9", 200), lambda cell: cell[:3])]
 
-    assert len({prefix for prefix, *_ in groups}) == len(groups)
-    assert [prefix + suffix for prefix, *suffixes in groups for suffix in suffixes] == list_cells_in_radius(
-        "dn6m9", 200
-    )
+    spans = sorted((group.first_cell, group.last_cell) for group in get_cell_groups("dn6m9", 200))
+
+    assert spans == [(cells[0], cells[-1]) for cells in cells_by_prefix]

@@ -52,8 +52,12 @@ class Database:
         return self._read_factory()
 
 
-def run_migrations(settings: DatabaseSettings) -> None:
-    """Upgrade the database to the newest revision. This starts its own event loop."""
+def create_alembic_config(settings: DatabaseSettings) -> Config:
     config = Config(attributes={"settings": settings})
     config.set_main_option("script_location", str(files("migrations")))
-    command.upgrade(config, "head")
+    return config
+
+
+def run_migrations(settings: DatabaseSettings) -> None:
+    """Upgrade the database to the newest revision. This starts its own event loop."""
+    command.upgrade(create_alembic_config(settings), "head")

@@ -2,14 +2,16 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.core.errors import ApiError, ErrorCode
-from porchlight.core.quotas import enforce_quota
+from porchlight.core.quotas import QuotaQuery
 from porchlight.models.media import Media, MediaUsage
 from porchlight.modules.media.renditions import Renditions
 from porchlight.policies.media import STORAGE_QUOTA
+
+_STORED_IMAGES = QuotaQuery(ErrorCode.STORAGE_LIMIT_REACHED, Media.created_at, Media.owner_id == bindparam("owner_id"))
 
 
 def build_media(owner_id: UUID, renditions: Renditions, usage: MediaUsage, now: datetime) -> Media:
@@ -26,14 +28,7 @@ def build_media(owner_id: UUID, renditions: Renditions, usage: MediaUsage, now: 
 
 
 async def enforce_storage_quota(session: AsyncSession, owner_id: UUID, now: datetime) -> None:
-    await enforce_quota(
-        session,
-        STORAGE_QUOTA,
-        used_at=Media.created_at,
-        where=Media.owner_id == owner_id,
-        code=ErrorCode.STORAGE_LIMIT_REACHED,
-        now=now,
-    )
+    await _STORED_IMAGES.enforce(session, STORAGE_QUOTA, now, owner_id=owner_id)
 
 
 async def attach_media(
