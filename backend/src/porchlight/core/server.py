@@ -11,4 +11,6 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Compression costs several times the CPU and memory of the small frames that it would shrink.
     "ws_per_message_deflate": False,
     "timeout_graceful_shutdown": 10,
+    # On a busy host a worker takes longer to start than the default of 5 seconds, and would be replaced in a loop.
+    "timeout_worker_healthcheck": 30,
 }
