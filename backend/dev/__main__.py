@@ -42,8 +42,12 @@ def main() -> None:
     parser.add_argument("--no-seed", action="store_true", help="start without seed data and simulated members")
     parser.add_argument("--drop-database", action="store_true", help="allow /dev/reset and drop the database on exit")
     arguments = parser.parse_args()
-    # Metro shares the terminal, so requests are not logged.
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+    structlog.configure(
+        # Metro shares the terminal, so requests are not logged.
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+        # The default formatter blocks the event loop for seconds on each traceback.
+        processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)],
+    )
     settings = DevSettings()
     try:
         asyncio.run(create_database(settings))

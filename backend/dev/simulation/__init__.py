@@ -3,7 +3,7 @@
 import asyncio
 from uuid import UUID
 
-import httpx
+import httpx2
 from sqlalchemy import select
 from websockets.exceptions import WebSocketException
 
@@ -40,7 +40,7 @@ async def run_persona(context: Context, server_url: str, persona: Persona, simul
         try:
             async with connect_client(server_url, credentials, persona, simulated_ids) as client:
                 await run_behaviors(client)
-        except* (OSError, WebSocketException, httpx.HTTPError):
+        except* (OSError, WebSocketException, httpx2.HTTPError):
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from typing import Any
 
-import httpx
+import httpx2
 from websockets.asyncio.client import ClientConnection, connect
 
 from dev.members import Credentials
@@ -25,7 +25,7 @@ class SimulatedClient:
     user_id: str
     persona: Persona
     simulated_ids: set[str]
-    http: httpx.AsyncClient
+    http: httpx2.AsyncClient
     socket: ClientConnection
     _queues: defaultdict[str, list[asyncio.Queue[Event]]] = field(default_factory=lambda: defaultdict(list))
 
@@ -61,7 +61,7 @@ async def connect_client(
     headers = {"Authorization": f"Bearer {credentials.token}"}
     async with (
         connect(f"{server_url.replace('http', 'ws', 1)}/ws", proxy=None) as socket,
-        httpx.AsyncClient(base_url=server_url, headers=headers, trust_env=False) as http,
+        httpx2.AsyncClient(base_url=server_url, headers=headers, trust_env=False) as http,
     ):
         client = SimulatedClient(str(credentials.user_id), persona, simulated_ids, http, socket)
         await client.send("auth", token=credentials.token)
