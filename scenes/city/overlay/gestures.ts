@@ -1,16 +1,21 @@
 const MAX_TAP_DISTANCE_PIXELS = 10;
 
+type GestureTarget = Pick<HTMLElement, 'addEventListener' | 'setPointerCapture'>;
+
 interface GestureCallbacks {
   onDrag(deltaX: number, deltaY: number): void;
   onTap(x: number, y: number): void;
 }
 
-/** Tracks one pointer on `element`, independently of the pointer that holds the joystick. */
-export function subscribeToGestures(element: HTMLElement, { onDrag, onTap }: GestureCallbacks): void {
+/** Tracks the first pointer on `element` until it is released, independently of the pointer that holds the joystick. */
+export function subscribeToGestures(element: GestureTarget, { onDrag, onTap }: GestureCallbacks): void {
   let previousEvent: PointerEvent | null = null;
   let dragDistance = 0;
 
   element.addEventListener('pointerdown', (event) => {
+    if (previousEvent !== null) {
+      return;
+    }
     element.setPointerCapture(event.pointerId);
     previousEvent = event;
     dragDistance = 0;
