@@ -3,17 +3,18 @@ import { test } from 'node:test';
 
 import { getWeather } from './weather';
 
-const TIMES = Array.from({ length: 600 }, (_, index) => index / 10);
+const SAMPLE_TIMES_SECONDS = Array.from({ length: 600 }, (_, index) => index / 10);
 
-test('the deck rolls and lightning strikes', () => {
-  const samples = TIMES.map((time) => getWeather(time, false));
+test('the deck rolls', () => {
+  assert.ok(SAMPLE_TIMES_SECONDS.some((time) => getWeather(time, false).roll > 0.05));
+});
 
-  assert.ok(samples.some(({ roll }) => roll > 0.05));
-  assert.ok(samples.some(({ flash }) => flash === 1));
+test('lightning strikes', () => {
+  assert.ok(SAMPLE_TIMES_SECONDS.some((time) => getWeather(time, false).flash === 1));
 });
 
 test('reduced motion has no roll, pitch or lightning', () => {
-  const samples = TIMES.map((time) => getWeather(time, true));
+  const samples = SAMPLE_TIMES_SECONDS.map((time) => getWeather(time, true));
 
   assert.ok(samples.every(({ roll, pitch, flash }) => roll === 0 && pitch === 0 && flash === 0));
 });

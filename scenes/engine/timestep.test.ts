@@ -15,8 +15,7 @@ function countSteps(frameCount: number, frameSeconds: number): number {
 }
 
 test('the step count does not depend on the frame rate', () => {
-  assert.equal(countSteps(10, 0.101), 60);
-  assert.equal(countSteps(125, 0.00808), 60);
+  assert.deepEqual([countSteps(10, 0.101), countSteps(125, 0.00808)], [60, 60]);
 });
 
 test('a stalled frame is truncated to MAX_FRAME_SECONDS', () => {

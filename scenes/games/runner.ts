@@ -20,7 +20,7 @@ export interface GameRunner<State> {
   applyInput(reduce: (state: State) => State): void;
 }
 
-/** Runs a game's rules on the fixed-timestep loop, obeys the app's commands and reports the score to it. */
+/** Runs a game's rules on the fixed-timestep loop, applies the app's commands and reports the score to it. */
 export function startGameRunner<State extends { score: number; isOver: boolean }>(
   game: GameDefinition<State>,
 ): GameRunner<State> {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import {
   createGame,
   HOP_STEP_COUNT,
@@ -14,6 +15,7 @@ import { getLane, MAX_COLUMN, type TrafficLane } from './lanes';
 
 const SEED = 11;
 const FIRST_ROAD_ROW = 3;
+const MINUTE_STEP_COUNT = 3600;
 
 function runSteps(initialState: BusyRoadState, stepCount: number): BusyRoadState {
   let state = initialState;
@@ -73,15 +75,15 @@ test('a tree blocks a hop', () => {
 });
 
 test('standing on grass never ends the game', () => {
-  assert.equal(runSteps(createGame(SEED), 3600).isOver, false);
+  assert.equal(runSteps(createGame(SEED), MINUTE_STEP_COUNT).isOver, false);
 });
 
 test('standing on a road ends the game', () => {
-  assert.equal(runSteps(createGameAt(FIRST_ROAD_ROW, 0), 3600).isOver, true);
+  assert.equal(runSteps(createGameAt(FIRST_ROAD_ROW, 0), MINUTE_STEP_COUNT).isOver, true);
 });
 
 test('a finished game ignores input and time', () => {
-  const finishedState = runSteps(createGameAt(FIRST_ROAD_ROW, 0), 3600);
+  const finishedState = runSteps(createGameAt(FIRST_ROAD_ROW, 0), MINUTE_STEP_COUNT);
 
   assert.deepEqual(runHops(finishedState, ['forward']), finishedState);
 });

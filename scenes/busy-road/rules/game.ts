@@ -5,8 +5,8 @@ import { getLane, getVehicleColumn, MAX_COLUMN, VEHICLE_LENGTHS, type TrafficLan
 export const HOP_STEP_COUNT = 9;
 /** The number of rows that the player may retreat from the furthest row reached. */
 export const MAX_RETREAT_ROW_COUNT = 3;
-export const TRAIN_WARNING_SECONDS = 1.3;
 
+const TRAIN_WARNING_SECONDS = 1.3;
 const PLAYER_HALF_WIDTH = 0.24;
 const MAX_QUEUED_HOP_COUNT = 2;
 const DIRECTION_OFFSETS = {
@@ -49,7 +49,7 @@ export function createGame(seed: number): BusyRoadState {
   };
 }
 
-/** Queue a hop. The queue is short, so that the player stops moving soon after the last tap. */
+/** Queues a hop. The queue is short, so that the player stops moving soon after the last tap. */
 export function queueHop(state: BusyRoadState, direction: Direction): BusyRoadState {
   if (state.isOver || state.queuedDirections.length >= MAX_QUEUED_HOP_COUNT) {
     return state;
@@ -57,7 +57,7 @@ export function queueHop(state: BusyRoadState, direction: Direction): BusyRoadSt
   return { ...state, queuedDirections: [...state.queuedDirections, direction] };
 }
 
-/** Advance the game by STEP_SECONDS. */
+/** Advances the game by STEP_SECONDS. */
 export function stepGame(state: BusyRoadState): BusyRoadState {
   if (state.isOver) {
     return state;
@@ -70,12 +70,12 @@ export function getTimeSeconds(state: BusyRoadState): number {
   return state.stepCount * STEP_SECONDS;
 }
 
-/** Return the fraction of the current hop that is complete, or 0 while the player stands. */
+/** Returns the fraction of the current hop that is complete, or 0 while the player stands. */
 export function getHopProgress(state: BusyRoadState): number {
   return state.hop ? state.hop.stepCount / HOP_STEP_COUNT : 0;
 }
 
-/** Return the player's position, which is fractional during a hop. */
+/** Returns the player's position, which is fractional during a hop. */
 export function getPlayerPosition(state: BusyRoadState): Position {
   const { position } = state;
   const target = state.hop?.target ?? position;
@@ -86,12 +86,13 @@ export function getPlayerPosition(state: BusyRoadState): Position {
   };
 }
 
-/** Return whether a train is on the playable columns of `lane` or reaches them within TRAIN_WARNING_SECONDS. */
+/** Returns whether a train is on the playable columns of `lane` or reaches them within TRAIN_WARNING_SECONDS. */
 export function isTrainApproaching(lane: TrafficLane, timeSeconds: number): boolean {
-  const reach = VEHICLE_LENGTHS.train / 2 + MAX_COLUMN + PLAYER_HALF_WIDTH;
+  const overlapDistance = VEHICLE_LENGTHS.train / 2 + MAX_COLUMN + PLAYER_HALF_WIDTH;
+  const warningDistance = overlapDistance + Math.abs(lane.velocity) * TRAIN_WARNING_SECONDS;
   return lane.vehicles.some((train) => {
-    const distancePastCentre = getVehicleColumn(lane, train, timeSeconds) * Math.sign(lane.velocity);
-    return distancePastCentre < reach && distancePastCentre > -reach - Math.abs(lane.velocity) * TRAIN_WARNING_SECONDS;
+    const distancePastCenter = getVehicleColumn(lane, train, timeSeconds) * Math.sign(lane.velocity);
+    return distancePastCenter > -warningDistance && distancePastCenter < overlapDistance;
   });
 }
 

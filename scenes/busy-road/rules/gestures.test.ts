@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { getSwipeDirection, SWIPE_THRESHOLD_PIXELS } from './gestures';
 
 test('a drag below the threshold is not a swipe', () => {

@@ -42,19 +42,19 @@ export interface TrafficLane {
 
 export type Lane = GrassLane | TrafficLane;
 
-/** Return a value from 0 (row 0) to 1 (MAX_DIFFICULTY_ROW and beyond). */
-export function getDifficulty(row: number): number {
+/** Returns a value from 0 (row 0) to 1 (MAX_DIFFICULTY_ROW and beyond). */
+function getDifficulty(row: number): number {
   return Math.min(Math.max(row / MAX_DIFFICULTY_ROW, 0), 1);
 }
 
-/** Return the lane at `row`. The result depends on `seed` and `row` only. */
+/** Returns the lane at `row`. The result depends on `seed` and `row` only. */
 export function getLane(seed: number, row: number): Lane {
   if (row <= 0) {
     return { kind: 'grass', treeColumns: [] };
   }
   const sectionIndex = Math.floor(row / SECTION_ROW_COUNT);
   const sectionRandom = createRandom(seed + sectionIndex * 7919);
-  const layout = sectionIndex === 0 ? FIRST_SECTION_LAYOUT : pickLayout(sectionRandom, sectionIndex);
+  const layout = sectionIndex === 0 ? FIRST_SECTION_LAYOUT : getRandomLayout(sectionRandom, sectionIndex);
   const openColumn =
     sectionIndex === 0 ? 0 : Math.round(getRandomBetween(sectionRandom, -MAX_COLUMN + 1, MAX_COLUMN - 1));
   const rowRandom = createRandom(seed + row * 104729 + 1);
@@ -69,13 +69,13 @@ export function getLane(seed: number, row: number): Lane {
   }
 }
 
-/** Return the column of the centre of `vehicle` at `timeSeconds`, within half a loop of column 0. */
+/** Returns the column of the centre of `vehicle` at `timeSeconds`, within half a loop of column 0. */
 export function getVehicleColumn(lane: TrafficLane, vehicle: Vehicle, timeSeconds: number): number {
   const distance = vehicle.offset + lane.velocity * timeSeconds;
   return distance - Math.round(distance / lane.loopLength) * lane.loopLength;
 }
 
-function pickLayout(random: Random, sectionIndex: number): string {
+function getRandomLayout(random: Random, sectionIndex: number): string {
   const difficulty = getDifficulty(sectionIndex * SECTION_ROW_COUNT);
   const firstIndex = Math.floor(difficulty * (SECTION_LAYOUTS.length - 3));
   return getRandomItem(random, SECTION_LAYOUTS.slice(firstIndex, firstIndex + 3));

@@ -1,6 +1,7 @@
 /** Vehicle models. Each is centred on the origin and drives toward +x. */
 import { AdditiveBlending, BufferGeometry, Float32BufferAttribute, Group, Mesh, MeshBasicMaterial } from 'three';
 
+import { getCyclicItem } from '../../engine/cyclic';
 import { GeometryBuilder } from '../../engine/GeometryBuilder';
 import { createLitMesh } from '../../games/lighting';
 import { VEHICLE_LENGTHS, type VehicleKind } from '../rules/lanes';
@@ -12,7 +13,7 @@ const TRIM_COLOR = '#d9d6d8';
 const DARK_COLOR = '#26222c';
 const WIDTH = 0.68;
 
-const ADD_FUNCTIONS: Record<VehicleKind, (builder: GeometryBuilder, color: string) => void> = {
+const MODEL_BUILDERS: Record<VehicleKind, (builder: GeometryBuilder, color: string) => void> = {
   sedan: addSedan,
   pickup: addPickup,
   truck: addTruck,
@@ -31,7 +32,7 @@ const beamMaterial = new MeshBasicMaterial({
 
 /** Creates a vehicle with headlight beams. `variantIndex` selects its paint. */
 export function createVehicleModel(kind: VehicleKind, variantIndex: number): Group {
-  const color = PAINT_COLORS[variantIndex % PAINT_COLORS.length] ?? PAINT_COLORS[0];
+  const color = getCyclicItem(PAINT_COLORS, variantIndex);
   const beam = new Mesh(beamGeometry, beamMaterial);
   beam.position.set(VEHICLE_LENGTHS[kind] / 2, 0.03, 0);
   const model = new Group().add(createLitMesh(getVehicleGeometry(kind, color)), beam);
@@ -44,7 +45,7 @@ function getVehicleGeometry(kind: VehicleKind, color: string): BufferGeometry {
   let geometry = geometryCache.get(cacheKey);
   if (geometry === undefined) {
     const builder = new GeometryBuilder();
-    ADD_FUNCTIONS[kind](builder, color);
+    MODEL_BUILDERS[kind](builder, color);
     geometry = builder.build();
     geometryCache.set(cacheKey, geometry);
   }

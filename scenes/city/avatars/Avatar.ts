@@ -21,7 +21,7 @@ export class Avatar {
   private idlePhase = Math.random() * Math.PI * 2;
   /** Blends the idle pose (0) into the walk cycle (1). */
   private walkWeight = 0;
-  private waveSecondsLeft = 0;
+  private remainingWaveSeconds = 0;
 
   constructor(
     member: CityMember,
@@ -34,7 +34,7 @@ export class Avatar {
   }
 
   startWave(): void {
-    this.waveSecondsLeft = WAVE_SECONDS;
+    this.remainingWaveSeconds = WAVE_SECONDS;
   }
 
   moveTo(position: GroundPoint, frameSeconds: number): void {
@@ -48,7 +48,7 @@ export class Avatar {
     this.walkWeight = MathUtils.damp(this.walkWeight, Math.min((2 * speed) / WALK_SPEED, 1), 10, frameSeconds);
     this.stridePhase += distance * STRIDE_RADIANS_PER_METER;
     this.idlePhase += frameSeconds;
-    this.waveSecondsLeft = Math.max(this.waveSecondsLeft - frameSeconds, 0);
+    this.remainingWaveSeconds = Math.max(this.remainingWaveSeconds - frameSeconds, 0);
     this.position = position;
   }
 
@@ -67,7 +67,7 @@ export class Avatar {
     const swing = Math.sin(this.stridePhase) * 0.75 * this.walkWeight;
     const breath = Math.sin(this.idlePhase * 2) * 0.012;
     const glance = Math.sin(this.idlePhase * 0.6) * 0.3 * (1 - this.walkWeight);
-    const waveWeight = Math.min(Math.sin((this.waveSecondsLeft / WAVE_SECONDS) * Math.PI) * 3, 1);
+    const waveWeight = Math.min(Math.sin((this.remainingWaveSeconds / WAVE_SECONDS) * Math.PI) * 3, 1);
     const wave = waveWeight * (2.2 + Math.sin(this.idlePhase * 12) * 0.3);
     return {
       body: { position: [0, breath, 0], rotation: [0, swing * 0.12, 0] },

@@ -19,7 +19,7 @@ const HEAD_RADIUS = 0.33;
 const HEAD_CENTER = 0.3;
 const SIDES = [-1, 1];
 
-function addBlob(builder: GeometryBuilder, position: Triple, scale: Triple, color = WHITE): void {
+function addEllipsoid(builder: GeometryBuilder, position: Triple, scale: Triple, color = WHITE): void {
   builder.addSphere(1, { position, scale, color, segments: 10 });
 }
 
@@ -39,7 +39,7 @@ function addFringe(builder: GeometryBuilder): void {
   addHairCap(builder);
   for (const side of SIDES) {
     const lock = builder.withTransform({ position: [side * 0.17, 0.5, 0.19], rotation: [0, side * 0.5, -side * 0.65] });
-    addBlob(lock, [0, 0, 0], [0.2, 0.09, 0.1]);
+    addEllipsoid(lock, [0, 0, 0], [0.2, 0.09, 0.1]);
   }
 }
 
@@ -52,10 +52,15 @@ function addHead(builder: GeometryBuilder): void {
     color: '#9c4040',
   });
   for (const side of SIDES) {
-    const part = { segments: 6, color: WHITE };
-    builder.addSphere(0.04, { ...part, position: [side * 0.12, 0.32, 0.295], scale: [1, 1.35, 0.6], color: '#1c1412' });
-    builder.addSphere(0.055, { ...part, position: [side * 0.19, 0.22, 0.235], color: '#ffc0b8' });
-    builder.addSphere(0.06, { ...part, position: [side * 0.32, 0.28, 0] });
+    const defaults = { segments: 6, color: WHITE };
+    builder.addSphere(0.04, {
+      ...defaults,
+      position: [side * 0.12, 0.32, 0.295],
+      scale: [1, 1.35, 0.6],
+      color: '#1c1412',
+    });
+    builder.addSphere(0.055, { ...defaults, position: [side * 0.19, 0.22, 0.235], color: '#ffc0b8' });
+    builder.addSphere(0.06, { ...defaults, position: [side * 0.32, 0.28, 0] });
   }
 }
 
@@ -65,7 +70,7 @@ export const BODY_PARTS: Part[] = [
   {
     joints: ['body'],
     color: 'bottom',
-    addShapes: (builder) => addBlob(builder, [0, 0.7, 0], [0.26, 0.17, 0.2]),
+    addShapes: (builder) => addEllipsoid(builder, [0, 0.7, 0], [0.26, 0.17, 0.2]),
   },
   { joints: ['leftArm', 'rightArm'], color: 'top', addShapes: (builder) => addCapsule(builder, 0.08, 0.3, -0.17) },
   {
@@ -78,7 +83,7 @@ export const BODY_PARTS: Part[] = [
     color: 'legs',
     addShapes(builder) {
       addCapsule(builder, 0.1, 0.42, -0.28);
-      addBlob(builder, [0, -0.6, 0.045], [0.115, 0.085, 0.18], '#7d6252');
+      addEllipsoid(builder, [0, -0.6, 0.045], [0.115, 0.085, 0.18], '#7d6252');
     },
   },
 ];
@@ -91,7 +96,7 @@ export const ACCESSORY_PARTS: Record<Accessory, Part> = {
   shortHair: defineHair(addHairCap),
   sweptHair: defineHair((builder) => {
     addHairCap(builder);
-    addBlob(
+    addEllipsoid(
       builder.withTransform({ position: [0.04, 0.58, 0.15], rotation: [0.2, 0, -0.2] }),
       [0, 0, 0],
       [0.25, 0.11, 0.18],
@@ -99,31 +104,31 @@ export const ACCESSORY_PARTS: Record<Accessory, Part> = {
   }),
   longHair: defineHair((builder) => {
     addFringe(builder);
-    addBlob(builder, [0, 0.08, -0.17], [0.33, 0.42, 0.2]);
-    SIDES.forEach((side) => addBlob(builder, [side * 0.29, 0.14, 0.01], [0.1, 0.32, 0.14]));
+    addEllipsoid(builder, [0, 0.08, -0.17], [0.33, 0.42, 0.2]);
+    SIDES.forEach((side) => addEllipsoid(builder, [side * 0.29, 0.14, 0.01], [0.1, 0.32, 0.14]));
   }),
   bobHair: defineHair((builder) => {
     addFringe(builder);
-    addBlob(builder, [0, 0.23, -0.1], [0.4, 0.28, 0.3]);
+    addEllipsoid(builder, [0, 0.23, -0.1], [0.4, 0.28, 0.3]);
   }),
   bun: defineHair((builder) => {
     addFringe(builder);
-    addBlob(builder, [0, 0.68, -0.15], [0.16, 0.15, 0.16]);
+    addEllipsoid(builder, [0, 0.68, -0.15], [0.16, 0.15, 0.16]);
   }),
   ponytail: defineHair((builder) => {
     addFringe(builder);
-    addBlob(builder, [0, 0.48, -0.35], [0.1, 0.1, 0.1], SHADE);
-    addBlob(builder, [0, 0.22, -0.44], [0.12, 0.29, 0.11]);
+    addEllipsoid(builder, [0, 0.48, -0.35], [0.1, 0.1, 0.1], SHADE);
+    addEllipsoid(builder, [0, 0.22, -0.44], [0.12, 0.29, 0.11]);
   }),
-  beard: defineHair((builder) => addBlob(builder, [0, 0.11, 0.1], [0.26, 0.16, 0.21])),
+  beard: defineHair((builder) => addEllipsoid(builder, [0, 0.11, 0.1], [0.26, 0.16, 0.21])),
   cowboyHat: {
     joints: ['head'],
     color: 'hat',
     addShapes(builder) {
       const hat = builder.withTransform({ position: [0, 0.54, -0.02], rotation: [-0.16, 0, 0] });
-      addBlob(hat, [0, 0, 0], [0.46, 0.04, 0.54]);
+      addEllipsoid(hat, [0, 0, 0], [0.46, 0.04, 0.54]);
       for (const side of SIDES) {
-        addBlob(
+        addEllipsoid(
           hat.withTransform({ position: [side * 0.43, 0.05, 0], rotation: [0, 0, side * 0.6] }),
           [0, 0, 0],
           [0.16, 0.03, 0.36],
@@ -137,8 +142,8 @@ export const ACCESSORY_PARTS: Record<Accessory, Part> = {
     joints: ['head'],
     color: 'accent',
     addShapes(builder) {
-      addBlob(builder, [0, 0.49, -0.01], [0.355, 0.23, 0.365]);
-      addBlob(builder, [0, 0.47, 0.32], [0.24, 0.03, 0.22], SHADE);
+      addEllipsoid(builder, [0, 0.49, -0.01], [0.355, 0.23, 0.365]);
+      addEllipsoid(builder, [0, 0.47, 0.32], [0.24, 0.03, 0.22], SHADE);
     },
   },
   skirt: {
@@ -154,16 +159,16 @@ export const ACCESSORY_PARTS: Record<Accessory, Part> = {
     joints: ['body'],
     color: 'accent',
     addShapes(builder) {
-      addBlob(builder, [0, 1.02, -0.07], [0.255, 0.29, 0.165]);
-      SIDES.forEach((side) => addBlob(builder, [side * 0.145, 1.02, 0.02], [0.13, 0.29, 0.2]));
+      addEllipsoid(builder, [0, 1.02, -0.07], [0.255, 0.29, 0.165]);
+      SIDES.forEach((side) => addEllipsoid(builder, [side * 0.145, 1.02, 0.02], [0.13, 0.29, 0.2]));
     },
   },
   scarf: {
     joints: ['body'],
     color: 'accent',
     addShapes(builder) {
-      addBlob(builder, [0, 1.28, 0], [0.23, 0.08, 0.21]);
-      addBlob(builder, [0.06, 1.14, 0.18], [0.07, 0.15, 0.04]);
+      addEllipsoid(builder, [0, 1.28, 0], [0.23, 0.08, 0.21]);
+      addEllipsoid(builder, [0.06, 1.14, 0.18], [0.07, 0.15, 0.04]);
     },
   },
 };

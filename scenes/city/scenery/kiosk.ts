@@ -40,7 +40,7 @@ export function addKiosk(parent: SceneryBuilder, kiosk: Kiosk): void {
   solid.addBox([2.4, 0.76, 0.1], { position: [0, 3.2, 0.2], color: CREAM });
   builder.emissive.addBox([1.9, 1.5, 0.02], { position: [0, 1.9, -0.58], color: '#ffd58a' });
   for (const side of SIDES) {
-    solid.addBox([0.1, 1.7, 0.1], { position: [side * 1, 1.9, 0.62], color: CREAM });
+    solid.addBox([0.1, 1.7, 0.1], { position: [side, 1.9, 0.62], color: CREAM });
     solid.addBox([0.78, 0.62, 0.04], { position: [side * 0.48, 0.54, 0.71], color: CREAM });
   }
   addAwning(solid, 2.4, 2.82, 0.25, color);

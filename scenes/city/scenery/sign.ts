@@ -5,26 +5,26 @@ import type { SceneryBuilder } from './SceneryBuilder';
 import { createCanvasTexture } from './textures';
 
 const TEXTURE_HEIGHT = 96;
+const TEXT_COLOR = '#fff0c2';
 
 interface SignOptions {
   position: Triple;
   width: number;
   height: number;
   backgroundColor: string;
-  textColor?: string;
 }
 
 /** Adds a lettered board that faces +z. Each sign costs one draw call. */
 export function addSign(builder: SceneryBuilder, text: string, options: SignOptions): void {
-  const { position, width, height, backgroundColor, textColor = '#fff0c2' } = options;
+  const { position, width, height, backgroundColor } = options;
   const textureWidth = Math.round((TEXTURE_HEIGHT * width) / height);
   const map = createCanvasTexture(textureWidth, TEXTURE_HEIGHT, (context) => {
     context.fillStyle = backgroundColor;
     context.fillRect(0, 0, textureWidth, TEXTURE_HEIGHT);
-    context.strokeStyle = textColor;
+    context.strokeStyle = TEXT_COLOR;
     context.lineWidth = 3;
     context.strokeRect(6, 6, textureWidth - 12, TEXTURE_HEIGHT - 12);
-    context.fillStyle = textColor;
+    context.fillStyle = TEXT_COLOR;
     context.font = 'bold 58px Georgia, serif';
     context.textAlign = 'center';
     context.textBaseline = 'middle';

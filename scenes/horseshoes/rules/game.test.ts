@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import {
   createGame,
   FLIGHT_STEP_COUNT,
@@ -49,9 +50,9 @@ test('a second toss cannot start during a flight', () => {
 });
 
 test('the game ends after TOSS_COUNT tosses and not before', () => {
-  const overFlags = [TOSS_COUNT - 1, TOSS_COUNT].map((tossCount) => runTosses(1, tossCount, () => SHORT_AIM).isOver);
+  const isOverValues = [TOSS_COUNT - 1, TOSS_COUNT].map((tossCount) => runTosses(1, tossCount, () => SHORT_AIM).isOver);
 
-  assert.deepEqual(overFlags, [false, true]);
+  assert.deepEqual(isOverValues, [false, true]);
 });
 
 test('a finished game ignores further tosses', () => {

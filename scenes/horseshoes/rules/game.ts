@@ -26,7 +26,7 @@ export function startToss(state: HorseshoesState, aim: Aim): HorseshoesState {
   return state.phase.name === 'aiming' ? { ...state, phase: { name: 'flying', aim, stepCount: 0 } } : state;
 }
 
-/** Advance the game by one fixed step. */
+/** Advances the game by one fixed step. */
 export function stepGame(state: HorseshoesState): HorseshoesState {
   const { phase } = state;
   if (state.isOver || phase.name === 'aiming') {

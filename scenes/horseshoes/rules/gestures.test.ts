@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { FULL_PULL_PIXELS, getAim, MIN_PULL_PIXELS } from './gestures';
 
 test('a pull below MIN_PULL_PIXELS has no aim', () => {

@@ -5,7 +5,7 @@ export const FULL_PULL_PIXELS = 200;
 const FULL_DIRECTION_PIXELS = 140;
 
 /**
- * Return the aim of a drag by (`deltaX`, `deltaY`) screen pixels. Pulling down adds power, and the toss goes opposite
+ * Returns the aim of a drag by (`deltaX`, `deltaY`) screen pixels. Pulling down adds power, and the toss goes opposite
  * to the pull. The result is null below MIN_PULL_PIXELS, so that a tap or a drag back to the start tosses nothing.
  */
 export function getAim(deltaX: number, deltaY: number): Aim | null {

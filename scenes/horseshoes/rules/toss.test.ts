@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { getFlightPoint, getTossConditions, getTossResult, MAX_WIND_SPEED } from './toss';
 
 test('the same seed gives the same conditions', () => {

@@ -31,7 +31,7 @@ export interface TossConditions {
   windSpeed: number;
 }
 
-/** Return the stake and wind of toss `tossIndex`. The first toss has no wind; later ones have more. */
+/** Returns the stake and wind of toss `tossIndex`. The first toss has no wind; later ones have more. */
 export function getTossConditions(seed: number, tossIndex: number): TossConditions {
   const random = createRandom(seed + tossIndex * 7919);
   const maxWindSpeed = Math.min(tossIndex * 2, MAX_WIND_SPEED);
@@ -42,7 +42,7 @@ export function getTossConditions(seed: number, tossIndex: number): TossConditio
   };
 }
 
-/** Return the horseshoe's position when the fraction `progress` of its flight is complete. */
+/** Returns the horseshoe's position when the fraction `progress` of its flight is complete. */
 export function getFlightPoint(aim: Aim, windSpeed: number, progress: number): GroundPoint & { height: number } {
   const landingDistance = MIN_TOSS_DISTANCE + aim.power * (MAX_TOSS_DISTANCE - MIN_TOSS_DISTANCE);
   const drift = windSpeed * DRIFT_PER_WIND_SPEED * progress ** 2;

@@ -1,5 +1,6 @@
 import { IcosahedronGeometry, type Mesh } from 'three';
 
+import { getCyclicItem } from '../../engine/cyclic';
 import { GeometryBuilder } from '../../engine/GeometryBuilder';
 import { createRandom, getRandomBetween, getRandomItem, type Random } from '../../engine/random';
 import { createLitMesh } from '../../games/lighting';
@@ -7,6 +8,7 @@ import { addBarn } from './barn';
 
 const WOOD_COLOR = '#a9763f';
 const WHITE_COLOR = '#fefaf0';
+const FOLIAGE_COLORS = ['#dd8a3c', '#5c8a4e', '#c9603a', '#6f9a50'];
 const FENCE_Z = -13.5;
 const PIT = { centerZ: -7.5, width: 3.7, length: 5.4 };
 
@@ -93,7 +95,7 @@ function addBunting(builder: GeometryBuilder): void {
       segments: 4,
       position: [0, -0.2, 0],
       scale: [1, 1, 0.1],
-      color: colors[index % colors.length] ?? WHITE_COLOR,
+      color: getCyclicItem(colors, index),
     });
   }
 }
@@ -114,7 +116,7 @@ function addTrees(builder: GeometryBuilder, random: Random): void {
   positions.forEach(([x, z], index) => {
     const size = getRandomBetween(random, 0.85, 1.1);
     const tree = builder.withTransform({ position: [x, 0, z], scale: [size, size, size] });
-    const color = ['#dd8a3c', '#5c8a4e', '#c9603a', '#6f9a50'][index % 4] ?? WHITE_COLOR;
+    const color = getCyclicItem(FOLIAGE_COLORS, index);
     tree.addCylinder(0.24, 2, { topRadius: 0.15, segments: 6, position: [0, 1, 0], color: '#6e4a30' });
     tree.addGeometry(new IcosahedronGeometry(1.4, 1), { position: [0, 3, 0], color });
     tree.addGeometry(new IcosahedronGeometry(0.95, 1), { position: [0.95, 2.3, 0.3], color });

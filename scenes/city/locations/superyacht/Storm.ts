@@ -54,9 +54,12 @@ function createStormClouds(random: Random): Mesh {
 function createBolt(material: MeshBasicMaterial): Mesh {
   const builder = new GeometryBuilder();
   BOLT_BRANCHES.forEach((points, branchIndex) => {
-    points.reduce((start, end) => {
-      addRod(builder, start, end, branchIndex === 0 ? 0.6 : 0.28, '#fff4cf');
-      return end;
+    const radius = branchIndex === 0 ? 0.6 : 0.28;
+    points.forEach((start, index) => {
+      const end = points[index + 1];
+      if (end !== undefined) {
+        addRod(builder, start, end, radius, '#fff4cf');
+      }
     });
   });
   return new Mesh(builder.build(), material);

@@ -1,3 +1,4 @@
+import type { Triple } from '../../../engine/GeometryBuilder';
 import {
   addCafeTable,
   addDisc,
@@ -84,7 +85,7 @@ function addBar(builder: SceneryBuilder): void {
 /** Adds the bow mast, and strings of lights that run from it along both rails. */
 function addRigging(builder: SceneryBuilder): void {
   const mastZ = BOW_Z + 1;
-  const mastTop = [0, 6.2, mastZ] as const;
+  const mastTop: Triple = [0, 6.2, mastZ];
   addRod(builder.walls, [0, 0, mastZ], mastTop, 0.07, HULL_WHITE);
   builder.walls.addCylinder(0.3, 1.3, {
     position: [0.65, 5.75, mastZ],
@@ -94,7 +95,7 @@ function addRigging(builder: SceneryBuilder): void {
     color: '#d8475a',
   });
   for (const side of SIDES) {
-    let previousTop: readonly [number, number, number] = mastTop;
+    let previousTop = mastTop;
     for (const z of [-7, 3, 13]) {
       const x = side * getHalfWidth(z);
       addRod(builder.walls, [x, 0, z], [x, POLE_HEIGHT, z], 0.05, HULL_WHITE);

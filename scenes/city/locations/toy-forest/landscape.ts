@@ -18,7 +18,7 @@ function getRandomPoint(random: Random, minRadius: number, maxRadius: number): G
   return rotatePoint({ x: 0, z: getRandomBetween(random, minRadius, maxRadius) }, random() * Math.PI * 2);
 }
 
-function isFree(builder: SceneryBuilder, point: GroundPoint, radius: number): boolean {
+function isUnoccupied(builder: SceneryBuilder, point: GroundPoint, radius: number): boolean {
   const trackDistance = Math.abs(Math.hypot(point.x, point.z - TRACK_CENTER_Z) - TRACK_RADIUS);
   return (
     trackDistance > radius + 1 &&
@@ -62,19 +62,19 @@ export function addVegetation(builder: SceneryBuilder, random: Random): void {
     const size = getRandomBetween(random, 1, 1.9);
     // The avenues along the z axis keep the sunrise visible and the default camera clear.
     const isInAvenue = Math.abs(point.x) < 3.5 && Math.abs(point.z) < 40;
-    if (!isInAvenue && isFree(builder, point, size * 1.4 + 0.8)) {
+    if (!isInAvenue && isUnoccupied(builder, point, size * 1.4 + 0.8)) {
       addToyTree(builder.withOrigin(point.x, point.z), random, size);
     }
   }
   for (let index = 0; index < 44; index += 1) {
     const point = getRandomPoint(random, 8, MEADOW_RADIUS);
-    if (isFree(builder, point, 1)) {
+    if (isUnoccupied(builder, point, 1)) {
       addMushroom(builder.withOrigin(point.x, point.z, random()), getRandomBetween(random, 0.4, 1));
     }
   }
   for (let index = 0; index < 440; index += 1) {
     const point = getRandomPoint(random, CLEARING_RADIUS + 0.5, index % 3 === 0 ? 9 : MEADOW_RADIUS);
-    if (isFree(builder, point, 0.2)) {
+    if (isUnoccupied(builder, point, 0.2)) {
       const addPlant = index % 2 === 0 ? addFlower : addGrassTuft;
       addPlant(builder.withOrigin(point.x, point.z, random() - 0.5).solid, random);
     }

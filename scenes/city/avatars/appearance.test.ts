@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getAppearance, type Appearance } from './avatars/appearance';
+import { getAppearance, type Appearance } from './appearance';
 
 function getMemberAppearance(index: number): Appearance {
   const userId = `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;

@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { layOutLabels } from './overlay/labelLayout';
+import { layOutLabels } from './labelLayout';
 
 /** Returns the y coordinate of each tag, or null for a hidden one. */
 function layOutTags(tags: { x: number; distance: number; isPinned?: boolean }[]): (number | null)[] {
-  const results: (number | null)[] = [];
+  const yCoordinates: (number | null)[] = [];
   layOutLabels(
     tags.map(({ x, distance, isPinned = false }, index) => ({
       isPinned,
       point: { x, y: 100, distance },
-      label: { tagWidth: 50, moveTo: (point) => void (results[index] = point?.y ?? null) },
+      label: { tagWidth: 50, moveTo: (point) => void (yCoordinates[index] = point?.y ?? null) },
     })),
   );
-  return results;
+  return yCoordinates;
 }
 
 test('tags that do not overlap keep their positions', () => {
