@@ -17,7 +17,7 @@ const PHONE_HEIGHT = 844;
 const MENU_WIDTH = 320;
 const MIN_FRAMED_WINDOW_WIDTH = PHONE_WIDTH + MENU_WIDTH + 3 * spacing.xxxl;
 
-// The sign-in pop-up ends on this page: it hands its result to the opener, which closes it.
+// The sign-in pop-up ends on this page: it posts its result to the opener, which closes it.
 maybeCompleteAuthSession();
 void initializeApp(createBrowserServices());
 
@@ -28,7 +28,7 @@ export default function PreviewApp(): ReactElement {
 
   return (
     <View style={[styles.page, isFramed && styles.framedPage]}>
-      {/* A phone bundles this picture. A browser must fetch it while it is still online. */}
+      {/* A phone bundles this image. A browser must fetch it while it is still online. */}
       <Image source={emptyStateArt.offline} aria-hidden style={styles.preloadedImage} />
       {isFramed && <View style={styles.spacer} />}
       <View style={isFramed ? styles.frame : styles.fullScreen}>

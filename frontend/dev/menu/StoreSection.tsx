@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../src/components/Chip';
 import {
   applyStoreAction,
   useFakeBillingStore,
@@ -9,19 +8,20 @@ import {
   type StoreAction,
 } from '../services/fakeBilling';
 import { DevButton, DevSection } from './DevSection';
+import { OptionSection, type Option } from './OptionSection';
 
-const OUTCOMES: { outcome: FakePurchaseOutcome; label: string }[] = [
-  { outcome: 'succeed', label: 'Succeeds' },
-  { outcome: 'refuse', label: 'Is refused' },
-  { outcome: 'cancel', label: 'Is canceled' },
-  { outcome: 'interrupt', label: 'Loses its receipt' },
+const OUTCOMES: Option<FakePurchaseOutcome>[] = [
+  { value: 'succeed', label: 'Succeeds' },
+  { value: 'refuse', label: 'Is refused' },
+  { value: 'cancel', label: 'Is canceled' },
+  { value: 'interrupt', label: 'Loses its receipt' },
 ];
 
-const PLAN_RESPONSES: { planResponse: FakePlanResponse; label: string }[] = [
-  { planResponse: 'all', label: 'Load' },
-  { planResponse: 'none', label: 'Are unavailable' },
-  { planResponse: 'error', label: 'Fail to load' },
-  { planResponse: 'pending', label: 'Never load' },
+const PLAN_RESPONSES: Option<FakePlanResponse>[] = [
+  { value: 'all', label: 'Load' },
+  { value: 'none', label: 'Are unavailable' },
+  { value: 'error', label: 'Fail to load' },
+  { value: 'pending', label: 'Never load' },
 ];
 
 const ACTIONS: { action: StoreAction; label: string }[] = [
@@ -37,28 +37,18 @@ export function StoreSection(): ReactElement {
   const selectedPlanResponse = useFakeBillingStore((state) => state.planResponse);
   return (
     <>
-      <DevSection title="The store’s plans">
-        {PLAN_RESPONSES.map(({ planResponse, label }) => (
-          <Chip
-            key={planResponse}
-            role="radio"
-            label={label}
-            isSelected={planResponse === selectedPlanResponse}
-            onPress={() => useFakeBillingStore.setState({ planResponse })}
-          />
-        ))}
-      </DevSection>
-      <DevSection title="The next purchase">
-        {OUTCOMES.map(({ outcome, label }) => (
-          <Chip
-            key={outcome}
-            role="radio"
-            label={label}
-            isSelected={outcome === selectedOutcome}
-            onPress={() => useFakeBillingStore.setState({ outcome })}
-          />
-        ))}
-      </DevSection>
+      <OptionSection
+        title="The store’s plans"
+        options={PLAN_RESPONSES}
+        selectedValue={selectedPlanResponse}
+        onSelect={(planResponse) => useFakeBillingStore.setState({ planResponse })}
+      />
+      <OptionSection
+        title="The next purchase"
+        options={OUTCOMES}
+        selectedValue={selectedOutcome}
+        onSelect={(outcome) => useFakeBillingStore.setState({ outcome })}
+      />
       <DevSection title="This member’s subscription">
         {ACTIONS.map(({ action, label }) => (
           <DevButton key={action} label={label} action={() => applyStoreAction(action, true)} />

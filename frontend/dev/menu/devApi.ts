@@ -5,11 +5,7 @@ import { getToken } from '../../src/store/sessionStore';
 const DEV_REQUEST_TIMEOUT_MS = 15_000;
 
 /** Calls a route of the dev server. These routes are not in the OpenAPI file, so the caller states the result type. */
-export async function requestDev<Result = void>(
-  method: 'get' | 'post' | 'put',
-  path: string,
-  body?: object,
-): Promise<Result> {
+export async function requestDev<Result = void>(method: 'get' | 'post', path: string, body?: object): Promise<Result> {
   const response = await httpClient.request<Result>({
     method,
     url: `${getServices().apiUrl}/dev${path}`,

@@ -9,7 +9,7 @@ function hasType<Type extends ClientEvent['type']>(event: ClientEvent, type: Typ
   return event.type === type;
 }
 
-/** An in-process socket server. It authenticates any token, answers pings and echoes events that have no handler. */
+/** An in-process socket server. It authenticates any token, responds to pings and echoes events that have no handler. */
 export class EchoSocketServer {
   /** While false, connections are refused. */
   isReachable = true;
@@ -22,7 +22,7 @@ export class EchoSocketServer {
     this.reset();
   }
 
-  /** Restores the default handlers and forgets the received events. */
+  /** Restores the default handlers and clears the received events. */
   reset(): void {
     this.isReachable = true;
     this.connectionCount = 0;

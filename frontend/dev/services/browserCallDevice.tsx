@@ -23,8 +23,8 @@ async function openMedia(mode: CallMode): Promise<LocalMedia> {
   const localStream = await navigator.mediaDevices.getUserMedia({ audio: true, video: mode === 'video' });
   streamsById.set(localStream.id, localStream);
   // A phone plays remote audio by itself; a browser needs an element.
-  const speaker = new Audio();
-  speaker.autoplay = true;
+  const audioElement = new Audio();
+  audioElement.autoplay = true;
 
   return {
     streamId: localStream.id,
@@ -41,14 +41,14 @@ async function openMedia(mode: CallMode): Promise<LocalMedia> {
       connection.ontrack = ({ streams: [remoteStream] }) => {
         if (!remoteStream) return;
         streamsById.set(remoteStream.id, remoteStream);
-        speaker.srcObject = remoteStream;
+        audioElement.srcObject = remoteStream;
         onRemoteStream(remoteStream.id);
       };
       return connection;
     },
     release() {
       stopTracks(localStream);
-      speaker.srcObject = null;
+      audioElement.srcObject = null;
       streamsById.clear();
     },
   };

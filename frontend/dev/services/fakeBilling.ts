@@ -5,7 +5,7 @@ import { getMe } from '../../src/store/sessionStore';
 import { confirmAction } from '../../src/utils/dialog';
 import { requestDev } from '../menu/devApi';
 
-/** `interrupt` charges the member and then fails, as when the app loses the store's answer. */
+/** `interrupt` charges the member and then fails, as when the app loses the store's response. */
 export type FakePurchaseOutcome = 'succeed' | 'refuse' | 'cancel' | 'interrupt';
 export type FakePlanResponse = 'all' | 'none' | 'error' | 'pending';
 export type StoreAction = 'cancel' | 'resume' | 'fail_renewal' | 'expire' | 'refund';
