@@ -10,7 +10,7 @@ test.each([
   expect(formatAvailability(availableAt, new Date('2027-01-09T12:00:00'))).toBe(expectedText);
 });
 
-test('the text of a limit says when it lifts', () => {
+test('the text of a limit says when it ends', () => {
   const error = createHttpError(429, 'rate_limited', { availableAt: new Date().toISOString() });
 
   expect(getErrorText(error)).toBe('You’re going a little fast. Try again in a minute.');

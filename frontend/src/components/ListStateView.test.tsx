@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ApiError } from '../api/ApiError';
 import { useCachedList } from '../hooks/useCachedList';
 import { createCachedList, type Page } from '../store/cachedList';
 import { createDeferred } from '../test-utils/createDeferred';
+import { press } from '../test-utils/press';
 import { renderScreen } from '../test-utils/renderScreen';
-import { advanceTime, goOffline, goOnline, setUpTestApp, signIn } from '../test-utils/testApp';
+import { goOffline, goOnline, setUpTestApp, signIn } from '../test-utils/testApp';
 import { ListStateView } from './ListStateView';
 
 const fetchPage = jest.fn<Promise<Page<string>>, []>();
@@ -51,8 +52,7 @@ test('"Try again" recovers from a failed first request', async () => {
   await renderScreen(NameListScreen);
   respondWith(['Grace']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await press('Try again');
 
   expect(screen.getByText('Grace')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ async function renderLoadedScene(): Promise<{ onReady: jest.Mock; onEvent: jest.
   return callbacks;
 }
 
-test('passes on the events of the scene and keeps the lifecycle events', async () => {
+test('forwards the events of the scene, except the lifecycle events', async () => {
   const { onEvent } = await renderLoadedScene();
 
   await fakeScene.emit({ type: 'member_pressed', userId: 'wyatt' });

@@ -14,10 +14,10 @@ import { signOut } from '../store/sessionStore';
 import { ChatServer, type Peer } from '../test-utils/chatServer';
 import { createMatch, createProfileDetail, emitMatch } from '../test-utils/discoveryServer';
 import { createProfileCard } from '../test-utils/factories';
-import { mockRoute, socketServer } from '../test-utils/mockServer';
+import { mockRoute } from '../test-utils/mockServer';
 import { press } from '../test-utils/press';
 import { createUpgrade } from '../test-utils/subscriptions';
-import { advanceTime, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
+import { advanceTime, emitServerEvent, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
 import { confirmAction } from '../utils/dialog';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';
@@ -169,7 +169,7 @@ test('a tapped banner closes the open sheet', async () => {
   await renderNavigator();
   await runAndSettle(openFilterSheet);
   const notification = { id: 'notification', kind: 'message', actorId: 'grace', actorName: 'Grace' } as const;
-  await runAndSettle(() => socketServer.emit({ type: 'notification.new', ...notification }));
+  await emitServerEvent({ type: 'notification.new', ...notification });
 
   fireEvent.press(screen.getByText('Grace sent you a message.'));
   await advanceTime();

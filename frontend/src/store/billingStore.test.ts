@@ -59,7 +59,7 @@ test('a purchase that fails after the charge is restored at once', async () => {
   expect(getMe()?.isUpgraded).toBe(true);
 });
 
-test('a purchase during which the app died is restored on the next start', async () => {
+test('a purchase during which the app was terminated is restored on the next start', async () => {
   await signIn();
   jest.spyOn(testServices.billing, 'purchase').mockReturnValue(createDeferred<PurchaseResult>().promise);
   jest.spyOn(testServices.billing, 'restore').mockResolvedValue('receipt-1');

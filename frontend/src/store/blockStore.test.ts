@@ -1,5 +1,13 @@
-import { mockRoute, socketServer } from '../test-utils/mockServer';
-import { goOffline, goOnline, restartApp, runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
+import { mockRoute } from '../test-utils/mockServer';
+import {
+  emitServerEvent,
+  goOffline,
+  goOnline,
+  restartApp,
+  runAndSettle,
+  setUpTestApp,
+  signIn,
+} from '../test-utils/testApp';
 import { closeDialog } from '../utils/dialog';
 import { requestBlock } from './blockStore';
 import { onMemberRemoved } from './memberRemoval';
@@ -11,10 +19,7 @@ const handleRemoval = jest.fn();
 setUpTestApp();
 onMemberRemoved(handleRemoval);
 
-beforeEach(async () => {
-  handleRemoval.mockClear();
-  await signIn();
-});
+beforeEach(() => signIn());
 
 function resolveBlockDialog(isConfirmed: boolean): Promise<void> {
   return runAndSettle(() => {
@@ -59,8 +64,8 @@ test('sends a queued block after a restart, before earlier writes', async () => 
   expect(sentKinds).toEqual(['block', 'other']);
 });
 
-test('passes on a removal from the server with its scope', async () => {
-  await runAndSettle(() => socketServer.emit({ type: 'member.removed', userId: 'vanessa', scope: 'profile' }));
+test('forwards a removal from the server with its scope', async () => {
+  await emitServerEvent({ type: 'member.removed', userId: 'vanessa', scope: 'profile' });
 
   expect(handleRemoval.mock.calls).toEqual([['vanessa', 'profile']]);
 });

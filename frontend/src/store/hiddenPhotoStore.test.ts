@@ -1,7 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { socketServer } from '../test-utils/mockServer';
-import { runAndSettle, setUpTestApp, signIn } from '../test-utils/testApp';
+import { emitServerEvent, setUpTestApp, signIn } from '../test-utils/testApp';
 import { useIsPhotoHidden } from './hiddenPhotoStore';
 
 setUpTestApp();
@@ -9,12 +8,10 @@ setUpTestApp();
 test('hides a photo until it is restored', async () => {
   await signIn();
   const { result } = renderHook(() => useIsPhotoHidden('photo'));
-  const states: boolean[] = [];
 
-  for (const isHidden of [true, false]) {
-    await runAndSettle(() => socketServer.emit({ type: 'photo.updated', photoKey: 'photo', isHidden }));
-    states.push(result.current);
-  }
+  await emitServerEvent({ type: 'photo.updated', photoKey: 'photo', isHidden: true });
+  expect(result.current).toBe(true);
+  await emitServerEvent({ type: 'photo.updated', photoKey: 'photo', isHidden: false });
 
-  expect(states).toEqual([true, false]);
+  expect(result.current).toBe(false);
 });

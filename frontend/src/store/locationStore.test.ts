@@ -70,7 +70,7 @@ test('revoking the permission removes the location', async () => {
   expect(requests.map(({ body }) => body)).toEqual([{ geohash5: null }]);
 });
 
-test('a device that never had the permission leaves the location alone', async () => {
+test('a device that never had the permission leaves the location unchanged', async () => {
   setPermission('denied');
   const requests = await signInAt(NASHVILLE.geohash5);
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { ConversationPage } from '../api/generated/schema';
 import { RESPONSE_TIMEOUT_MS } from '../api/socket';
-import { ChatServer, type Peer } from '../test-utils/chatServer';
+import { startChat, type ChatServer, type Peer } from '../test-utils/chatServer';
 import { createDeferred } from '../test-utils/createDeferred';
 import { mockRoute, resetMockServer, socketServer } from '../test-utils/mockServer';
 import {
@@ -28,12 +28,6 @@ const PHOTO = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg',
 let server: ChatServer;
 let grace: Peer;
 
-async function startChat(): Promise<void> {
-  server = new ChatServer('viewer');
-  grace = server.addPeer('Grace');
-  await signIn({ userId: 'viewer' });
-}
-
 function sendText(peer: Peer, body: string): Promise<void> {
   return runAndSettle(() => messageOutbox.enqueue({ recipientId: peer.userId, kind: 'text', body }));
 }
@@ -46,7 +40,9 @@ function getDeviceBodies(peer: Peer): string[] {
 }
 
 setUpTestApp();
-beforeEach(startChat);
+beforeEach(async () => {
+  ({ server, grace } = await startChat());
+});
 
 test('a message whose acknowledgement is lost before a server restart is stored once', async () => {
   server.faults = ['loseAcknowledgement'];
@@ -182,17 +178,22 @@ test('random sends, disconnects, lost frames and restarts deliver each message o
     ),
   });
 
-  const property = fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 40, size: 'max' }), async (steps) => {
+  const stepList = fc.array(step, { minLength: 10, maxLength: 40, size: 'max' });
+  // The jitter of the backoff is part of the generated input, so that PROPERTY_SEED reproduces every run.
+  const random = jest.spyOn(Math, 'random');
+
+  const property = fc.asyncProperty(stepList, fc.constantFrom(0, 0.3, 0.6, 0.99), async (steps, jitter) => {
     await resetTestApp();
-    await startChat();
+    ({ server, grace } = await startChat());
+    random.mockReturnValue(jitter);
     const hannah = server.addPeer('Hannah');
-    const sent: { peer: Peer; body: string }[] = [];
+    const sentMessages: { peer: Peer; body: string }[] = [];
 
     for (const [index, { action, peerIndex }] of steps.entries()) {
       const peer = peerIndex === 0 ? grace : hannah;
       const actions: Record<typeof action, () => unknown> = {
         send() {
-          sent.push({ peer, body: `sent ${index}` });
+          sentMessages.push({ peer, body: `sent ${index}` });
           return sendText(peer, `sent ${index}`);
         },
         receive: () => server.addMessage(peer, `received ${index}`),
@@ -214,11 +215,11 @@ test('random sends, disconnects, lost frames and restarts deliver each message o
     for (const peer of [grace, hannah]) {
       await syncConversation(peer.userId);
       await getMessageList(peer.userId).loadMore();
-      const expectedBodies = sent.filter((message) => message.peer === peer).map(({ body }) => body);
+      const expectedBodies = sentMessages.filter((message) => message.peer === peer).map(({ body }) => body);
       expect(getServerBodies(peer).filter((body) => body.startsWith('sent'))).toEqual(expectedBodies);
       expect(getDeviceBodies(peer)).toEqual(getServerBodies(peer));
     }
   });
 
-  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 100 });
+  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 100 }).finally(() => random.mockRestore());
 }, 120_000);

@@ -40,7 +40,7 @@ test('removes an acknowledged entry', async () => {
   expect(outbox.getEntries()).toEqual([]);
 });
 
-test('holds back only the queue whose entry is in flight', async () => {
+test('delays only the queue whose entry is in flight', async () => {
   send.mockReturnValueOnce(createDeferred().promise);
 
   ['a1', 'a2', 'b1'].forEach((payload) => outbox.enqueue(payload));

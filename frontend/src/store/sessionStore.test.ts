@@ -74,6 +74,15 @@ test('sign-out revokes the token and leaves nothing on disk', async () => {
   expect([...storedItems.keys()]).toEqual([]);
 });
 
+test('sign-out deletes the local copies of picked photos', async () => {
+  await signIn();
+  jest.mocked(testServices.deletePhotoFiles).mockClear();
+
+  await runAndSettle(signOut);
+
+  expect(testServices.deletePhotoFiles).toHaveBeenCalledTimes(1);
+});
+
 test('a sign-out while offline is revoked when the connection returns', async () => {
   const me = await signIn();
   const requests = mockRoute('delete', '/auth/sessions/current', () => undefined);
@@ -89,10 +98,10 @@ test('a sign-out while offline is revoked when the connection returns', async ()
 test('sign-out aborts a request in flight', async () => {
   await signIn();
   mockRoute('get', '/me', () => createDeferred<Me>().promise);
-  const outcome = fetchMe().catch((error: unknown) => error);
+  const rejection = fetchMe().catch((error: unknown) => error);
   await advanceTime();
 
   await signOut();
 
-  expect(await outcome).toMatchObject({ code: 'unreachable' });
+  expect(await rejection).toMatchObject({ code: 'unreachable' });
 });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type {
   ChatMessage,
   ConversationSummary,
@@ -7,11 +5,9 @@ import type {
   MessageSendEvent,
   ProfileCard,
 } from '../api/generated/schema';
-import type { Page } from '../store/cachedList';
-import { createProfileCard } from './factories';
-import { createHttpError, mockRoute, socketServer } from './mockServer';
-
-const PAGE_SIZE = 30;
+import { createChatMessage, createProfileCard } from './factories';
+import { createErrorEvent, createHttpError, getPage, mockRoute, socketServer } from './mockServer';
+import { signIn } from './testApp';
 
 export interface Peer {
   userId: string;
@@ -21,12 +17,6 @@ export interface Peer {
   /** While set, sends to this member are refused with it. `not_found` also hides the member, as a block does. */
   refusal: { status: number; code: ErrorCode; availableAt?: string } | null;
   summaryOverrides: Partial<ConversationSummary>;
-}
-
-function getPage<Item>(items: Item[], cursor: unknown): Page<Item> {
-  const start = Number(cursor ?? 0);
-  const end = start + PAGE_SIZE;
-  return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
 }
 
 /** A model of the conversations module, as one member sees it, behind the mock HTTP and socket servers. */
@@ -107,23 +97,12 @@ export class ChatServer {
   }
 
   private storeMessage(peer: Peer, overrides: Partial<ChatMessage>): ChatMessage {
-    const message: ChatMessage = {
-      id: randomUUID(),
+    const message = createChatMessage({
       conversationId: peer.userId,
       sequenceNumber: peer.messages.length + 1,
       senderId: peer.userId,
-      clientId: randomUUID(),
-      kind: 'text',
-      body: '',
-      mediaKey: null,
-      mediaWidth: null,
-      mediaHeight: null,
-      sentAt: new Date().toISOString(),
-      readAt: null,
-      isHidden: false,
-      hasScamWarning: false,
       ...overrides,
-    };
+    });
     peer.messages.push(message);
     return message;
   }
@@ -134,8 +113,7 @@ export class ChatServer {
     if (fault === 'loseEvent' || !peer) return;
     if (peer.refusal) {
       const { status, code, availableAt = null } = peer.refusal;
-      const error = { code, message: code, details: { availableAt, fields: [] } };
-      socketServer.emit({ type: 'error', error, status, eventType: type, clientId });
+      socketServer.emit(createErrorEvent(type, createHttpError(status, code, { availableAt }), clientId));
       return;
     }
     const message =
@@ -145,4 +123,12 @@ export class ChatServer {
       socketServer.emit({ type: 'message.new', message, conversation: this.getSummary(peer) });
     }
   }
+}
+
+/** Signs in as the member with the id `viewer`, who has one peer and no messages. */
+export async function startChat(): Promise<{ server: ChatServer; grace: Peer }> {
+  const server = new ChatServer('viewer');
+  const grace = server.addPeer('Grace');
+  await signIn({ userId: 'viewer' });
+  return { server, grace };
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { MatchSummary, ProfileCard, ProfileDetail, SearchResult } from '../api/generated/schema';
 import { createProfileCard } from './factories';
-import { mockRoute, socketServer } from './mockServer';
-import { runAndSettle } from './testApp';
+import { getPage, mockRoute } from './mockServer';
+import { emitServerEvent } from './testApp';
 
 export function createSearchResult(displayName: string): SearchResult {
   return { profile: createProfileCard({ displayName }), isSpotlight: false };
@@ -39,13 +39,9 @@ export function createProfileDetail(overrides: Partial<ProfileDetail> = {}): Pro
 
 /** Serves `results` in pages of `pageSize`, and returns the requests. */
 export function mockSearch(path: '/discover/search' | '/swipe/candidates', results: SearchResult[], pageSize = 30) {
-  return mockRoute('post', path, ({ body }) => {
-    const startIndex = Number(body?.cursor ?? 0);
-    const endIndex = startIndex + pageSize;
-    return { items: results.slice(startIndex, endIndex), nextCursor: endIndex < results.length ? `${endIndex}` : null };
-  });
+  return mockRoute('post', path, ({ body }) => getPage(results, body?.cursor, pageSize));
 }
 
 export function emitMatch(match: MatchSummary): Promise<void> {
-  return runAndSettle(() => socketServer.emit({ type: 'match.new', match }));
+  return emitServerEvent({ type: 'match.new', match });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Me, OwnProfile, ProfileCard } from '../api/generated/schema';
+import type { ChatMessage, Me, OwnProfile, ProfileCard } from '../api/generated/schema';
 
 export function createOwnProfile(overrides: Partial<OwnProfile> = {}): OwnProfile {
   return {
@@ -56,6 +56,26 @@ export function createProfileCard(overrides: Partial<ProfileCard> = {}): Profile
     leaning: 'conservative',
     photoKey: randomUUID(),
     distanceBand: null,
+    ...overrides,
+  };
+}
+
+export function createChatMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
+  return {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    sequenceNumber: 1,
+    senderId: randomUUID(),
+    clientId: randomUUID(),
+    kind: 'text',
+    body: '',
+    mediaKey: null,
+    mediaWidth: null,
+    mediaHeight: null,
+    sentAt: new Date().toISOString(),
+    readAt: null,
+    isHidden: false,
+    hasScamWarning: false,
     ...overrides,
   };
 }

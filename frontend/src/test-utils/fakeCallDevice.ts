@@ -1,6 +1,6 @@
 import type { CallDevice, LocalMedia, PeerConnection, PeerHandlers, SessionDescription } from '../services/callDevice';
 
-export class FakePeerConnection implements PeerConnection {
+class FakePeerConnection implements PeerConnection {
   connectionState: PeerConnection['connectionState'] = 'new';
   signalingState = 'stable';
   remoteDescription: SessionDescription | null = null;
@@ -44,5 +44,7 @@ export const fakeCallDevice = {
 } satisfies CallDevice;
 
 export function getPeerConnection(): FakePeerConnection {
-  return fakeMedia.createPeerConnection.mock.results.at(-1)?.value;
+  const result = fakeMedia.createPeerConnection.mock.results.at(-1);
+  if (result?.type !== 'return') throw new Error('createPeerConnection has not returned a connection');
+  return result.value;
 }

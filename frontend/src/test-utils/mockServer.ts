@@ -3,7 +3,8 @@ import { AxiosError, CanceledError, type AxiosResponse, type InternalAxiosReques
 import { EchoSocketServer } from '../../dev/services/EchoSocketServer';
 import { ApiError } from '../api/ApiError';
 import { httpClient, type Method, type PathFor, type RequestBody, type ResponseBody } from '../api/client';
-import type { ErrorCode, ErrorDetails } from '../api/generated/schema';
+import type { ErrorCode, ErrorDetails, ServerEvent } from '../api/generated/schema';
+import type { Page } from '../store/cachedList';
 
 export interface MockRequest<Body = unknown> {
   path: Record<string, string>;
@@ -23,7 +24,7 @@ let routes: Route[] = [];
 
 export const socketServer = new EchoSocketServer(() => ({ type: 'auth.ok' }));
 
-/** Returns an error that a route handler throws to answer with `status`. */
+/** Returns an error that a route handler throws to respond with `status`. */
 export function createHttpError(status: number, code: ErrorCode, details: Partial<ErrorDetails> = {}): ApiError {
   return new ApiError(
     { code, message: `mock ${code}`, details: { availableAt: null, fields: [], ...details } },
@@ -31,8 +32,22 @@ export function createHttpError(status: number, code: ErrorCode, details: Partia
   );
 }
 
+/** Returns the event with which the socket server refuses an event of `eventType`. */
+export function createErrorEvent(eventType: string, httpError: ApiError, clientId: string | null = null): ServerEvent {
+  const { status, code, message, details } = httpError;
+  if (status === null || code === 'unreachable') throw new Error(`httpError with code=${code} has no response`);
+  return { type: 'error', status, eventType, clientId, error: { code, message, details } };
+}
+
+/** Returns the page of `items` at `cursor`, which is the index of its first item. */
+export function getPage<Item>(items: Item[], cursor: unknown, pageSize = 30): Page<Item> {
+  const startIndex = Number(cursor ?? 0);
+  const endIndex = startIndex + pageSize;
+  return { items: items.slice(startIndex, endIndex), nextCursor: endIndex < items.length ? String(endIndex) : null };
+}
+
 /**
- * Answers an operation with `handle` and returns the array that collects its requests. A later call for the same
+ * Responds to an operation with `handle` and returns the array that collects its requests. A later call for the same
  * operation takes precedence. A request that no route matches fails like one to an unreachable server.
  */
 export function mockRoute<M extends Method, P extends PathFor<M>>(

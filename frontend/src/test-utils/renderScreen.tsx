@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import type { ComponentType, ReactElement } from 'react';
+import type { ElementType, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DialogHost } from '../components/DialogHost';
@@ -19,10 +19,10 @@ interface RenderedScreen {
 }
 
 /** Renders a screen, or any component, with the providers of `App`, and lets its first requests finish. */
-export async function renderScreen<Props>(Component: ComponentType<Props>, params?: object): Promise<RenderedScreen> {
+export async function renderScreen(Component: ElementType, params?: object): Promise<RenderedScreen> {
   const onNavigate = jest.fn();
   const onGoBack = jest.fn();
-  const renderRoute = (props: object): ReactElement => <Component {...(props as Props & object)} />;
+  const renderRoute = (props: object): ReactElement => <Component {...props} />;
 
   render(
     <GestureHandlerRootView>

@@ -1,12 +1,15 @@
 import { act } from '@testing-library/react-native/pure';
 
-import type { Me } from '../api/generated/schema';
+import type { Me, ServerEvent } from '../api/generated/schema';
 import { initializeApp } from '../initializeApp';
 import { setIsAppActive, setIsOnline } from '../store/connectivityStore';
 import { clearSession, completeSignIn, restoreSession } from '../store/sessionStore';
 import { createMe } from './factories';
-import { mockRoute, resetMockServer } from './mockServer';
+import { mockRoute, resetMockServer, socketServer } from './mockServer';
 import { storedItems, testServices } from './testServices';
+
+/** Local noon, so that no test depends on the date or the hour at which it runs. */
+const START_TIME = new Date(2027, 0, 9, 12);
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0): Promise<void> {
@@ -19,6 +22,10 @@ export async function runAndSettle(action: () => unknown): Promise<void> {
     await action();
     await jest.advanceTimersByTimeAsync(0);
   });
+}
+
+export function emitServerEvent(event: ServerEvent): Promise<void> {
+  return runAndSettle(() => socketServer.emit(event));
 }
 
 export async function resetTestApp(): Promise<void> {
@@ -37,7 +44,7 @@ export async function resetTestApp(): Promise<void> {
  */
 export function setUpTestApp(): void {
   beforeAll(async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ now: START_TIME });
     await initializeApp(testServices);
   });
   beforeEach(resetTestApp);

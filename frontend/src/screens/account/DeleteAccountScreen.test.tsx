@@ -24,7 +24,9 @@ test('a confirmed deletion ends the session and removes the cached account', asy
   await press('Delete my account');
   await press('Delete forever');
 
-  expect([requests.length, getToken(), getMe()]).toEqual([1, null, null]);
+  expect(requests).toHaveLength(1);
+  expect(getToken()).toBeNull();
+  expect(getMe()).toBeNull();
 });
 
 test('the cached account is removed when the session ends before the response arrives', async () => {

@@ -10,7 +10,7 @@ import { fakeCallDevice, fakeMedia, getPeerConnection } from '../../test-utils/f
 import { socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { advanceTime, goOffline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { advanceTime, emitServerEvent, goOffline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { testServices } from '../../test-utils/testServices';
 import { CallButtons } from './CallButtons';
 import { CallScreen } from './CallScreen';
@@ -29,28 +29,24 @@ beforeEach(async () => {
   }
 });
 
-function emit(event: ServerEvent): Promise<void> {
-  return runAndSettle(() => socketServer.emit(event));
-}
-
 function createUpdate(overrides: Partial<CallSummary> = {}): ServerEvent {
   const defaults = { id: callId, isIncoming: true, endReason: null, seconds: 0, profile };
   return { type: 'call.updated', call: { mode: 'video', state: 'ringing', ...defaults, ...overrides } };
 }
 
 async function receiveCall(): Promise<void> {
-  await emit(createUpdate());
+  await emitServerEvent(createUpdate());
   await renderScreen(CallScreen);
 }
 
-async function acceptAndStart(): Promise<void> {
+async function acceptCall(): Promise<void> {
   await receiveCall();
   await press('Accept');
-  await emit({ type: 'call.started', callId, iceConfiguration });
+  await emitServerEvent({ type: 'call.started', callId, iceConfiguration });
 }
 
 async function connectCall(): Promise<void> {
-  await acceptAndStart();
+  await acceptCall();
   await runAndSettle(() => getPeerConnection().setConnectionState('connected'));
 }
 
@@ -60,7 +56,9 @@ async function placeCall(): Promise<string> {
   );
   await runAndSettle(() => void startCall(profile, 'video'));
   await renderScreen(CallScreen);
-  return getCall()?.id ?? '';
+  const call = getCall();
+  if (call === null) throw new Error('startCall created no call');
+  return call.id;
 }
 
 function getSentSignals() {
@@ -78,23 +76,26 @@ test('an incoming call rings without opening the microphone', async () => {
 test('a call that another device accepts stops ringing', async () => {
   await receiveCall();
 
-  await emit(createUpdate({ state: 'connected' }));
+  await emitServerEvent(createUpdate({ state: 'connected' }));
 
   expect(getCall()).toBeNull();
   expect(fakeCallDevice.setRinging).toHaveBeenLastCalledWith(null);
 });
 
-test.each(['microphone', 'camera'])('a denied %s is explained, with a way to Settings', async (deniedPermission) => {
-  fakeCallDevice.requestPermission.mockImplementation(async (permission) => permission !== deniedPermission);
-  await renderScreen(() => <CallButtons profile={profile} />);
+test.each(['microphone', 'camera'])(
+  'a denied %s is explained, with a button that opens Settings',
+  async (deniedPermission) => {
+    fakeCallDevice.requestPermission.mockImplementation(async (permission) => permission !== deniedPermission);
+    await renderScreen(() => <CallButtons profile={profile} />);
 
-  await press('Video call');
-  expect(screen.getByText(`Allow the ${deniedPermission}`)).toBeOnTheScreen();
-  await press('Open Settings');
+    await press('Video call');
+    expect(screen.getByText(`Allow the ${deniedPermission}`)).toBeOnTheScreen();
+    await press('Open Settings');
 
-  expect(testServices.openSettings).toHaveBeenCalled();
-  expect(socketServer.getReceivedEvents('call.invite')).toEqual([]);
-});
+    expect(testServices.openSettings).toHaveBeenCalled();
+    expect(socketServer.getReceivedEvents('call.invite')).toEqual([]);
+  },
+);
 
 test('call buttons are disabled offline', async () => {
   await renderScreen(() => <CallButtons profile={profile} />);
@@ -108,7 +109,7 @@ test('the caller offers only after the callee accepts', async () => {
   const placedCallId = await placeCall();
   expect(getSentSignals()).toEqual([]);
 
-  await emit({ type: 'call.started', callId: placedCallId, iceConfiguration });
+  await emitServerEvent({ type: 'call.started', callId: placedCallId, iceConfiguration });
 
   expect(getSentSignals()).toContainEqual({ kind: 'offer', sdp: 'offer-sdp' });
 });
@@ -116,7 +117,7 @@ test('the caller offers only after the callee accepts', async () => {
 test('a busy callee is named as the reason', async () => {
   const placedCallId = await placeCall();
 
-  await emit(createUpdate({ id: placedCallId, isIncoming: false, state: 'missed', endReason: 'busy' }));
+  await emitServerEvent(createUpdate({ id: placedCallId, isIncoming: false, state: 'missed', endReason: 'busy' }));
 
   expect(screen.getByText('On another call')).toBeOnTheScreen();
 });
@@ -124,19 +125,19 @@ test('a busy callee is named as the reason', async () => {
 test('a call from the other member at the same moment replaces the outgoing one', async () => {
   await placeCall();
 
-  await emit(createUpdate());
+  await emitServerEvent(createUpdate());
 
   expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   expect(fakeMedia.release).toHaveBeenCalledTimes(1);
 });
 
 test('a candidate that precedes the offer is applied after it', async () => {
-  await acceptAndStart();
+  await acceptCall();
   const candidate = { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 };
 
-  await emit({ type: 'call.signal', callId, signal: { kind: 'candidate', ...candidate } });
+  await emitServerEvent({ type: 'call.signal', callId, signal: { kind: 'candidate', ...candidate } });
   expect(getPeerConnection().addIceCandidate).not.toHaveBeenCalled();
-  await emit({ type: 'call.signal', callId, signal: { kind: 'offer', sdp: 'offer-sdp' } });
+  await emitServerEvent({ type: 'call.signal', callId, signal: { kind: 'offer', sdp: 'offer-sdp' } });
 
   expect(getPeerConnection().addIceCandidate).toHaveBeenCalledWith(candidate);
 });
@@ -157,7 +158,7 @@ test('a connected call is kept alive', async () => {
   expect(socketServer.getReceivedEvents('call.keep_alive')).toHaveLength(2);
 });
 
-test('muting disables the microphone and tells the other member', async () => {
+test('muting disables the microphone and notifies the other member', async () => {
   await connectCall();
 
   await press('Mute', 'switch');
@@ -174,7 +175,7 @@ test('the self view flips the camera', async () => {
   expect(fakeMedia.setFacingMode).toHaveBeenCalledWith('environment');
 });
 
-test('a route that stays broken ends the call', async () => {
+test('a peer connection that stays disconnected ends the call', async () => {
   await connectCall();
 
   await runAndSettle(() => getPeerConnection().setConnectionState('disconnected'));
@@ -186,7 +187,7 @@ test('a route that stays broken ends the call', async () => {
 
 test.each([
   ['hanging up', () => press('End')],
-  ['the other member hanging up', () => emit(createUpdate({ state: 'ended', endReason: 'hung_up' }))],
+  ['the other member hanging up', () => emitServerEvent(createUpdate({ state: 'ended', endReason: 'hung_up' }))],
   ['an expired session', () => runAndSettle(pauseSession)],
 ])('%s releases the camera and microphone', async (_cause, endConnectedCall) => {
   await connectCall();

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { ErrorCode, ProfileCard, RoomChatMessage, ServerEvent } from '../../api/generated/schema';
+import type { ProfileCard, RoomChatMessage } from '../../api/generated/schema';
 import { useReportStore } from '../../store/reportStore';
+import { scrollToOldestRow, sendMessage, typeMessage } from '../../test-utils/chatControls';
 import { createProfileCard } from '../../test-utils/factories';
-import { mockRoute, socketServer } from '../../test-utils/mockServer';
+import { createErrorEvent, createHttpError, getPage, mockRoute, socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
 import { createRoomMessage, frontPorch } from '../../test-utils/roomFactories';
-import { advanceTime, goOffline, goOnline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { advanceTime, emitServerEvent, goOffline, goOnline, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { ChatroomScreen } from './ChatroomScreen';
 
 setUpTestApp();
@@ -15,20 +16,6 @@ setUpTestApp();
 const roomId = frontPorch.id;
 let wyatt: ProfileCard;
 let storedMessages: RoomChatMessage[];
-
-function emitEvent(event: ServerEvent): Promise<void> {
-  return runAndSettle(() => socketServer.emit(event));
-}
-
-function emitError(eventType: string, code: ErrorCode, clientId: string | null = null): void {
-  const error = { code, message: code, details: { availableAt: null, fields: [] } };
-  socketServer.emit({ type: 'error', status: 400, eventType, clientId, error });
-}
-
-async function sendText(text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await press('Send');
-}
 
 function renderRoom(): ReturnType<typeof renderScreen> {
   return renderScreen(ChatroomScreen, { roomId });
@@ -38,7 +25,7 @@ beforeEach(async () => {
   const viewer = createProfileCard({ userId: (await signIn()).userId });
   wyatt = createProfileCard({ displayName: 'Wyatt' });
   storedMessages = [createRoomMessage(wyatt, { body: 'Sunday supper.' })];
-  mockRoute('get', '/chatrooms/{id}/messages', () => ({ items: [...storedMessages], nextCursor: null }));
+  mockRoute('get', '/chatrooms/{id}/messages', ({ query }) => getPage(storedMessages, query.cursor));
   socketServer.on('room.join', () => {
     socketServer.emit({ type: 'room.joined', room: frontPorch, members: [wyatt, viewer] });
   });
@@ -55,12 +42,24 @@ test('shows the history with each sender', async () => {
   expect(screen.getByLabelText('Wyatt: Sunday supper.')).toBeOnTheScreen();
 });
 
+test('loads older messages when it is scrolled to the oldest row', async () => {
+  storedMessages = Array.from({ length: 35 }, (_, index) =>
+    createRoomMessage(wyatt, { body: `Message ${35 - index}` }),
+  );
+  await renderRoom();
+
+  await scrollToOldestRow('Message 35', 30);
+  await scrollToOldestRow('Message 6', 35);
+
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+});
+
 test('shows a streamed message once, even if it is delivered twice', async () => {
   await renderRoom();
   const message = createRoomMessage(wyatt, { body: 'Pie after.' });
 
-  await emitEvent({ type: 'room.message', message });
-  await emitEvent({ type: 'room.message', message });
+  await emitServerEvent({ type: 'room.message', message });
+  await emitServerEvent({ type: 'room.message', message });
 
   expect(screen.getAllByText('Pie after.')).toHaveLength(1);
 });
@@ -68,7 +67,7 @@ test('shows a streamed message once, even if it is delivered twice', async () =>
 test('updates the count when a member leaves', async () => {
   await renderRoom();
 
-  await emitEvent({ type: 'room.member_left', roomId, userId: wyatt.userId });
+  await emitServerEvent({ type: 'room.member_left', roomId, userId: wyatt.userId });
 
   expect(screen.getByRole('button', { name: 'Members, 1 here' })).toBeOnTheScreen();
 });
@@ -76,7 +75,7 @@ test('updates the count when a member leaves', async () => {
 test('queues a message offline and sends it after rejoining', async () => {
   await renderRoom();
   await goOffline();
-  await sendText('Save me a seat');
+  await sendMessage('Save me a seat');
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
 
   await goOnline();
@@ -96,9 +95,11 @@ test('fetches the messages that it missed while disconnected', async () => {
 });
 
 test('keeps a refused message and resends it with the same client id', async () => {
-  socketServer.on('room.send', ({ clientId }) => emitError('room.send', 'room_message_limit_reached', clientId));
+  socketServer.on('room.send', ({ clientId }) =>
+    socketServer.emit(createErrorEvent('room.send', createHttpError(429, 'room_message_limit_reached'), clientId)),
+  );
   await renderRoom();
-  await sendText('One too many');
+  await sendMessage('One too many');
   expect(screen.getByText(/a lot of messages at once/)).toBeOnTheScreen();
 
   await press('Send again');
@@ -109,7 +110,7 @@ test('keeps a refused message and resends it with the same client id', async () 
 
 test('keeps the draft after leaving the room', async () => {
   await renderRoom();
-  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+  typeMessage('Half a thought');
   screen.unmount();
 
   await renderRoom();
@@ -159,7 +160,7 @@ test('removes the messages of a member who is blocked from the menu', async () =
 test('removes a message that a moderator hid', async () => {
   await renderRoom();
 
-  await emitEvent({ type: 'room.message_removed', roomId, messageId: storedMessages[0]?.id ?? '' });
+  await emitServerEvent({ type: 'room.message_removed', roomId, messageId: storedMessages[0]?.id ?? '' });
 
   expect(screen.queryByText('Sunday supper.')).toBeNull();
 });
@@ -173,7 +174,9 @@ test('names a deleted sender "Deleted member"', async () => {
 });
 
 test('says that a missing room has closed', async () => {
-  socketServer.on('room.join', () => emitError('room.join', 'not_found'));
+  socketServer.on('room.join', () =>
+    socketServer.emit(createErrorEvent('room.join', createHttpError(404, 'not_found'))),
+  );
 
   await renderRoom();
 
@@ -181,7 +184,9 @@ test('says that a missing room has closed', async () => {
 });
 
 test('retries a failed join on request', async () => {
-  socketServer.on('room.join', () => emitError('room.join', 'internal_error'));
+  socketServer.on('room.join', () =>
+    socketServer.emit(createErrorEvent('room.join', createHttpError(500, 'internal_error'))),
+  );
   await renderRoom();
 
   await press('Try again');

@@ -1,13 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import type { CityMember, ErrorCode, ServerEvent } from '../../api/generated/schema';
+import type { CityMember, ServerEvent } from '../../api/generated/schema';
 import { useReportStore } from '../../store/reportStore';
+import { sendMessage, typeMessage } from '../../test-utils/chatControls';
 import { fakeScene } from '../../test-utils/fakeScene';
-import { socketServer } from '../../test-utils/mockServer';
+import { createErrorEvent, createHttpError, socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { advanceTime, goOffline, goOnline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import {
+  advanceTime,
+  emitServerEvent,
+  goOffline,
+  goOnline,
+  runAndSettle,
+  setUpTestApp,
+  signIn,
+} from '../../test-utils/testApp';
 import { CityScreen } from './CityScreen';
 
 setUpTestApp();
@@ -22,15 +31,6 @@ const BUBBLE: ServerEvent = {
   body: 'Howdy',
   clientId: null,
 };
-
-function emit(event: ServerEvent): Promise<void> {
-  return runAndSettle(() => socketServer.emit(event));
-}
-
-function createRefusal(eventType: string, code: ErrorCode, clientId: string | null = null): ServerEvent {
-  const error = { code, message: code, details: { availableAt: null, fields: [] } };
-  return { type: 'error', status: 429, eventType, clientId, error };
-}
 
 /** Enters Toy Forest, where Grace is nearby and Wyatt is distant. */
 async function renderCity(): ReturnType<typeof renderScreen> {
@@ -63,11 +63,6 @@ async function moveViewerTo(x: number, z: number): Promise<void> {
   await fakeScene.emit({ type: 'moved', position: { x, z } });
 }
 
-async function sendText(text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await press('Send');
-}
-
 describe('scene', () => {
   test('a page that loads after the join receives the members and their positions', async () => {
     await renderCity();
@@ -96,7 +91,7 @@ describe('scene', () => {
   test('a correction moves the avatar back', async () => {
     await renderCity();
 
-    await emit({ type: 'city.corrected', position: { x: 5, y: 0, z: 6 } });
+    await emitServerEvent({ type: 'city.corrected', position: { x: 5, y: 0, z: 6 } });
 
     expect(fakeScene.getCommands().at(-1)).toMatchObject({ type: 'enter', position: { x: 5, z: 6 } });
   });
@@ -134,7 +129,7 @@ describe('chat', () => {
       socketServer.emit({ ...BUBBLE, senderId: 'daniel', body, clientId }),
     );
 
-    await sendText('Evening, all');
+    await sendMessage('Evening, all');
 
     expect(fakeScene.getCommands().at(-1)).toMatchObject({ type: 'bubble', userId: 'daniel', body: 'Evening, all' });
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
@@ -143,10 +138,10 @@ describe('chat', () => {
   test('a refused bubble shows why and stays in the composer', async () => {
     await renderCity();
     socketServer.on('city.say', ({ clientId }) =>
-      socketServer.emit(createRefusal('city.say', 'room_message_limit_reached', clientId)),
+      socketServer.emit(createErrorEvent('city.say', createHttpError(429, 'room_message_limit_reached'), clientId)),
     );
 
-    await sendText('Evening, all');
+    await sendMessage('Evening, all');
 
     expect(screen.getByText('That’s a lot of messages at once.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Evening, all');
@@ -155,15 +150,15 @@ describe('chat', () => {
   test('a bubble is announced to a screen reader', async () => {
     await renderCity();
 
-    await emit(BUBBLE);
+    await emitServerEvent(BUBBLE);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Grace said: Howdy');
   });
 
   test('a bubble can be reported after its sender has left', async () => {
     await renderCity();
-    await emit(BUBBLE);
-    await emit({ type: 'city.members', members: [] });
+    await emitServerEvent(BUBBLE);
+    await emitServerEvent({ type: 'city.members', members: [] });
 
     await press('Nearby');
     await press('Grace said: Howdy');
@@ -174,9 +169,9 @@ describe('chat', () => {
 
   test('the bubbles of a blocked member leave the Nearby list', async () => {
     await renderCity();
-    await emit(BUBBLE);
+    await emitServerEvent(BUBBLE);
 
-    await emit({ type: 'member.removed', userId: 'grace', scope: 'everywhere' });
+    await emitServerEvent({ type: 'member.removed', userId: 'grace', scope: 'everywhere' });
     await press(/^Nearby/);
 
     expect(screen.queryByText('Howdy')).toBeNull();
@@ -206,7 +201,7 @@ describe('recovery', () => {
     expect(screen.getByText('3 here')).toBeOnTheScreen();
   });
 
-  test('a lost WebGL context restores the same spot', async () => {
+  test('a lost WebGL context restores the same position', async () => {
     await renderCity();
     await moveViewerTo(7, 8);
 
@@ -218,7 +213,7 @@ describe('recovery', () => {
 
   test('offline closes the scene and keeps the draft', async () => {
     await renderCity();
-    fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+    typeMessage('Half a thought');
 
     await goOffline();
     expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
@@ -230,7 +225,7 @@ describe('recovery', () => {
 
   test('a refused join can be retried', async () => {
     await renderCity();
-    await emit(createRefusal('city.join', 'rate_limited'));
+    await emitServerEvent(createErrorEvent('city.join', createHttpError(429, 'rate_limited')));
 
     await press('Try again');
 
@@ -239,7 +234,7 @@ describe('recovery', () => {
 
   test('a member who joined on another device rejoins only on request', async () => {
     await renderCity();
-    await emit({ type: 'city.removed', reason: 'joined_elsewhere' });
+    await emitServerEvent({ type: 'city.removed', reason: 'joined_elsewhere' });
     await goOffline();
     await goOnline();
     expect(socketServer.getReceivedEvents('city.join')).toHaveLength(1);
@@ -252,7 +247,7 @@ describe('recovery', () => {
   test('the end of the upgrade locks the city', async () => {
     const { onNavigate } = await renderCity();
 
-    await emit({ type: 'city.removed', reason: 'upgrade_required' });
+    await emitServerEvent({ type: 'city.removed', reason: 'upgrade_required' });
     await press('Upgrade to Gold');
 
     expect(onNavigate).toHaveBeenCalledWith('Upgrade', { feature: 'city' });

@@ -46,7 +46,7 @@ test('a free member is offered the upgrade', async () => {
   expect(onNavigate.mock.calls).toEqual([['Upgrade', { feature: 'city' }]]);
 });
 
-test('a hidden member is told that they will be seen, and can stay out', async () => {
+test('a hidden member is told that they will be seen, and can cancel', async () => {
   await signIn({ isUpgraded: true, profile: createOwnProfile({ hideProfile: true }) });
   const { onNavigate } = await renderScreen(CityTiles);
 

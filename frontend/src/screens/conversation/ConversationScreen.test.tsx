@@ -1,17 +1,16 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
+import { FlashList } from '@shopify/flash-list';
+import { screen } from '@testing-library/react-native';
 
 import { setIsAppActive } from '../../store/connectivityStore';
 import { getMessageList } from '../../store/conversationStore';
-import { giftOutbox } from '../../store/giftStore';
-import { useReportStore } from '../../store/reportStore';
 import { TYPING_TIMEOUT_MS } from '../../store/typingStore';
-import { ChatServer, type Peer } from '../../test-utils/chatServer';
+import { scrollToOldestRow, sendMessage, typeMessage } from '../../test-utils/chatControls';
+import { startChat, type ChatServer, type Peer } from '../../test-utils/chatServer';
 import { resetMockServer, socketServer } from '../../test-utils/mockServer';
-import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
 import {
   advanceTime,
+  emitServerEvent,
   goOffline,
   goOnline,
   restartApp,
@@ -22,174 +21,66 @@ import {
 import { ConversationScreen } from './ConversationScreen';
 import * as messageContent from './MessageContent';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 let server: ChatServer;
 let grace: Peer;
 
 const renderConversation = () => renderScreen(ConversationScreen, { userId: grace.userId });
-const typeMessage = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
-
-async function sendText(text: string): Promise<void> {
-  typeMessage(text);
-  await press('Send');
-}
-
-async function openMessageMenu(text: string): Promise<void> {
-  fireEvent(screen.getByText(text), 'longPress');
-  await advanceTime();
-}
 
 setUpTestApp();
 beforeEach(async () => {
-  server = new ChatServer('viewer');
-  grace = server.addPeer('Grace');
-  await signIn({ userId: 'viewer' });
+  ({ server, grace } = await startChat());
 });
 
-describe('sending', () => {
-  test('the first message replaces the prompt and clears the input', async () => {
+describe('history', () => {
+  function addMessages(count: number): Promise<void> {
+    return runAndSettle(() => {
+      for (let number = 1; number <= count; number += 1) server.addMessage(grace, `Message ${number}`);
+    });
+  }
+
+  test('the newest message is the first row of an inverted FlashList', async () => {
+    await addMessages(3);
+
     await renderConversation();
 
-    await sendText('  Hello <b>Grace</b> ');
-
-    expect(screen.getByText('Hello <b>Grace</b>')).toBeOnTheScreen();
-    expect(screen.queryByText('Say hello to Grace')).toBeNull();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    expect(screen.UNSAFE_getByType(FlashList).props.inverted).toBe(true);
+    expect(screen.getAllByText(/^Message \d$/)).toEqual(
+      ['Message 3', 'Message 2', 'Message 1'].map((text) => screen.getByText(text)),
+    );
   });
 
-  test('a message sent offline has a clock until it is delivered', async () => {
-    await renderConversation();
+  test('scrolling to the oldest row loads the previous page', async () => {
     await goOffline();
-
-    await sendText('Hello');
-    expect(screen.getByRole('img', { name: 'Not sent yet' })).toBeOnTheScreen();
+    await addMessages(35);
     await goOnline();
-
-    expect(screen.queryByRole('img', { name: 'Not sent yet' })).toBeNull();
-    expect(grace.messages).toMatchObject([{ body: 'Hello' }]);
-  });
-
-  test('a gift sent offline waits in the conversation', async () => {
     await renderConversation();
-    await goOffline();
+    expect(getMessageList(grace.userId).getState().items).toHaveLength(30);
 
-    await runAndSettle(() => giftOutbox.enqueue({ toId: grace.userId, catalogCode: 'sunflower' }));
+    await scrollToOldestRow('Message 35', 30);
+    await scrollToOldestRow('Message 6', 35);
 
-    expect(screen.getByText('Sunflower')).toBeOnTheScreen();
-    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
   });
 
-  test('2,000 emoji can be sent', async () => {
+  test('screen readers hear which messages are the member’s own', async () => {
+    server.addMessage(grace, 'Hi', { senderId: 'viewer' });
+
     await renderConversation();
 
-    await sendText('🌻'.repeat(2000));
-
-    expect(grace.messages).toHaveLength(1);
+    expect(screen.getByLabelText('You: Hi')).toBeOnTheScreen();
   });
 
-  test('text over the limit is kept, explained and not sendable', async () => {
+  test('a new message renders only its own row and the adjacent one', async () => {
+    ['First', 'Second', 'Third'].forEach((body) => server.addMessage(grace, body));
+    const renderContent = jest.spyOn(messageContent, 'MessageContent');
     await renderConversation();
+    renderContent.mockClear();
 
-    typeMessage('a'.repeat(2001));
+    await runAndSettle(() => server.addMessage(grace, 'Fourth'));
 
-    expect(screen.getByText(/1 character too long/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(2001));
-  });
-
-  test.each([
-    ['message_limit_reached', /today’s message limit\. Try again tomorrow at/],
-    ['contact_limit_reached', /as many new people .* Try again tomorrow at/],
-  ] as const)('%s keeps the text and says when it lifts', async (code, expectedText) => {
-    grace.refusal = { status: 429, code, availableAt: new Date(Date.now() + 86_400_000).toISOString() };
-    await renderConversation();
-
-    await sendText('One more');
-
-    expect(screen.getByText('One more')).toBeOnTheScreen();
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  test('a refused message is retried with the same client id and delivered once', async () => {
-    grace.refusal = { status: 429, code: 'message_limit_reached' };
-    await renderConversation();
-    await sendText('Number 301');
-    grace.refusal = null;
-
-    await press(/Tap to retry/);
-
-    const [refusedEvent] = socketServer.getReceivedEvents('message.send');
-    expect(grace.messages).toMatchObject([{ body: 'Number 301', clientId: refusedEvent?.clientId }]);
-  });
-
-  test('a draft survives a restart', async () => {
-    await renderConversation();
-    typeMessage('Half a thought');
-    screen.unmount();
-
-    await restartApp();
-    await renderConversation();
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
-  });
-
-  test('a free member who taps the photo button gets the upsell', async () => {
-    const { onNavigate } = await renderConversation();
-
-    await press('Send a photo');
-
-    expect(onNavigate).toHaveBeenCalledWith('Upgrade', { feature: 'images' });
-  });
-});
-
-test('screen readers hear which messages are the member’s own', async () => {
-  server.addMessage(grace, 'Hi', { senderId: 'viewer' });
-
-  await renderConversation();
-
-  expect(screen.getByLabelText('You: Hi')).toBeOnTheScreen();
-});
-
-test('a new message renders only its own row and the adjacent one', async () => {
-  ['First', 'Second', 'Third'].forEach((body) => server.addMessage(grace, body));
-  const renderContent = jest.spyOn(messageContent, 'MessageContent');
-  await renderConversation();
-  renderContent.mockClear();
-
-  await runAndSettle(() => server.addMessage(grace, 'Fourth'));
-
-  const renderedBodies = new Set(renderContent.mock.calls.map(([{ body }]) => body));
-  renderContent.mockRestore();
-  expect(renderedBodies).toEqual(new Set(['Third', 'Fourth']));
-});
-
-describe('the picker', () => {
-  beforeEach(async () => {
-    await renderConversation();
-    await press('Stickers, smileys and GIFs');
-  });
-
-  test('sends a sticker', async () => {
-    await press('Send sticker: Waving hand');
-
-    expect(grace.messages).toMatchObject([{ kind: 'sticker', body: 'waving-hand' }]);
-  });
-
-  test('adds a smiley to the draft', async () => {
-    await press('Smileys', 'tab');
-    await press('🌻');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('🌻');
-  });
-
-  test('sends a GIF found by search', async () => {
-    await press('GIFs', 'tab');
-    fireEvent.changeText(screen.getByLabelText('Search GIFs'), 'cowboy');
-
-    await press(/^Send GIF/);
-
-    expect(grace.messages).toMatchObject([{ kind: 'gif', body: 'howdy' }]);
+    const renderedBodies = new Set(renderContent.mock.calls.map(([{ body }]) => body));
+    renderContent.mockRestore();
+    expect(renderedBodies).toEqual(new Set(['Third', 'Fourth']));
   });
 });
 
@@ -200,9 +91,7 @@ describe('receipts and typing', () => {
     await renderConversation();
     expect(screen.getByRole('img', { name: 'Sent' })).toBeOnTheScreen();
 
-    await runAndSettle(() =>
-      socketServer.emit({ type: 'message.read', conversationId, messageId: id, sequenceNumber, readAt: sentAt }),
-    );
+    await emitServerEvent({ type: 'message.read', conversationId, messageId: id, sequenceNumber, readAt: sentAt });
 
     expect(screen.getByRole('img', { name: 'Read' })).toBeOnTheScreen();
   });
@@ -210,7 +99,7 @@ describe('receipts and typing', () => {
   test('a free sender sees no tick', async () => {
     await renderConversation();
 
-    await sendText('Hi');
+    await sendMessage('Hi');
 
     expect(screen.queryByRole('img', { name: /^(Sent|Read)$/ })).toBeNull();
   });
@@ -230,7 +119,7 @@ describe('receipts and typing', () => {
     const { conversationId } = server.addMessage(grace, 'Hello');
     await renderConversation();
 
-    await runAndSettle(() => socketServer.emit({ type: 'message.typing', conversationId }));
+    await emitServerEvent({ type: 'message.typing', conversationId });
     expect(screen.getByLabelText('Typing')).toBeOnTheScreen();
     await advanceTime(TYPING_TIMEOUT_MS);
 
@@ -245,75 +134,6 @@ describe('receipts and typing', () => {
     await advanceTime();
 
     expect(socketServer.getReceivedEvents('message.typing')).toHaveLength(1);
-  });
-});
-
-describe('safety', () => {
-  test('a long press copies a message', async () => {
-    server.addMessage(grace, 'Saturday at ten');
-    await renderConversation();
-
-    await openMessageMenu('Saturday at ten');
-    await press('Copy');
-
-    expect(setStringAsync).toHaveBeenCalledWith('Saturday at ten');
-  });
-
-  test('a long press reports a received message', async () => {
-    const message = server.addMessage(grace, 'Rude');
-    await renderConversation();
-
-    await openMessageMenu('Rude');
-    await press('Report');
-
-    expect(useReportStore.getState().draft?.target).toMatchObject({ targetType: 'message', targetId: message.id });
-  });
-
-  test('blocking from the scam warning closes the conversation', async () => {
-    server.addMessage(grace, 'Wire me $400', { hasScamWarning: true });
-    await renderConversation();
-
-    await press('Block');
-    fireEvent.press(within(screen.getByLabelText('Block Grace?')).getByRole('button', { name: 'Block' }));
-    await advanceTime();
-
-    expect(screen.getByText('This conversation isn’t available')).toBeOnTheScreen();
-  });
-
-  test('an image from a new contact opens only after it is revealed', async () => {
-    server.addMessage(grace, '', { kind: 'image', mediaKey: 'media-key' });
-    await renderConversation();
-    expect(screen.queryByRole('button', { name: 'Open photo' })).toBeNull();
-
-    await press(/Tap to reveal/);
-    await press('Open photo');
-
-    expect(screen.getByRole('button', { name: 'Close photo' })).toBeOnTheScreen();
-  });
-
-  test('a message that a moderator removes loses its text', async () => {
-    const message = server.addMessage(grace, 'Rude');
-    await renderConversation();
-
-    await runAndSettle(() =>
-      socketServer.emit({ type: 'message.updated', message: { ...message, body: '', isHidden: true } }),
-    );
-
-    expect(screen.getByText('A moderator removed this message.')).toBeOnTheScreen();
-  });
-
-  test('a blocked member keeps the open conversation and sees only "Unable to send"', async () => {
-    server.addMessage(grace, 'Goodbye');
-    await renderConversation();
-    grace.refusal = { status: 404, code: 'not_found' };
-    await goOffline();
-    await goOnline();
-
-    await sendText('Hello?');
-
-    expect(screen.getByText('Goodbye')).toBeOnTheScreen();
-    expect(screen.getByText('Unable to send')).toBeOnTheScreen();
-    expect(screen.queryByText(/available|connect/)).toBeNull();
   });
 });
 

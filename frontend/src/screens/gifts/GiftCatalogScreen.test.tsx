@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 
-import type { ChatMessage, GiftAllowance } from '../../api/generated/schema';
-import { createProfileCard } from '../../test-utils/factories';
+import type { GiftAllowance } from '../../api/generated/schema';
+import { createChatMessage, createProfileCard } from '../../test-utils/factories';
 import { createHttpError, mockRoute } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
@@ -11,22 +11,6 @@ import { GiftCatalogScreen } from './GiftCatalogScreen';
 
 const RECIPIENT = createProfileCard({ userId: 'hannah', displayName: 'Hannah' });
 const FULL_ALLOWANCE: GiftAllowance = { dailyCount: 3, remainingCount: 3, availableAt: null };
-const GIFT_MESSAGE: ChatMessage = {
-  id: 'message-1',
-  conversationId: 'conversation-1',
-  sequenceNumber: 1,
-  senderId: 'daniel',
-  clientId: 'client-1',
-  kind: 'gift',
-  body: 'rose',
-  mediaKey: null,
-  mediaWidth: null,
-  mediaHeight: null,
-  sentAt: '2027-01-10T12:00:00Z',
-  readAt: null,
-  isHidden: false,
-  hasScamWarning: false,
-};
 
 setUpTestApp();
 beforeEach(async () => {
@@ -41,7 +25,7 @@ function renderCatalog(allowance = FULL_ALLOWANCE) {
 
 function acceptGifts() {
   const allowance = { ...FULL_ALLOWANCE, remainingCount: 2 };
-  return mockRoute('post', '/gifts', () => ({ message: GIFT_MESSAGE, allowance }));
+  return mockRoute('post', '/gifts', () => ({ message: createChatMessage({ kind: 'gift', body: 'rose' }), allowance }));
 }
 
 test('sends the chosen gift and goes back', async () => {
@@ -75,14 +59,14 @@ test('a queued gift counts against the allowance', async () => {
   expect(screen.getByText('2 of 3 free gifts left today')).toBeOnTheScreen();
 });
 
-test('a used allowance disables sending and says when it lifts', async () => {
+test('a used allowance disables sending and says when it renews', async () => {
   await renderCatalog({ dailyCount: 3, remainingCount: 0, availableAt: addHours(new Date(), 3).toISOString() });
 
   expect(screen.getByRole('button', { name: 'Send Red rose' })).toBeDisabled();
-  expect(screen.getByText(/You can send another (tomorrow )?at/)).toBeOnTheScreen();
+  expect(screen.getByText(/You can send another at 3:\d\d PM/)).toBeOnTheScreen();
 });
 
-test('a refused gift is reported and leaves the allowance whole', async () => {
+test('a refused gift is reported and leaves the allowance unchanged', async () => {
   mockRoute('post', '/gifts', () => Promise.reject(createHttpError(404, 'not_found')));
   await renderCatalog();
 

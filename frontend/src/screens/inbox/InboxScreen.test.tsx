@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setMessageDraft } from '../../store/messageDraftStore';
-import { ChatServer, type Peer } from '../../test-utils/chatServer';
+import { startChat, type ChatServer, type Peer } from '../../test-utils/chatServer';
 import { createDeferred } from '../../test-utils/createDeferred';
 import { mockRoute, resetMockServer, socketServer } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { advanceTime, goOffline, restartApp, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { advanceTime, goOffline, restartApp, runAndSettle, setUpTestApp } from '../../test-utils/testApp';
 import { InboxScreen } from './InboxScreen';
 
 let server: ChatServer;
@@ -21,9 +21,7 @@ async function openRowMenu(name: RegExp): Promise<void> {
 
 setUpTestApp();
 beforeEach(async () => {
-  server = new ChatServer('viewer');
-  grace = server.addPeer('Grace');
-  await signIn({ userId: 'viewer' });
+  ({ server, grace } = await startChat());
 });
 
 test('an empty inbox leads to Discover', async () => {
@@ -94,7 +92,7 @@ test('a reply moves a conversation out of New people', async () => {
   expect(screen.getByText('No one new right now')).toBeOnTheScreen();
 });
 
-test('muting a conversation takes it out of the unread total', async () => {
+test('muting a conversation excludes it from the unread total', async () => {
   server.addMessage(grace, 'Hello');
   await renderScreen(InboxScreen);
 
@@ -107,7 +105,7 @@ test('muting a conversation takes it out of the unread total', async () => {
 
 test('the unread total includes conversations beyond the first page', async () => {
   socketServer.disconnect();
-  Array.from({ length: 35 }, (_, index) => server.addMessage(server.addPeer(`Member ${index}`), 'Hello'));
+  for (let index = 0; index < 35; index += 1) server.addMessage(server.addPeer(`Member ${index}`), 'Hello');
 
   await renderScreen(InboxScreen);
 

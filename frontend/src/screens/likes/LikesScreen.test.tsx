@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { setMe } from '../../store/sessionStore';
 import { createMatch } from '../../test-utils/discoveryServer';
 import { createProfileCard } from '../../test-utils/factories';
-import { mockRoute, socketServer } from '../../test-utils/mockServer';
+import { mockRoute } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { goOffline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { emitServerEvent, goOffline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { LikesScreen } from './LikesScreen';
 
 setUpTestApp();
@@ -32,9 +32,7 @@ test('a match that the other member ends leaves the list', async () => {
   mockRoute('get', '/matches', () => ({ items: [match], nextCursor: null }));
   await renderScreen(LikesScreen);
 
-  await runAndSettle(() =>
-    socketServer.emit({ type: 'match.removed', matchId: match.id, userId: match.profile.userId }),
-  );
+  await emitServerEvent({ type: 'match.removed', matchId: match.id, userId: match.profile.userId });
 
   expect(screen.getByText('No matches yet')).toBeOnTheScreen();
 });
@@ -55,7 +53,7 @@ test('a new like updates the count', async () => {
   await renderScreen(LikesScreen, { segment: 'likesYou' });
   mockLikeCount(1);
 
-  await runAndSettle(() => socketServer.emit({ type: 'like.received', profile: null }));
+  await emitServerEvent({ type: 'like.received', profile: null });
 
   expect(screen.getByText('1 person likes you')).toBeOnTheScreen();
 });
@@ -66,7 +64,7 @@ test('a blocked liker leaves the count', async () => {
   await renderScreen(LikesScreen, { segment: 'likesYou' });
   mockLikeCount(1);
 
-  await runAndSettle(() => socketServer.emit({ type: 'member.removed', userId: 'liker', scope: 'everywhere' }));
+  await emitServerEvent({ type: 'member.removed', userId: 'liker', scope: 'everywhere' });
 
   expect(screen.getByText('1 person likes you')).toBeOnTheScreen();
 });

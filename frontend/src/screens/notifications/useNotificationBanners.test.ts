@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { emitPush } from '../../../dev/services/fakePush';
 import type { NotificationEvent } from '../../api/generated/schema';
 import { markConversationOpen } from '../../store/openConversationStore';
-import { socketServer } from '../../test-utils/mockServer';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { emitServerEvent, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { useNotificationBanners } from './useNotificationBanners';
 
 const MESSAGE_BANNER_TEXT = 'Hannah sent you a message.';
@@ -20,7 +19,7 @@ function Banners(): null {
 
 function receiveNotification(overrides: Partial<NotificationEvent> = {}): Promise<void> {
   const fields = { id: 'notification-1', kind: 'message', actorId: 'hannah', actorName: 'Hannah' } as const;
-  return runAndSettle(() => socketServer.emit({ type: 'notification.new', ...fields, ...overrides }));
+  return emitServerEvent({ type: 'notification.new', ...fields, ...overrides });
 }
 
 test.each([

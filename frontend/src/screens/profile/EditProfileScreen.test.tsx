@@ -24,7 +24,7 @@ function typeName(displayName: string): void {
   fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
 }
 
-function refuseProfile(): void {
+function mockProfileRefusal(): void {
   mockRoute('put', '/me/profile', () => {
     throw createHttpError(422, 'invalid_request', { fields: [{ field: 'displayName', reason: 'invalid' }] });
   });
@@ -91,7 +91,7 @@ test('an invalid field is not sent', async () => {
 
 test('a refused save keeps what was typed', async () => {
   await renderEditor();
-  refuseProfile();
+  mockProfileRefusal();
   typeName('Dan');
 
   await press('Save');
@@ -121,7 +121,7 @@ test('an offline edit is sent on reconnection', async () => {
 test('a queued edit that the server refuses is still in the editor', async () => {
   await renderEditor();
   await saveNameOffline('Dan');
-  refuseProfile();
+  mockProfileRefusal();
   await goOnline();
 
   await renderScreen(EditProfileScreen);

@@ -58,7 +58,7 @@ test('a member who hides their visits sends none', async () => {
   expect(requests).toEqual([]);
 });
 
-test('a like shows before the server answers', async () => {
+test('a like shows before the server responds', async () => {
   await renderProfile(createProfileDetail());
 
   await press('Like');
@@ -66,7 +66,7 @@ test('a like shows before the server answers', async () => {
   expect(screen.getByRole('button', { name: 'Liked' })).toBeOnTheScreen();
 });
 
-test('a like can be taken back', async () => {
+test('a like can be withdrawn', async () => {
   const requests = mockRoute('delete', '/likes/{userId}', () => undefined);
   await renderProfile(createProfileDetail({ verdict: 'hot' }));
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockRoute, socketServer } from '../../test-utils/mockServer';
+import { mockRoute } from '../../test-utils/mockServer';
 import { press } from '../../test-utils/press';
 import { renderScreen } from '../../test-utils/renderScreen';
-import { advanceTime, goOffline, goOnline, runAndSettle, setUpTestApp, signIn } from '../../test-utils/testApp';
+import { advanceTime, emitServerEvent, goOffline, goOnline, setUpTestApp, signIn } from '../../test-utils/testApp';
 import { ScamWarningSheet } from './ScamWarningSheet';
 
 setUpTestApp();
@@ -25,10 +25,10 @@ test('warns a member who was offline when the connection returns', async () => {
 
 test('acknowledges a live warning and does not show it again', async () => {
   const requests = mockRoute('delete', '/scam-warnings/{id}', () => undefined);
-  await runAndSettle(() => socketServer.emit({ type: 'scam_warning.new' }));
+  await emitServerEvent({ type: 'scam_warning.new' });
 
   await press('I understand');
-  await runAndSettle(() => socketServer.emit({ type: 'scam_warning.new' }));
+  await emitServerEvent({ type: 'scam_warning.new' });
 
   expect(requests.map(({ path }) => path.id)).toEqual(['warning']);
   expect(screen.queryByText(/We suspended/)).toBeNull();

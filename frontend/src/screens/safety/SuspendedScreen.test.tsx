@@ -18,7 +18,7 @@ test('shows the reason and the support address', async () => {
   expect(screen.getByText(me.supportEmail)).toBeOnTheScreen();
 });
 
-test('learns of a reinstatement on return to the foreground', async () => {
+test('fetches a reinstatement on return to the foreground', async () => {
   const me = await signIn({ status: 'suspended', suspensionReason: 'spam' });
   await renderScreen(SuspendedScreen);
   await runAndSettle(() => setIsAppActive(false));

@@ -21,6 +21,8 @@ import { MatchSheet } from '../likes/MatchSheet';
 import { ReportSheet } from '../safety/ReportSheet';
 import { SwipeScreen } from './SwipeScreen';
 
+const EXIT_ANIMATION_TIMEOUT_MS = 1_000;
+
 setUpTestApp();
 beforeEach(() => signIn());
 
@@ -85,14 +87,14 @@ test('reporting and blocking the fourth card shows a confirmation, then the fift
   expectTopCard('Member 5');
 });
 
-test('undo brings back the last card and withdraws its verdict', async () => {
+test('undo restores the last card and withdraws its verdict', async () => {
   const result = createSearchResult('Grace');
   mockSearch('/swipe/candidates', [result]);
   mockVerdicts();
   const requests = mockRoute('delete', '/likes/{userId}', () => undefined);
   await renderScreen(SwipeScreen);
   await press('Hot');
-  await advanceTime(1000);
+  await advanceTime(EXIT_ANIMATION_TIMEOUT_MS);
 
   await press('Undo');
 
@@ -114,7 +116,7 @@ test('a like that makes a match opens the Match sheet and cannot be undone', asy
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
-test('a verdict given offline outlasts a restart, and its card does not return', async () => {
+test('a verdict given offline survives a restart, and its card does not return', async () => {
   mockSearch('/swipe/candidates', createSearchResults(2));
   const requests = mockVerdicts();
   await renderScreen(SwipeScreen);
@@ -162,7 +164,7 @@ test('a page that fails to load is an error and not the end of the deck', async 
   await renderScreen(SwipeScreen);
 
   await press('Not');
-  await advanceTime(1000);
+  await advanceTime(EXIT_ANIMATION_TIMEOUT_MS);
 
   expect(screen.getByText('We couldn’t load profiles')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ function getOpenedUrls(): string[] {
   return openBrowser.mock.calls.map(([url]) => url);
 }
 
-/** Returns the redirect that answers the newest authorization request with `query`. */
+/** Returns the redirect that responds to the newest authorization request with `query`. */
 function buildRedirectUrl(query: string): string {
   const state = new URL(getOpenedUrls().at(-1) ?? '').searchParams.get('state');
   return `porchlight://sign-in?${query}&state=${state}`;

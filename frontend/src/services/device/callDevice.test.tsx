@@ -57,7 +57,8 @@ test('the peer connection sends both tracks with the configuration from the serv
 test('muting leaves the video track enabled', async () => {
   (await callDevice.openMedia('video')).setTrackEnabled('audio', false);
 
-  expect([mockAudioTrack.enabled, mockVideoTrack.enabled]).toEqual([false, true]);
+  expect(mockAudioTrack.enabled).toBe(false);
+  expect(mockVideoTrack.enabled).toBe(true);
 });
 
 test('releasing frees the native stream and the audio session', async () => {
