@@ -13,7 +13,7 @@ export async function openUpgrade(page: Page): Promise<void> {
 
 type StoreOption = 'Is refused' | 'Succeeds' | 'Are unavailable' | 'Fail to load' | 'Never load';
 
-/** Chooses how the fake store answers, in the dev menu. */
+/** Chooses how the fake store responds, in the dev menu. */
 export async function setStoreOption(page: Page, label: StoreOption): Promise<void> {
   await clickButton(page, 'Dev menu');
   await page.getByRole('radio', { name: label }).click();
@@ -22,9 +22,4 @@ export async function setStoreOption(page: Page, label: StoreOption): Promise<vo
 
 export async function applyStoreAction(member: Member, action: 'cancel' | 'fail_renewal' | 'expire'): Promise<void> {
   await member.api.post('/dev/store/actions', { data: { action } });
-}
-
-/** Resolves once the app receives events, which is when it registers its push token. */
-export async function reloadAndWaitForSocket(page: Page): Promise<void> {
-  await Promise.all([page.waitForResponse('**/me/push-token'), page.reload()]);
 }

@@ -26,11 +26,11 @@ function recordPeerConnections(): void {
 }
 
 export const test = chatTest.extend<CallFixtures>({
-  pair: async ({ createMember, openApp, sendMessages }, use) => {
+  pair: async ({ createMember, openConnectedApp, sendMessages }, use) => {
     const caller = await createMember({ displayName: 'Daniel', gender: 'man', isUpgraded: true, geohash5: 'dn6m9' });
     const callee = await createMember({ displayName: 'Caroline', photos: ['woman-02'], geohash5: 'dn6kb' });
     await sendMessages(callee, caller, ['Call me when you’re free.']);
-    const [callerPage, calleePage] = await Promise.all([openApp(caller), openApp(callee)]);
+    const [callerPage, calleePage] = await Promise.all([openConnectedApp(caller), openConnectedApp(callee)]);
     await Promise.all([callerPage, calleePage].map((page) => page.evaluate(recordPeerConnections)));
     await openConversation(callerPage, 'Caroline');
     await use({ caller, callee, callerPage, calleePage });

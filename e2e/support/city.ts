@@ -1,9 +1,10 @@
 import { expect, type FrameLocator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { CityLocation, ClientEvent, ServerEvent } from '../../frontend/src/api/generated/schema';
+import type { CityLocation } from '../../frontend/src/api/generated/schema';
 import type { Member } from './member';
 import { openTab } from './navigation';
+import { connectSocket } from './socket';
 
 /** Software rendering makes the first frame of a scene slow. */
 export const SCENE_TIMEOUT_MS = 60_000;
@@ -34,7 +35,7 @@ export async function holdJoystick(
   await page.mouse.up();
 }
 
-export interface SocketVisitor {
+interface SocketVisitor {
   sendBubble(body: string): Promise<void>;
   /** Returns the text of every bubble that the server has sent so far. */
   listBubbles(): Promise<string[]>;
@@ -47,36 +48,15 @@ export async function joinCityBySocket(
   location: CityLocation,
   position: { x: number; z: number },
 ): Promise<SocketVisitor> {
-  const client = await page.evaluateHandle(async () => {
-    const socket = new WebSocket(`${localStorage.getItem('apiUrl')?.replace('http', 'ws')}/ws`);
-    const events: ServerEvent[] = [];
-    socket.addEventListener('message', ({ data }) => events.push(JSON.parse(data)));
-    await new Promise((resolve) => socket.addEventListener('open', resolve));
-    return { socket, events };
-  });
-
-  function sendAndWait(event: ClientEvent, responseType: ServerEvent['type']): Promise<ServerEvent[]> {
-    return client.evaluate(
-      ({ socket, events }, request) =>
-        new Promise<ServerEvent[]>((resolve) => {
-          socket.addEventListener(
-            'message',
-            ({ data }) => JSON.parse(data).type === request.responseType && resolve(events),
-          );
-          socket.send(JSON.stringify(request.event));
-        }),
-      { event, responseType },
-    );
-  }
-
-  await sendAndWait({ type: 'auth', token: member.token }, 'auth.ok');
-  await sendAndWait({ type: 'city.join', location, position }, 'city.members');
+  const apiUrl = await page.evaluate(() => localStorage.getItem('apiUrl'));
+  if (apiUrl === null) throw new Error('localStorage has no apiUrl: page was not opened by openApp');
+  const socket = await connectSocket(page, apiUrl, member.token);
+  await socket.sendAndWait({ type: 'city.join', location, position }, 'city.members');
   return {
-    async sendBubble(body) {
-      await sendAndWait({ type: 'city.say', clientId: randomUUID(), body }, 'city.bubble');
-    },
+    sendBubble: (body) => socket.sendAndWait({ type: 'city.say', clientId: randomUUID(), body }, 'city.bubble'),
     async listBubbles() {
-      const events = await sendAndWait({ type: 'ping' }, 'pong');
+      await socket.sendAndWait({ type: 'ping' }, 'pong');
+      const events = await socket.listReceivedEvents();
       return events.flatMap((event) => (event.type === 'city.bubble' ? [event.body] : []));
     },
   };

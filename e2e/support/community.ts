@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { sendText } from './chat';
 import { getScene, SCENE_TIMEOUT_MS } from './city';
 import { expect } from './fixtures';
 import { openTab } from './navigation';
@@ -10,10 +11,8 @@ export async function openRoom(page: Page, roomName: string): Promise<void> {
   await expect(page.getByRole('button', { name: /^Members, \d+ here$/ })).toBeVisible();
 }
 
-export async function sendRoomMessage(page: Page, body: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Message' }).fill(body);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
+/** A room has the same composer as a conversation. */
+export const sendRoomMessage = sendText;
 
 export async function openBusyRoad(page: Page): Promise<void> {
   await openTab(page, 'Community');

@@ -17,6 +17,8 @@ interface TestFixtures {
    * `preparePage` runs before the first load.
    */
   openApp(member?: Member, preparePage?: (page: Page) => Promise<unknown>): Promise<Page>;
+  /** Opens the app and waits for its socket. A banner or a call that precedes the connection is not shown. */
+  openConnectedApp(member: Member): Promise<Page>;
   advanceClock(seconds: number): Promise<void>;
   connectMember(credentials: Credentials): Promise<Member>;
 }
@@ -25,6 +27,14 @@ interface WorkerFixtures {
   /** Environment variables for the server. A file that sets them gets a worker of its own. */
   serverSettings: Record<string, string>;
   server: Server;
+}
+
+/** Runs in the browser. It stores the token on the first load only, so that a sign-out persists across a reload. */
+function storeSessionToken({ origin, token }: { origin: string; token: string }): void {
+  const isAppWindow = window === window.top && location.origin === origin;
+  if (!isAppWindow || sessionStorage.getItem('isTokenSupplied')) return;
+  sessionStorage.setItem('isTokenSupplied', 'true');
+  sessionStorage.setItem('sessionToken', token);
 }
 
 /** Each worker has its own server, and each test starts with no members and the system time. */
@@ -93,24 +103,25 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
-      if (member) {
-        // Only on the first load, so that a sign-out outlasts a reload.
-        await page.addInitScript(
-          ({ origin, token }) => {
-            if (window !== window.top || location.origin !== origin || sessionStorage.getItem('isTokenSupplied'))
-              return;
-            sessionStorage.setItem('isTokenSupplied', 'true');
-            sessionStorage.setItem('sessionToken', token);
-          },
-          { origin: WEB_URL, token: member.token },
-        );
-      }
+      if (member) await page.addInitScript(storeSessionToken, { origin: WEB_URL, token: member.token });
       await preparePage?.(page);
       await page.goto('/');
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  openConnectedApp: async ({ openApp }, use) => {
+    await use(async (member) => {
+      let isConnected = false;
+      const page = await openApp(member, async (newPage) => {
+        // The app registers its push token once its socket is authenticated.
+        newPage.on('response', (response) => (isConnected ||= response.url().endsWith('/me/push-token')));
+      });
+      await expect.poll(() => isConnected, 'the app has authenticated its socket').toBe(true);
+      return page;
+    });
   },
 
   advanceClock: async ({ api }, use) => {

@@ -41,15 +41,20 @@ export async function startServer(workerIndex: number, settings: Record<string, 
     },
   );
   const exit = once(serverProcess, 'exit');
-  const hasSettled = async () => serverProcess.exitCode !== null || (await isHealthy(url));
-  await expect.poll(hasSettled, { timeout: START_TIMEOUT_MS, intervals: [250] }).toBe(true);
-  if (serverProcess.exitCode !== null) throw new Error(`the dev server exited with code=${serverProcess.exitCode}`);
 
-  return {
-    url,
-    async stop() {
-      serverProcess.kill('SIGINT');
-      await exit;
-    },
-  };
+  async function stop(): Promise<void> {
+    serverProcess.kill('SIGINT');
+    await exit;
+  }
+
+  const hasStartedOrExited = async () => serverProcess.exitCode !== null || (await isHealthy(url));
+  try {
+    await expect.poll(hasStartedOrExited, { timeout: START_TIMEOUT_MS, intervals: [250] }).toBe(true);
+  } catch (error) {
+    // A server that kept running would hold the port of the replacement worker.
+    await stop();
+    throw error;
+  }
+  if (serverProcess.exitCode !== null) throw new Error(`the dev server exited with code=${serverProcess.exitCode}`);
+  return { url, stop };
 }

@@ -89,19 +89,20 @@ test('a member downloads their data and photos', async ({ createMember, openApp 
 test('after a deletion, the open chat of a partner shows "Deleted member"', async ({
   createMember,
   openApp,
+  openConnectedApp,
   sendMessages,
 }) => {
   const [member, partner] = [await createMember({ displayName: 'Ruth' }), await createMember()];
   await sendMessages(member, partner, ['See you Sunday']);
-  const [page, partnerPage] = await Promise.all([openApp(member), openApp(partner)]);
+  const [page, partnerPage] = await Promise.all([openApp(member), openConnectedApp(partner)]);
   await openConversation(partnerPage, 'Ruth');
 
   await openDeleteAccount(page);
   await clickButton(page, 'Delete my account');
   await clickButton(page, 'Delete forever');
 
-  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Ruth');
   await expect(getBubble(partnerPage, 'Deleted member').first()).toBeVisible();
   await expect(getBubble(partnerPage, 'See you Sunday')).toBeVisible();

@@ -7,12 +7,12 @@ import { expect } from '../support/fixtures';
 
 const TURN_PORT = WEB_PORT + 9;
 const TURN_SECRET = 'end-to-end-test-secret';
-const turnServerPath = which.sync('turnserver', { nothrow: true });
+const isCoturnInstalled = which.sync('turnserver', { nothrow: true }) !== null;
 
 let turnServer: ChildProcess | undefined;
 
 test.use({ serverSettings: { TURN_URLS: JSON.stringify([`turn:127.0.0.1:${TURN_PORT}`]), TURN_SECRET } });
-test.skip(turnServerPath === null, 'coturn is not installed');
+test.skip(!isCoturnInstalled, 'coturn is not installed');
 
 test.beforeAll(() => {
   const options = [
@@ -27,7 +27,7 @@ test.afterAll(() => {
   turnServer?.kill();
 });
 
-test('with a TURN server, media flows and each member learns only relay addresses', async ({ pair }) => {
+test('with a TURN server, media flows and each member receives only relay addresses', async ({ pair }) => {
   await connectCall(pair.callerPage, pair.calleePage, 'Audio call');
 
   for (const page of [pair.callerPage, pair.calleePage]) {

@@ -8,14 +8,16 @@ test('acceptance check 8: an unanswered video call is missed after 45 seconds', 
 
   await advanceClock(45);
 
-  await expect(callerPage.getByText('No answer').filter({ visible: true })).toBeVisible();
   await expect(calleePage.getByText('Daniel tried to call you.')).toBeVisible();
+  await expect(callerPage.getByText('No answer').filter({ visible: true })).toBeVisible();
   await expect(calleePage.getByText('Incoming video call')).toBeHidden();
   const { items } = await (await callee.api.get('/conversations')).json();
   expect(items[0].lastMessage).toMatchObject({ kind: 'call', body: 'video:missed' });
 });
 
-test('an audio call carries sound both ways until one member ends it', async ({ pair: { callerPage, calleePage } }) => {
+test('an audio call carries audio in both directions until one member ends it', async ({
+  pair: { callerPage, calleePage },
+}) => {
   await connectCall(callerPage, calleePage, 'Audio call');
   await expect.poll(() => getReceivedKinds(callerPage)).toEqual(['audio']);
   await expect.poll(() => getReceivedKinds(calleePage)).toEqual(['audio']);
@@ -27,7 +29,7 @@ test('an audio call carries sound both ways until one member ends it', async ({ 
   await expect(callerPage.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
-test('a video call carries picture and sound both ways', async ({ pair: { callerPage, calleePage } }) => {
+test('a video call carries audio and video in both directions', async ({ pair: { callerPage, calleePage } }) => {
   await connectCall(callerPage, calleePage, 'Video call');
 
   await expect.poll(() => getReceivedKinds(callerPage)).toEqual(['audio', 'video']);

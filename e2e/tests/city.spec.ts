@@ -7,6 +7,7 @@ import { expect, test } from '../support/fixtures';
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
 const MAX_DRAW_CALL_COUNT = 150;
+const TAG_TO_AVATAR_PIXELS = 42;
 
 async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
   const box = await locator.boundingBox();
@@ -15,6 +16,8 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
 }
 
 test('two members see each other move', async ({ createMember, openApp }) => {
+  // Two scenes render in software at the same time.
+  test.slow();
   const gracePage = await openApp(await createMember({ displayName: 'Grace', isUpgraded: true }));
   const wyattPage = await openApp(await createMember({ displayName: 'Wyatt', gender: 'man', isUpgraded: true }));
   const wyattTag = (await enterCity(gracePage, 'Superyacht')).getByRole('button', { name: 'Wyatt' });
@@ -48,14 +51,17 @@ test('a bubble reaches a near member and not a far one', async ({ createMember, 
   await page.getByRole('textbox', { name: 'Message' }).fill('Evening, all');
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
-  expect(await nearMember.listBubbles()).toEqual(['Evening, all']);
+  await expect.poll(() => nearMember.listBubbles()).toEqual(['Evening, all']);
   expect(await farMember.listBubbles()).toEqual([]);
 
   await nearMember.sendBubble('<b>Howdy</b>');
   await expect(scene.getByRole('button', { name: '<b>Howdy</b>' })).toBeVisible();
 });
 
-test('a tap on an avatar opens the profile, and Back returns to the same spot', async ({ createMember, openApp }) => {
+test('a tap on an avatar opens the profile, and Back returns to the same position', async ({
+  createMember,
+  openApp,
+}) => {
   const page = await openApp(await createMember({ isUpgraded: true }));
   const grace = await createMember({ displayName: 'Grace', bio: 'Biscuits from scratch.', isUpgraded: true });
   const tag = (await enterCity(page, 'Toy Forest')).getByRole('button', { name: 'Grace' });
@@ -63,12 +69,12 @@ test('a tap on an avatar opens the profile, and Back returns to the same spot', 
   await expect(tag).toBeVisible();
   const tagCenter = await getCenter(tag);
 
-  await page.mouse.click(tagCenter.x, tagCenter.y + 42);
+  await page.mouse.click(tagCenter.x, tagCenter.y + TAG_TO_AVATAR_PIXELS);
   await expect(page.getByText('Biscuits from scratch.')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).last().click();
 
   await expect(tag).toBeVisible();
-  expect(await getCenter(tag)).toEqual(tagCenter);
+  await expect.poll(() => getCenter(tag)).toEqual(tagCenter);
 });
 
 test('the city recovers from a lost WebGL context', async ({ createMember, openApp }) => {
@@ -81,6 +87,7 @@ test('the city recovers from a lost WebGL context', async ({ createMember, openA
 
   const frameDetached = page.waitForEvent('framedetached');
   await scene.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+    // The frame is removed on the loss, so `evaluate` must return first.
     setTimeout(() => canvas.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext());
   });
   await frameDetached;

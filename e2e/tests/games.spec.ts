@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 // A small canvas keeps software rendering fast.
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('a played Busy Road run lands on the leaderboard', async ({ createMember, openApp }) => {
+test('a finished Busy Road run appears on the leaderboard', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember());
   await openBusyRoad(page);
 

@@ -1,4 +1,3 @@
-import { reloadAndWaitForSocket } from '../support/billing';
 import { getBubble } from '../support/chat';
 import { getButton, getMemberCard } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
@@ -6,9 +5,9 @@ import { expect, test } from '../support/fixtures';
 test('a gift reaches its recipient as a banner, a message and an entry on My profile', async ({
   createMember,
   openApp,
+  openConnectedApp,
 }) => {
-  const recipientPage = await openApp(await createMember({ displayName: 'Hannah' }));
-  await reloadAndWaitForSocket(recipientPage);
+  const recipientPage = await openConnectedApp(await createMember({ displayName: 'Hannah' }));
   const senderPage = await openApp(await createMember({ displayName: 'Daniel' }));
 
   await getMemberCard(senderPage, 'Hannah').click();

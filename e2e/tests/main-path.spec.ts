@@ -2,6 +2,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import { getBubble, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { createJpeg } from '../support/images';
 import { openTab } from '../support/navigation';
 import {
   advanceToPhotoStep,
@@ -14,22 +15,17 @@ import {
 import { signInByEmail } from '../support/signIn';
 
 const GRACE: Basics = { displayName: 'Grace', birthDate: '1996-07-04', gender: 'Woman', seeking: 'Men' };
-const CAMERA_PHOTO_SIZE = { width: 3024, height: 4032 };
-
-/** Returns a JPEG with the dimensions of a 12-megapixel phone camera. */
-async function createCameraPhoto(page: Page): Promise<Buffer> {
-  const dataUrl = await page.evaluate((size) => {
-    const canvas = Object.assign(document.createElement('canvas'), size);
-    canvas.getContext('2d')?.fillRect(0, 0, size.width, size.height);
-    return canvas.toDataURL('image/jpeg');
-  }, CAMERA_PHOTO_SIZE);
-  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
-}
+/** The dimensions of a 12-megapixel phone camera. */
+const CAMERA_PHOTO = { width: 3024, height: 4032, hasNoise: false };
 
 async function signUp(page: Page, api: APIRequestContext, basics: Basics): Promise<void> {
   await signInByEmail(page, api, `${basics.displayName}@example.com`);
   await advanceToPhotoStep(page, basics);
-  await choosePhotos(page, { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer: await createCameraPhoto(page) });
+  await choosePhotos(page, {
+    name: 'IMG_0001.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createJpeg(page, CAMERA_PHOTO),
+  });
   await waitForUpload(page, 1);
   await clickButton(page, 'Continue');
   await clickButton(page, 'Not now');

@@ -1,29 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { ChatMessage } from '../../frontend/src/api/generated/schema';
 import { getBubble, openConversation, sendText, test } from '../support/chat';
+import { createJpeg } from '../support/images';
 import type { Member } from '../support/member';
 
 const FIVE_MEGABYTES = 5_000_000;
 
-async function listMessages(viewer: Member, other: Member): Promise<ChatMessage[]> {
-  const { conversation } = await (await viewer.api.get(`/conversations/with/${other.userId}`)).json();
+async function listMessages(viewer: Member, peer: Member): Promise<ChatMessage[]> {
+  const { conversation } = await (await viewer.api.get(`/conversations/with/${peer.userId}`)).json();
   const { items } = await (await viewer.api.get(`/conversations/${conversation.id}/messages`)).json();
   return items.reverse();
-}
-
-/** Noise does not compress, so 6 megapixels of it make a JPEG of over 5 MB. */
-async function createLargeJpeg(page: Page): Promise<Buffer> {
-  const dataUrl = await page.evaluate(() => {
-    const image = new ImageData(3000, 2000);
-    for (let index = 0; index < image.data.length; index += 1) {
-      image.data[index] = index % 4 === 3 ? 255 : Math.random() * 256;
-    }
-    const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
-    canvas.getContext('2d')?.putImageData(image, 0, 0);
-    return canvas.toDataURL('image/jpeg', 0.92);
-  });
-  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 }
 
 test('acceptance check 6: only an upgraded sender sees read ticks', async ({ createMember, openApp, sendMessages }) => {
@@ -56,7 +43,7 @@ test('acceptance check 7: image sharing needs the upgrade', async ({ createMembe
   await danielPage.getByRole('button', { name: 'Close', exact: true }).click();
 
   await openConversation(hannahPage, 'Daniel');
-  const buffer = await createLargeJpeg(hannahPage);
+  const buffer = await createJpeg(hannahPage, { width: 3000, height: 2000, hasNoise: true });
   expect(buffer.length).toBeGreaterThan(FIVE_MEGABYTES);
   await hannahPage.getByRole('button', { name: 'Send a photo' }).click();
   const fileChooser = hannahPage.waitForEvent('filechooser');

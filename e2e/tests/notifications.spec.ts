@@ -1,18 +1,16 @@
 import { openSettings } from '../support/account';
-import { reloadAndWaitForSocket } from '../support/billing';
 import { test } from '../support/chat';
 import { getButton, likeMember } from '../support/discovery';
 import { expect } from '../support/fixtures';
 
-test('banners and pushes obey Settings, and a tap opens the right screen', async ({
+test('banners and pushes follow Settings, and a tap on a banner opens its screen', async ({
   api,
   createMember,
-  openApp,
+  openConnectedApp,
   sendMessages,
 }) => {
   const [member, sender] = await Promise.all([createMember(), createMember({ displayName: 'Grace' })]);
-  const page = await openApp(member);
-  await reloadAndWaitForSocket(page);
+  const page = await openConnectedApp(member);
   await openSettings(page);
   await getButton(page, 'Notifications').click();
   await page.getByRole('switch', { name: 'Messages' }).click();
@@ -25,5 +23,6 @@ test('banners and pushes obey Settings, and a tap opens the right screen', async
   await expect(page.getByRole('tab', { name: 'Likes you, 1' })).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByRole('tab', { name: 'Likes, 1 new' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Inbox, 1 new' })).toBeVisible();
-  expect((await (await api.get('/dev/pushes')).json()).items).toMatchObject([{ kind: 'like', actorId: null }]);
+  const listPushes = async () => (await (await api.get('/dev/pushes')).json()).items;
+  await expect.poll(listPushes).toMatchObject([{ kind: 'like', actorId: null }]);
 });

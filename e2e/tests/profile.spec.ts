@@ -3,6 +3,10 @@ import { expect, test } from '../support/fixtures';
 import type { Member } from '../support/member';
 import { choosePhotos, clickButton, getSeedPhotoPath, openEditProfile, waitForUpload } from '../support/profileForm';
 
+const NASHVILLE_GEOHASH = 'dn6m9';
+const DALLAS_GEOHASH = '9vg4m';
+const DALLAS_POSITION = { latitude: 32.7767, longitude: -96.797 };
+
 async function fetchProfile(member: Member): Promise<OwnProfile> {
   return (await (await member.api.get('/me')).json()).profile;
 }
@@ -56,14 +60,14 @@ test('an edit made offline is saved on reconnection', async ({ createMember, ope
 });
 
 test('the location follows a move and is removed with the permission', async ({ createMember, openApp }) => {
-  const member = await createMember({ geohash5: 'dn6m9' });
+  const member = await createMember({ geohash5: NASHVILLE_GEOHASH });
   const page = await openApp(member);
   const fetchGeohash = async () => (await fetchProfile(member)).geohash5;
 
   await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: 32.7767, longitude: -96.797 });
+  await page.context().setGeolocation(DALLAS_POSITION);
   await page.reload();
-  await expect.poll(fetchGeohash).toBe('9vg4m');
+  await expect.poll(fetchGeohash).toBe(DALLAS_GEOHASH);
 
   // Chromium denies every permission that a grant does not list.
   await page.context().clearPermissions();
@@ -73,7 +77,7 @@ test('the location follows a move and is removed with the permission', async ({ 
 });
 
 test('the location switch shares and removes the area', async ({ createMember, openApp }) => {
-  const member = await createMember({ geohash5: 'dn6m9' });
+  const member = await createMember({ geohash5: NASHVILLE_GEOHASH });
   const page = await openApp(member);
   const locationSwitch = page.getByRole('switch', { name: 'Share my area' });
   await openEditProfile(page);
@@ -82,8 +86,8 @@ test('the location switch shares and removes the area', async ({ createMember, o
   await expect.poll(async () => (await fetchProfile(member)).geohash5).toBeNull();
 
   await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: 32.7767, longitude: -96.797 });
+  await page.context().setGeolocation(DALLAS_POSITION);
   await locationSwitch.click();
   await expect(locationSwitch).toBeChecked();
-  expect((await fetchProfile(member)).geohash5).toBe('9vg4m');
+  expect((await fetchProfile(member)).geohash5).toBe(DALLAS_GEOHASH);
 });

@@ -1,13 +1,24 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { suspendReportedMember, test } from '../support/backoffice';
 import { getBubble, openConversation, sendText } from '../support/chat';
+import { likeMember } from '../support/discovery';
 import { expect } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 import { clickButton } from '../support/profileForm';
+import { readCode, submitAddress, submitCode } from '../support/signIn';
 
-function getMemberButton(page: Page, displayName: string) {
+function getMemberButton(page: Page, displayName: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${displayName}, `) });
+}
+
+/** Holds the press until its menu opens, so that a busy page cannot mistake it for a tap. */
+async function openLongPressMenu(element: Locator): Promise<void> {
+  const page = element.page();
+  await element.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }
 
 async function submitReport(page: Page, reason: string, note: string): Promise<void> {
@@ -26,7 +37,7 @@ test('acceptance check 10: a blocked member leaves the lists and cannot send', a
 }) => {
   const anna = await createMember({ displayName: 'Anna' });
   const ben = await createMember({ displayName: 'Ben' });
-  await anna.api.put(`/likes/${ben.userId}`, { data: { verdict: 'hot' } });
+  await likeMember(anna, ben);
   const { match } = await (await ben.api.put(`/likes/${anna.userId}`, { data: { verdict: 'hot' } })).json();
   await Promise.all([anna, ben].map(({ api }) => api.put(`/matches/${match.id}/seen`)));
   await sendMessages(ben, anna, ['Hello Anna']);
@@ -40,7 +51,9 @@ test('acceptance check 10: a blocked member leaves the lists and cannot send', a
 
   await clickButton(annaPage, 'Conversation options');
   await annaPage.getByRole('dialog').getByRole('button', { name: 'Block', exact: true }).click();
-  const blockResponse = annaPage.waitForResponse((response) => response.request().method() === 'PUT');
+  const blockResponse = annaPage.waitForResponse(
+    (response) => response.url().endsWith(`/blocks/${ben.userId}`) && response.request().method() === 'PUT',
+  );
   await annaPage.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
   await blockResponse;
   await clickButton(annaPage, 'Go back');
@@ -57,7 +70,7 @@ test('acceptance check 10: a blocked member leaves the lists and cannot send', a
 test('a third report hides a profile until a moderator dismisses it', async ({
   api,
   createMember,
-  openApp,
+  openConnectedApp,
   openBackoffice,
   sendMessages,
 }) => {
@@ -68,7 +81,7 @@ test('a third report hides a profile until a moderator dismisses it', async ({
     await member.api.post('/reports', { data: { targetType: 'profile', targetId: owner.userId, reason: 'other' } });
   }
   await sendMessages(owner, reporter, ['Hello']);
-  const [reporterPage, ownerPage] = await Promise.all([openApp(reporter), openApp(owner)]);
+  const [reporterPage, ownerPage] = await Promise.all([openConnectedApp(reporter), openConnectedApp(owner)]);
   await clickButton(ownerPage, 'My profile');
 
   await openConversation(reporterPage, 'Ben');
@@ -76,43 +89,39 @@ test('a third report hides a profile until a moderator dismisses it', async ({
   await submitReport(reporterPage, 'Fake profile', '<b>Stock</b> photo');
   await expect(ownerPage.getByRole('heading', { name: 'Under review' })).toBeVisible();
 
-  const backoffice = await openBackoffice();
-  await backoffice.getByRole('link', { name: 'Sign in with email' }).click();
-  await backoffice.getByLabel('Email address').fill('margaret@example.com');
-  await backoffice.getByRole('button', { name: 'Send code' }).click();
-  await expect(backoffice.getByRole('button', { name: 'Continue' })).toBeVisible();
-  const { items: mail } = await (await api.get('/dev/mail')).json();
-  await backoffice.getByRole('textbox').fill(mail[0].code);
-  await backoffice.getByRole('button', { name: 'Continue' }).click();
-  await expect(backoffice.getByRole('row', { name: /Ben Auto-hidden/ })).toBeVisible();
-  await backoffice.getByRole('link', { name: 'Start reviewing' }).click();
-  await expect(backoffice.getByText('<b>Stock</b> photo')).toBeVisible();
-  await backoffice.getByRole('textbox', { name: 'Reason' }).fill('The photos are his own.');
-  await backoffice.getByRole('button', { name: 'Dismiss and restore' }).click();
+  const backofficePage = await openBackoffice();
+  await backofficePage.getByRole('link', { name: 'Sign in with email' }).click();
+  await submitAddress(backofficePage, 'margaret@example.com');
+  await submitCode(backofficePage, await readCode(backofficePage, api));
+  await expect(backofficePage.getByRole('row', { name: /Ben Auto-hidden/ })).toBeVisible();
+  await backofficePage.getByRole('link', { name: 'Start reviewing' }).click();
+  await expect(backofficePage.getByText('<b>Stock</b> photo')).toBeVisible();
+  await backofficePage.getByRole('textbox', { name: 'Reason' }).fill('The photos are his own.');
+  await backofficePage.getByRole('button', { name: 'Dismiss and restore' }).click();
 
-  await expect(backoffice.getByText('There are no open reports.')).toBeVisible();
+  await expect(backofficePage.getByText('There are no open reports.')).toBeVisible();
   await expect(ownerPage.getByRole('heading', { name: 'Under review' })).toBeHidden();
 });
 
 test('a scam suspension signs the sender out and warns the recipient', async ({
   createMember,
-  openApp,
+  openConnectedApp,
   openBackoffice,
   sendMessages,
 }) => {
   const recipient = await createMember({ displayName: 'Daniel' });
   const sender = await createMember({ displayName: 'Vanessa' });
   await sendMessages(sender, recipient, ['Wire me $400']);
-  const [recipientPage, senderPage] = await Promise.all([openApp(recipient), openApp(sender)]);
+  const [recipientPage, senderPage] = await Promise.all([openConnectedApp(recipient), openConnectedApp(sender)]);
   await openTab(senderPage, 'Inbox');
   await openConversation(recipientPage, 'Vanessa');
-  await getBubble(recipientPage, 'Wire me $400').click({ delay: 700 });
+  await openLongPressMenu(getBubble(recipientPage, 'Wire me $400'));
   await submitReport(recipientPage, 'Spam or scam', '');
 
-  const backoffice = await openBackoffice(await createMember({ isModerator: true }));
-  await backoffice.getByRole('link', { name: 'Vanessa' }).click();
-  await expect(backoffice.getByText('Wire me $400')).toBeVisible();
-  await suspendReportedMember(backoffice, 'Scam');
+  const backofficePage = await openBackoffice(await createMember({ isModerator: true }));
+  await backofficePage.getByRole('link', { name: 'Vanessa' }).click();
+  await expect(backofficePage.getByText('Wire me $400')).toBeVisible();
+  await suspendReportedMember(backofficePage, 'Scam');
 
   await expect(recipientPage.getByText(/We suspended Vanessa/)).toBeVisible();
   await expect(getBubble(recipientPage, 'Wire me $400')).toBeHidden();

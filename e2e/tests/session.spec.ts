@@ -11,6 +11,8 @@ test('a session survives a restart while the server is unreachable', async ({ cr
 });
 
 test('a test login of the dev menu signs in', async ({ loadSeed, openApp }) => {
+  // The timeout of `loadSeed` exceeds the default timeout of a test.
+  test.slow();
   await loadSeed();
   const page = await openApp();
 

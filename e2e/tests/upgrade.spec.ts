@@ -29,13 +29,14 @@ test('acceptance check 4: a visit with hidden visits adds no row to Visitors', a
 test('acceptance check 5: a hidden profile leaves Discover and search, and its chat still works', async ({
   createMember,
   openApp,
+  openConnectedApp,
   sendMessages,
 }) => {
   const hiddenMember = await createMember({ displayName: 'Daniel', leaning: 'libertarian', isUpgraded: true });
   const viewer = await createMember({ displayName: 'Grace', isUpgraded: true });
   const listedMember = await createMember({ displayName: 'Wyatt', leaning: 'libertarian' });
   await sendMessages(hiddenMember, viewer, ['Good evening']);
-  const hiddenPage = await openApp(hiddenMember);
+  const hiddenPage = await openConnectedApp(hiddenMember);
 
   await openSettings(hiddenPage);
   await hiddenPage.getByRole('switch', { name: 'Hide my profile' }).click();
