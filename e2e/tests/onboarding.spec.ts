@@ -9,6 +9,8 @@ import {
 } from '../support/profileForm';
 
 const OVERSIZED_BYTE_COUNT = 11 * 1024 * 1024;
+/** A value of `HTMLMediaElement.readyState`. */
+const HAVE_ENOUGH_DATA = 4;
 
 test('acceptance check 1: a birth date 17 years ago blocks sign-up', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember({ hasProfile: false }));
@@ -28,6 +30,8 @@ test('a draft with a camera photo survives a restart and becomes the profile', a
   await page.context().setGeolocation({ latitude: 36.1627, longitude: -86.7816 });
   await advanceToPhotoStep(page, DANIEL);
   await clickButton(page, 'Take a photo');
+  // In a browser, expo-camera reports that it is ready before its video has a frame to capture.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
   await clickButton(page, 'Take photo');
   await clickButton(page, 'Use photo');
   await waitForUpload(page, 1);
