@@ -1,8 +1,8 @@
 import { openDeleteAccount } from '../support/account';
-import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { openSignInPage, readCode, submitAddress, submitCode } from '../support/signIn';
+import { expect, test } from './fixtures';
 
 test('Welcome', async ({ openApp, server }) => {
   const page = await openApp();

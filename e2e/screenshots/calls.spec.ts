@@ -1,7 +1,7 @@
-import { connectCall, test } from '../support/calls';
-import { expect } from '../support/fixtures';
+import { connectCall } from '../support/calls';
 import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('a declined call and an audio call', async ({ pair: { callerPage, calleePage } }) => {
   await callerPage.getByRole('button', { name: 'Video call' }).click();

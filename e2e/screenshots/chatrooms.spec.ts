@@ -1,10 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { test } from '../support/backoffice';
 import { openRoom, sendRoomMessage } from '../support/community';
 import type { Member } from '../support/member';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 /** Puts `members` in the first room, on sockets of their own that live as long as `page`. */
 async function fillFirstRoom(page: Page, serverUrl: string, members: Member[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { enterCity, joinCityBySocket } from '../support/city';
-import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 // Reduced motion skips the camera's opening move, which takes long in software rendering.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });

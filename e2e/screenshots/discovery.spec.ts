@@ -1,7 +1,7 @@
 import { getButton, getMemberCard, openFilters, openLikesSegment, startDrag } from '../support/discovery';
-import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('discovery as a free member', async ({ loadSeed, openApp }) => {
   const page = await openApp((await loadSeed()).freeMember);

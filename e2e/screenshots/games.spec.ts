@@ -1,7 +1,7 @@
 import { enterCity, SCENE_TIMEOUT_MS } from '../support/city';
 import { hopIntoTraffic, hopToScore, openBusyRoad } from '../support/community';
-import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('Busy Road and its leaderboard', async ({ loadSeed, openApp }) => {
   test.slow();

@@ -1,12 +1,13 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { openSettings } from '../support/account';
-import { openConversation, test } from '../support/chat';
+import { openConversation } from '../support/chat';
 import { openBusyRoad, openRoom } from '../support/community';
 import { getMemberCard, openLikesSegment } from '../support/discovery';
 import { openTab } from '../support/navigation';
 import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 interface LoadingScreen {
   name: string;

@@ -1,10 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { hobbyValues } from '../../frontend/src/api/generated/schema';
-import { test as chatTest, openConversation } from '../support/chat';
+import { openConversation } from '../support/chat';
 import { openRoom, sendRoomMessage } from '../support/community';
 import { getButton, getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
 import { ROOT_DIRECTORY } from '../support/environment';
@@ -12,6 +12,7 @@ import type { Member, MemberFields } from '../support/member';
 import { openTab } from '../support/navigation';
 import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test as baseTest } from './fixtures';
 
 const VIEWER_NAME = 'Bartholomew Montgomery-Windham';
 const MEMBER_NAME = 'Wilhelmina Vandersteenhovensen';
@@ -38,8 +39,8 @@ async function overrideResponseFields(page: Page, urlPattern: RegExp, fields: ob
   });
 }
 
-const test = chatTest.extend<{ pair: { viewer: Member; member: Member } }>({
-  pair: async ({ createMember }, use) => {
+const test = baseTest.extend<{ longPair: { viewer: Member; member: Member } }>({
+  longPair: async ({ createMember }, use) => {
     async function createLongMember(fields: MemberFields): Promise<Member> {
       const member = await createMember({ ...LONGEST_FIELDS, isUpgraded: true, geohash5: 'dn6m9' });
       const photoKeys = [await uploadLandscapePhoto(member)];
@@ -53,7 +54,7 @@ const test = chatTest.extend<{ pair: { viewer: Member; member: Member } }>({
   },
 });
 
-test('discovery', async ({ pair: { viewer, member }, openApp }) => {
+test('discovery', async ({ longPair: { viewer, member }, openApp }) => {
   await likeMember(member, viewer);
   await member.api.post('/visits', { data: { visitedId: viewer.userId } });
   await member.api.post('/promotions', { data: { kind: 'spotlight' } });
@@ -84,7 +85,7 @@ test('discovery', async ({ pair: { viewer, member }, openApp }) => {
   await captureScreenshot(page, 'long-report-sheet');
 });
 
-test('messaging', async ({ pair: { viewer, member }, openApp, sendMessages }) => {
+test('messaging', async ({ longPair: { viewer, member }, openApp, sendMessages }) => {
   const mediaKey = await uploadLandscapePhoto(member);
   await sendMessages(viewer, member, ['Good evening!']);
   await member.api.post('/gifts', { data: { clientId: randomUUID(), toId: viewer.userId, catalogCode: 'honey' } });

@@ -1,11 +1,11 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { getBubble, openConversation, sendText, test } from '../support/chat';
+import { getBubble, openConversation, sendText } from '../support/chat';
 import { openTab } from '../support/navigation';
 import { clickButton, getSeedPhotoPath } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('the inbox and the picker', async ({ loadSeed, openApp }) => {
   const page = await openApp((await loadSeed()).freeMember);

@@ -1,5 +1,5 @@
-import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('the browser preview in a wide window', async ({ loadSeed, openApp }) => {
   const { freeMember } = await loadSeed();

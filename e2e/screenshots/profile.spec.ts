@@ -1,4 +1,3 @@
-import { expect, test } from '../support/fixtures';
 import {
   choosePhotos,
   clickButton,
@@ -10,6 +9,7 @@ import {
   waitForUpload,
 } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('onboarding', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember({ hasProfile: false }));

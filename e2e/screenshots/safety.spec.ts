@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { openSettings } from '../support/account';
-import { suspendReportedMember, test } from '../support/backoffice';
+import { suspendReportedMember } from '../support/backoffice';
 import { openConversation } from '../support/chat';
-import { expect } from '../support/fixtures';
 import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 async function openSettingsPage(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).click();

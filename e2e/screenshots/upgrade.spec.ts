@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { openSettings } from '../support/account';
 import { applyStoreAction, openUpgrade, PURCHASE_LABEL, setStoreOption } from '../support/billing';
 import { getButton, getMemberCard } from '../support/discovery';
-import { expect, test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshot';
+import { expect, test } from './fixtures';
 
 test('Upgrade', async ({ createMember, openApp }) => {
   const member = await createMember();

@@ -1,15 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
+import { FONT_SCALE } from '../screenshots/fontScale';
 import { ROOT_DIRECTORY } from './environment';
 
 const MAX_CAPTURE_COUNT = 8;
 const CAPTURE_INTERVAL_MS = 300;
 
-/** Writes screenshots/<width>x<height>/<name>.png once images have loaded and the page has stopped changing, or at once if `isAnimated`. */
-export async function captureScreenshot(page: Page, name: string, { isAnimated = false } = {}): Promise<void> {
+/** Returns, for example, "390x844", or "390x844-font-1.5" for large text. */
+function getDirectoryName(page: Page): string {
   const viewport = page.viewportSize();
-  const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', `${viewport?.width}x${viewport?.height}`, `${name}.png`);
+  const size = `${viewport?.width}x${viewport?.height}`;
+  return FONT_SCALE === 1 ? size : `${size}-font-${FONT_SCALE}`;
+}
+
+/** Writes `name`.png below screenshots/ once the page has stopped changing, or at once if `isAnimated`. */
+export async function captureScreenshot(page: Page, name: string, { isAnimated = false } = {}): Promise<void> {
+  const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', getDirectoryName(page), `${name}.png`);
   let previousImage: Buffer = Buffer.alloc(0);
   let captureCount = 0;
 
