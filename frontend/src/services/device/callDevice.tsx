@@ -1,7 +1,7 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import type { ReactElement } from 'react';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
@@ -12,6 +12,8 @@ const VIBRATION_PATTERN_MS = [0, 800, 1200];
 /** The manager vibrates once for an array, and not at all for a number. */
 const NO_MANAGER_VIBRATION = 0;
 const LOOP_UNTIL_STOPPED = -1;
+/** In ascending order of priority. */
+const HEADSET_ROUTES = ['WIRED_HEADSET', 'BLUETOOTH'];
 
 async function requestPermission(permission: CallPermission): Promise<boolean> {
   const request = permission === 'camera' ? Camera.requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
@@ -62,6 +64,13 @@ function setRinging(direction: 'incoming' | 'outgoing' | null): void {
   }
 }
 
+function setSpeakerOn(isSpeakerOn: boolean): void {
+  InCallManager.setForceSpeakerphoneOn(isSpeakerOn);
+  if (isSpeakerOn || Platform.OS !== 'android') return;
+  // On Android the call above selects the earpiece even if a headset is connected. An unavailable route is ignored.
+  for (const route of HEADSET_ROUTES) void InCallManager.chooseAudioRoute(route);
+}
+
 function VideoView({ streamId, isMirrored, isOverlay, style }: VideoViewProps): ReactElement {
   return (
     <RTCView streamURL={streamId} objectFit="cover" mirror={isMirrored} zOrder={isOverlay ? 1 : 0} style={style} />
@@ -72,6 +81,6 @@ export const callDevice: CallDevice = {
   requestPermission,
   openMedia,
   setRinging,
-  setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+  setSpeakerOn,
   VideoView,
 };
