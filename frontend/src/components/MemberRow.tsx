@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { ProfileCard } from '../api/generated/schema';
 import { useMe } from '../store/sessionStore';
 import { borderWidths, colors, radii, spacing, stateStyles } from '../theme';
+import { navigateToProfile } from '../utils/memberNavigation';
 import { formatNameAndAge, LEANING_LABELS } from '../utils/profileLabels';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -30,7 +31,7 @@ export function MemberRow({ profile, leading, trailing, accessibilityDetail }: M
     <Pressable
       role="button"
       aria-label={accessibilityDetail === undefined ? name : `${name}, ${accessibilityDetail}`}
-      onPress={() => (isViewer ? navigation.navigate('MyProfile') : navigation.navigate('ProfileDetail', { userId }))}
+      onPress={() => (isViewer ? navigation.navigate('MyProfile') : navigateToProfile(navigation, userId))}
       style={({ pressed }) => [styles.row, isViewer && styles.viewerRow, pressed && stateStyles.pressed]}
     >
       {leading}

@@ -26,8 +26,8 @@ import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
+import { getMemberRouteId } from '../utils/memberNavigation';
 import { MemberOverlays } from './MemberOverlays';
-import { popToExistingRoute } from './popToExistingRoute';
 import type { RootStackParamList } from './routes';
 import { ScreenContainer } from './ScreenContainer';
 import { TabNavigator } from './TabNavigator';
@@ -46,10 +46,6 @@ function useStage(): Stage {
   });
 }
 
-function getMemberRouteId({ params }: { params: { userId: string } }): string {
-  return params.userId;
-}
-
 export function RootNavigator(): ReactElement {
   const stage = useStage();
   if (stage === 'unreachable') return <UnreachableScreen />;
@@ -59,7 +55,6 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
-        UNSTABLE_router={popToExistingRoute}
       >
         {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
 

@@ -8,6 +8,7 @@ import { useIsOnline } from '../../store/connectivityStore';
 import { setMuted } from '../../store/conversationStore';
 import { reportProfile } from '../../store/reportStore';
 import { getDisplayName } from '../../utils/memberName';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { showToast } from '../../utils/toast';
 import { ActionMenuSheet, type MenuAction } from '../ActionMenuSheet';
 
@@ -38,7 +39,7 @@ export function ConversationMenu({
   const actions: MenuAction[] = [];
 
   if (profile) {
-    const onPress = () => navigation.navigate('ProfileDetail', { userId });
+    const onPress = () => navigateToProfile(navigation, userId);
     actions.push({ label: 'View profile', icon: 'person-outline', onPress });
   }
   if (!conversation?.isReadOnly) {

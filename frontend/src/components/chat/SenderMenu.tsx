@@ -5,6 +5,7 @@ import type { ProfileCard } from '../../api/generated/schema';
 import { requestBlock } from '../../store/blockStore';
 import { openReportSheet } from '../../store/reportStore';
 import { getDisplayName } from '../../utils/memberName';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { ActionMenuSheet, type MenuAction } from '../ActionMenuSheet';
 
 const MAX_EXCERPT_LENGTH = 140;
@@ -40,7 +41,7 @@ export function SenderMenu({
   const profileAction: MenuAction = {
     label: 'View profile',
     icon: 'person-outline',
-    onPress: () => navigation.navigate('ProfileDetail', { userId: senderId }),
+    onPress: () => navigateToProfile(navigation, senderId),
   };
   const reportAction: MenuAction = {
     label: 'Report message',

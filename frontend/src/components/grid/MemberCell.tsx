@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProfileCard } from '../../api/generated/schema';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { MemberPhoto } from '../MemberPhoto';
 import { GridCell, type GridCellProps } from './GridCell';
@@ -19,7 +20,7 @@ export function MemberCell({ profile, ...cellProps }: MemberCellProps): ReactEle
       title={formatNameAndAge(profile)}
       subtitle={LEANING_LABELS[profile.leaning]}
       pillLabel={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
-      onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+      onPress={() => navigateToProfile(navigation, profile.userId)}
       {...cellProps}
     >
       <MemberPhoto photoKey={profile.photoKey} size="thumbnail" style={StyleSheet.absoluteFill} />

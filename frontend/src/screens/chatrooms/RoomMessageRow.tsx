@@ -10,6 +10,7 @@ import { TextBubble } from '../../components/chat/TextBubble';
 import { sizes, spacing, stateStyles } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { getDisplayName } from '../../utils/memberName';
+import { navigateToProfile } from '../../utils/memberNavigation';
 
 const AVATAR_SIZE = 36;
 
@@ -52,7 +53,7 @@ function OtherMemberMessage({
         aria-label={`View ${name}’s profile`}
         disabled={profile === null}
         hitSlop={(sizes.touchTarget - AVATAR_SIZE) / 2}
-        onPress={() => navigation.navigate('ProfileDetail', { userId: senderId })}
+        onPress={() => navigateToProfile(navigation, senderId)}
         style={({ pressed }) => pressed && stateStyles.pressed}
       >
         <Avatar photoKey={profile?.photoKey ?? null} size={AVATAR_SIZE} />

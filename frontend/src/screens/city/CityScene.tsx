@@ -11,6 +11,7 @@ import { SceneView, type SceneViewHandle } from '../../components/SceneView';
 import { Screen } from '../../components/Screen';
 import { moveViewer, onSceneCommand, replaySceneState, useCityStore, type RecentBubble } from '../../store/cityStore';
 import { shadows, sizes } from '../../theme';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { CityComposer } from './CityComposer';
 import { CityCover } from './CityCover';
 import { CityHeader } from './CityHeader';
@@ -62,7 +63,7 @@ export function CityScene({ location }: { location: CityLocation }): ReactElemen
       case 'moved':
         return moveViewer(event.position);
       case 'member_pressed':
-        return navigation.navigate('ProfileDetail', { userId: event.userId });
+        return navigateToProfile(navigation, event.userId);
       case 'bubble_pressed':
         return openBubbleMenu(event.bubbleId);
       case 'kiosk_pressed':

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { colors, sizes, spacing, stateStyles } from '../../theme';
 import { getDisplayName } from '../../utils/memberName';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS } from '../../utils/profileLabels';
 import { CallButtons } from '../calls/CallButtons';
 
@@ -30,7 +31,7 @@ function MemberButton({ profile }: Pick<ConversationLookup, 'profile'>): ReactEl
       role="button"
       aria-label={profile ? `${profile.displayName}, view profile` : undefined}
       disabled={profile === null}
-      onPress={() => profile && navigation.navigate('ProfileDetail', { userId: profile.userId })}
+      onPress={() => profile && navigateToProfile(navigation, profile.userId)}
       style={({ pressed }) => [styles.member, pressed && stateStyles.pressed]}
     >
       <Avatar photoKey={profile?.photoKey ?? null} size={AVATAR_SIZE} />

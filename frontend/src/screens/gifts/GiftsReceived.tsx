@@ -15,6 +15,7 @@ import { useCachedList } from '../../hooks/useCachedList';
 import { receivedGifts } from '../../store/giftStore';
 import { radii, sizes, spacing, stateStyles } from '../../theme';
 import { findGift } from '../../utils/giftCatalog';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { formatCappedCount } from '../../utils/text';
 
 const DISC_SIZE = 80;
@@ -27,7 +28,7 @@ function ReceivedGiftCell({ gift: { catalogCode, profile } }: { gift: ReceivedGi
     <Pressable
       role="button"
       aria-label={`${findGift(catalogCode)?.name ?? 'A gift'} from ${profile.displayName}`}
-      onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+      onPress={() => navigateToProfile(navigation, profile.userId)}
       style={({ pressed }) => [styles.cell, pressed && stateStyles.pressed]}
     >
       <GiftDisc code={catalogCode} size={DISC_SIZE} />

@@ -16,6 +16,7 @@ import { useCachedList } from '../../hooks/useCachedList';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getInboxList, useUnreadCount } from '../../store/inboxStore';
 import { colors, sizes, spacing } from '../../theme';
+import { navigateToConversation } from '../../utils/memberNavigation';
 import { toOptions } from '../../utils/options';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxRow, InboxRowSkeleton } from './InboxRow';
@@ -51,7 +52,7 @@ export function InboxScreen(): ReactElement {
   const [menu, setMenu] = useState<{ conversation: ConversationSummary; isOpen: boolean } | null>(null);
 
   const openConversation = useCallback(
-    ({ otherId }: ConversationSummary) => navigation.navigate('Conversation', { userId: otherId }),
+    ({ otherId }: ConversationSummary) => navigateToConversation(navigation, otherId),
     [navigation],
   );
   const openMenu = useCallback((conversation: ConversationSummary) => setMenu({ conversation, isOpen: true }), []);

@@ -15,6 +15,7 @@ import { useCachedList } from '../../hooks/useCachedList';
 import { matchList } from '../../store/matchStore';
 import { shadows } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
+import { navigateToConversation } from '../../utils/memberNavigation';
 
 function MatchCell({ match, index }: { match: MatchSummary; index: number }): ReactElement {
   const navigation = useNavigation();
@@ -33,7 +34,7 @@ function MatchCell({ match, index }: { match: MatchSummary; index: number }): Re
           icon="chatbubble-outline"
           label={`Message ${profile.displayName}`}
           variant={hasConversation ? 'outlined' : 'primary'}
-          onPress={() => navigation.navigate('Conversation', { userId: profile.userId })}
+          onPress={() => navigateToConversation(navigation, profile.userId)}
           style={shadows.raised}
         />
       }

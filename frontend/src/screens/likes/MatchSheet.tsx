@@ -12,6 +12,7 @@ import { useHasCall } from '../../store/calls/callStore';
 import { closeMatchSheet, useMatchSheetStore } from '../../store/matchStore';
 import { useOwnProfile } from '../../store/profileStore';
 import { durationsMs, spacing } from '../../theme';
+import { navigateToConversation } from '../../utils/memberNavigation';
 import { formatCount } from '../../utils/text';
 import { MatchPhotos } from './MatchPhotos';
 
@@ -33,7 +34,7 @@ export function MatchSheet(): ReactElement | null {
 
   function openConversation(): void {
     closeMatchSheet();
-    navigation.navigate('Conversation', { userId: profile.userId });
+    navigateToConversation(navigation, profile.userId);
   }
 
   return (

@@ -10,6 +10,7 @@ import { HeartBadge } from '../../components/HeartBadge';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { borderWidths, colors, radii, spacing, stateStyles } from '../../theme';
 import { formatDay, formatElapsedTime } from '../../utils/dates';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 
 export const VISITOR_ROW_HEIGHT = 80;
@@ -43,7 +44,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
         <Pressable
           role="button"
           aria-label={[name, ...details, time, likesYou && 'Likes you'].filter(Boolean).join(', ')}
-          onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+          onPress={() => navigateToProfile(navigation, profile.userId)}
           style={({ pressed }) => [styles.row, pressed && stateStyles.pressed]}
         >
           <View>

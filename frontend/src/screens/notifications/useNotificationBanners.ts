@@ -13,6 +13,7 @@ import { useConnectivityStore } from '../../store/connectivityStore';
 import { useMatchSheetStore } from '../../store/matchStore';
 import { getOpenConversationUserId } from '../../store/openConversationStore';
 import { closeOverlays } from '../../store/overlayStore';
+import { navigateToConversation } from '../../utils/memberNavigation';
 import { showToast } from '../../utils/toast';
 import { NOTIFICATIONS } from './notificationTexts';
 
@@ -29,7 +30,7 @@ function openNotification(navigator: Navigator, { kind, actorId }: Notification)
   } else if (actorId === null) {
     navigator.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
   } else {
-    navigator.navigate('Conversation', { userId: actorId });
+    navigateToConversation(navigator, actorId);
   }
 }
 

@@ -12,6 +12,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { rateMember, requestUnmatch, requestWithdrawal } from '../../store/verdictStore';
 import { spacing } from '../../theme';
+import { navigateToConversation } from '../../utils/memberNavigation';
 
 const HEART_SIZE = 56;
 
@@ -51,7 +52,7 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
         label="Message"
         icon={isNarrow ? undefined : 'chatbubble-outline'}
         variant={detail.match === null ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('Conversation', { userId })}
+        onPress={() => navigateToConversation(navigation, userId)}
         style={styles.button}
       />
       <Button {...getLikeButtonProps(detail, handleLike)} style={styles.button} />

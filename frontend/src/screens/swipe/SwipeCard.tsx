@@ -11,6 +11,7 @@ import { PhotoFrame } from '../../components/PhotoFrame';
 import { ProfileCaption } from '../../components/profile/ProfileCaption';
 import { reportProfile } from '../../store/reportStore';
 import { spacing } from '../../theme';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { useCardMotion, type CardPosition } from './useCardMotion';
 import { VerdictStamp } from './VerdictStamp';
@@ -32,7 +33,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
   const { userId, displayName } = profile;
   const isTop = motionOptions.position === 'top';
 
-  const openProfile = () => navigation.navigate('ProfileDetail', { userId });
+  const openProfile = () => navigateToProfile(navigation, userId);
   const tap = Gesture.Tap().enabled(isTop).maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(openProfile);
 
   return (
