@@ -10,6 +10,7 @@ import { formatNameAndAge, LEANING_LABELS } from '../utils/profileLabels';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
+import { NameAndAge } from './NameAndAge';
 
 interface MemberRowProps {
   profile: ProfileCard;
@@ -37,9 +38,7 @@ export function MemberRow({ profile, leading, trailing, accessibilityDetail }: M
       {leading}
       <Avatar photoKey={profile.photoKey} />
       <View style={styles.text}>
-        <AppText variant="name" numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </AppText>
+        {isViewer ? <AppText variant="name">{name}</AppText> : <NameAndAge profile={profile} />}
         <AppText variant="small" color="textMuted" numberOfLines={1}>
           {LEANING_LABELS[profile.leaning]}
         </AppText>

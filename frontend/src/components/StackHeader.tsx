@@ -8,13 +8,15 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title?: string;
+  /** Rendered in place of a title. */
+  children?: ReactNode;
   trailing?: ReactNode;
   /** Defaults to the navigator's `goBack`. */
   onBack?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StackHeader({ title, trailing, onBack, style }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, children, trailing, onBack, style }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={[styles.header, style]}>
@@ -25,6 +27,7 @@ export function StackHeader({ title, trailing, onBack, style }: StackHeaderProps
             {title}
           </AppText>
         )}
+        {children}
       </View>
       <View style={styles.trailing}>{trailing}</View>
     </View>

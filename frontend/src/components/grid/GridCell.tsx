@@ -10,7 +10,8 @@ const FRAME_PADDING = 6;
 
 export interface GridCellProps {
   title: string;
-  titleVariant?: 'name' | 'label';
+  /** Rendered in place of `title`, which remains in the accessible name. */
+  titleContent?: ReactNode;
   subtitle: string;
   pillLabel?: string;
   /** Draws the cell as a tilted photo print, held by tape with this text. */
@@ -23,7 +24,7 @@ export interface GridCellProps {
 }
 
 export function GridCell(props: GridCellProps): ReactElement {
-  const { title, titleVariant = 'name', subtitle, pillLabel, tape, action, onPress, children } = props;
+  const { title, titleContent, subtitle, pillLabel, tape, action, onPress, children } = props;
   return (
     <View style={gridStyles.slot}>
       <Pressable
@@ -43,9 +44,11 @@ export function GridCell(props: GridCellProps): ReactElement {
           </View>
         </View>
         <View style={styles.caption}>
-          <AppText variant={titleVariant} numberOfLines={1} ellipsizeMode={titleVariant === 'name' ? 'middle' : 'tail'}>
-            {title}
-          </AppText>
+          {titleContent ?? (
+            <AppText variant="label" numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
           <AppText variant="small" color="textMuted" numberOfLines={1}>
             {subtitle}
           </AppText>

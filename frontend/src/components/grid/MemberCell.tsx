@@ -6,6 +6,7 @@ import type { ProfileCard } from '../../api/generated/schema';
 import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { MemberPhoto } from '../MemberPhoto';
+import { NameAndAge } from '../NameAndAge';
 import { GridCell, type GridCellProps } from './GridCell';
 
 interface MemberCellProps extends Partial<Pick<GridCellProps, 'subtitle' | 'pillLabel' | 'tape' | 'action'>> {
@@ -18,6 +19,7 @@ export function MemberCell({ profile, ...cellProps }: MemberCellProps): ReactEle
   return (
     <GridCell
       title={formatNameAndAge(profile)}
+      titleContent={<NameAndAge profile={profile} />}
       subtitle={LEANING_LABELS[profile.leaning]}
       pillLabel={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
       onPress={() => navigateToProfile(navigation, profile.userId)}

@@ -10,16 +10,13 @@ import { Icon } from '../Icon';
 
 interface ProfileCaptionProps {
   profile: Pick<ProfileCard, 'displayName' | 'age' | 'leaning' | 'distanceBand'>;
-  nameLineCount?: number;
 }
 
 /** The text below the photo in a large PhotoFrame. */
-export function ProfileCaption({ profile, nameLineCount }: ProfileCaptionProps): ReactElement {
+export function ProfileCaption({ profile }: ProfileCaptionProps): ReactElement {
   return (
     <View style={styles.caption}>
-      <FittedTitle variant="title" numberOfLines={nameLineCount} ellipsizeMode="middle">
-        {formatNameAndAge(profile)}
-      </FittedTitle>
+      <FittedTitle variant="title">{formatNameAndAge(profile)}</FittedTitle>
       <View style={styles.details}>
         <AppText variant="label">{LEANING_LABELS[profile.leaning]}</AppText>
         {profile.distanceBand !== null && (

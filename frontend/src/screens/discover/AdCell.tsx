@@ -36,7 +36,7 @@ export function AdCell({ ad }: { ad: AdCard }): ReactElement {
   }
 
   return (
-    <GridCell title={ad.title} titleVariant="label" subtitle={ad.subtitle} pillLabel="Ad" onPress={handlePress}>
+    <GridCell title={ad.title} subtitle={ad.subtitle} pillLabel="Ad" onPress={handlePress}>
       <Image
         source={getAdImageSource(ad)}
         recyclingKey={ad.id}

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { HeartBadge } from '../../components/HeartBadge';
+import { NameAndAge } from '../../components/NameAndAge';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { borderWidths, colors, radii, spacing, stateStyles } from '../../theme';
 import { formatDay, formatElapsedTime } from '../../utils/dates';
@@ -53,9 +54,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
           </View>
           <View style={styles.text}>
             <View style={styles.line}>
-              <AppText variant="name" numberOfLines={1} ellipsizeMode="middle" style={styles.text}>
-                {name}
-              </AppText>
+              <NameAndAge profile={profile} style={styles.name} />
               <AppText variant="caption" color="textMuted">
                 {time}
               </AppText>
@@ -102,5 +101,6 @@ const styles = StyleSheet.create({
   },
   heart: { position: 'absolute', right: -spacing.xs, bottom: -2 },
   text: { flex: 1, gap: 2 },
+  name: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { BrowsingGate } from '../../components/BrowsingGate';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListStateView } from '../../components/ListStateView';
+import { NameAndAge } from '../../components/NameAndAge';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useCachedList } from '../../hooks/useCachedList';
@@ -15,7 +16,6 @@ import { useIsBrowsingLocked } from '../../store/privacyStore';
 import { profileDetailLists } from '../../store/profileDetailStore';
 import { useMe } from '../../store/sessionStore';
 import { borderWidths, colors } from '../../theme';
-import { formatNameAndAge } from '../../utils/profileLabels';
 import { ProfileSkeleton } from './ProfileSkeleton';
 import { ProfileView } from './ProfileView';
 
@@ -33,12 +33,13 @@ function ProfileDetailContent({ userId }: { userId: string }): ReactElement {
     <Screen edges={[]}>
       <View style={[styles.header, { paddingTop: insets.top }, hasTitle && styles.raisedHeader]}>
         <StackHeader
-          title={hasTitle ? formatNameAndAge(detail.profile) : undefined}
           trailing={
             detail &&
             !isOwn && <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
           }
-        />
+        >
+          {hasTitle && <NameAndAge accessible role="heading" profile={detail.profile} style={styles.title} />}
+        </StackHeader>
       </View>
       <ListStateView
         list={list}
@@ -80,5 +81,6 @@ export function ProfileDetailScreen({ route }: StackScreenProps<'ProfileDetail'>
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: borderWidths.thin, borderBottomColor: colors.transparent },
+  title: { alignSelf: 'center' },
   raisedHeader: { borderBottomColor: colors.border, backgroundColor: colors.surface },
 });

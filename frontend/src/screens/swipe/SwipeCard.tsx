@@ -53,7 +53,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
             style={styles.fill}
             caption={
               <Animated.View style={[styles.caption, detailStyle]}>
-                <ProfileCaption profile={profile} nameLineCount={1} />
+                <ProfileCaption profile={profile} />
               </Animated.View>
             }
           >
