@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -15,6 +16,8 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
   error: 'alert-circle',
   info: 'information-circle',
 };
+
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function renderToast(tone: ToastTone, params: ToastConfigParams<ToastGraphic>): ReactElement | null {
   // The library keeps a hidden toast mounted off screen, where screen readers would still reach its text.
@@ -55,8 +58,15 @@ const toastConfig: ToastConfig = {
 /** Renders the toasts of `showToast`. Mount it once, after BottomSheetModalProvider, so that it covers sheets. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The offset keeps the header's buttons reachable while a toast is visible.
-  return <Toast config={toastConfig} topOffset={insets.top + sizes.stackHeader + spacing.sm} />;
+  return (
+    <Toast
+      config={toastConfig}
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
+      topOffset={insets.top + sizes.stackHeader + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
@@ -48,12 +49,13 @@ function useStage(): Stage {
 
 export function RootNavigator(): ReactElement {
   const stage = useStage();
+  const isMotionReduced = useReducedMotion();
   if (stage === 'unreachable') return <UnreachableScreen />;
 
   return (
     <>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         layout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
       >
         {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
@@ -83,7 +85,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="GiftCatalog" component={GiftCatalogScreen} />
             {/* Not a native modal, which would cover dialogs and toasts on iOS. */}
-            <Stack.Screen name="Upgrade" component={UpgradeScreen} options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen
+              name="Upgrade"
+              component={UpgradeScreen}
+              options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            />
             <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Group>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { InvertedListProps } from '../invertedList';
 
@@ -7,7 +8,12 @@ const POSITION_OPTIONS = { autoscrollToTopThreshold: 120 };
 
 export function InvertedList<Item>({ ref, ...listProps }: InvertedListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => ({ scrollToOffset: (options) => listRef.current?.scrollToOffset(options) }), []);
+  const animated = !useReducedMotion();
+  useImperativeHandle(
+    ref,
+    () => ({ scrollToOffset: ({ offset }) => listRef.current?.scrollToOffset({ offset, animated }) }),
+    [animated],
+  );
   return (
     <FlashList
       ref={listRef}
