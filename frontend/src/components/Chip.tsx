@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { borderWidths, colors, radii, sizes, spacing, stateStyles } from '../theme';
+import { radii, sizes, stateStyles } from '../theme';
 import { AppText } from './AppText';
+import { choiceStyles } from './choiceStyles';
 
 interface ChipProps {
   label: string;
@@ -22,8 +23,9 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', isDisabled
       disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
+        choiceStyles.box,
         styles.chip,
-        isSelected && styles.selected,
+        isSelected && choiceStyles.selected,
         pressed && stateStyles.pressed,
         isDisabled && stateStyles.disabled,
         style,
@@ -37,20 +39,5 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', isDisabled
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.full,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: {
-    // The padding compensates for the thicker border, so that selection does not reflow a wrapping group.
-    paddingHorizontal: spacing.lg - (borderWidths.thick - borderWidths.thin),
-    borderWidth: borderWidths.thick,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
-  },
+  chip: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.full },
 });

@@ -20,17 +20,27 @@ export interface RowDescription {
 }
 
 interface RowContentProps extends RowDescription {
+  /** Rendered in place of an icon. */
+  leading?: ReactNode;
   /** Trailing elements. */
   children?: ReactNode;
 }
 
-/** The layout that SettingsRow and SwitchRow share. Render it inside a DividedList. */
-export function RowContent({ label, icon, subtitle, tone = 'default', children }: RowContentProps): ReactElement {
+/** The layout of a row with a label. Render it inside a DividedList. */
+export function RowContent({
+  label,
+  icon,
+  subtitle,
+  tone = 'default',
+  leading,
+  children,
+}: RowContentProps): ReactElement {
   const toneColors = TONE_COLORS[tone];
   return (
     <>
       <Divider />
       <View style={[styles.row, subtitle !== undefined && styles.rowWithSubtitle]}>
+        {leading}
         {icon && (
           <View
             style={[styles.tile, { backgroundColor: colors[toneColors.tile], borderColor: colors[toneColors.border] }]}

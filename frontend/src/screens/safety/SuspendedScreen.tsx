@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import type { SuspensionReason } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DeleteAccountRow } from '../../components/DeleteAccountRow';
 import { ExportDataRow } from '../../components/ExportDataRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SettingsCard } from '../../components/SettingsCard';
 import { SettingsRow } from '../../components/SettingsRow';
 import { TitleHeader } from '../../components/TitleHeader';
-import type { StackScreenProps } from '../../navigation/routes';
 import { useConnectivityStore } from '../../store/connectivityStore';
 import { refreshMe, signOut, useMe } from '../../store/sessionStore';
 import { composeEmail } from '../../utils/composeEmail';
@@ -24,7 +24,7 @@ const REASON_TEXTS: Record<SuspensionReason, string> = {
   other: 'Breaking our community rules.',
 };
 
-export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): ReactElement {
+export function SuspendedScreen(): ReactElement {
   const { suspensionReason, supportEmail } = useMe();
   const isAppActive = useConnectivityStore((state) => state.isAppActive);
 
@@ -58,12 +58,7 @@ export function SuspendedScreen({ navigation }: StackScreenProps<'Suspended'>): 
         <SettingsCard title="Account">
           <ExportDataRow />
           <SettingsRow icon="log-out-outline" label="Sign out" hasChevron={false} onPress={() => void signOut()} />
-          <SettingsRow
-            icon="trash-outline"
-            label="Delete account"
-            tone="danger"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          <DeleteAccountRow />
         </SettingsCard>
       </ScreenScrollView>
     </Screen>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeleteAccountRow } from '../../components/DeleteAccountRow';
 import { ExportDataRow } from '../../components/ExportDataRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -65,12 +66,7 @@ export function SettingsScreen(): ReactElement {
 
         <SettingsCard title="Your data">
           <ExportDataRow />
-          <SettingsRow
-            icon="trash-outline"
-            label="Delete account"
-            tone="danger"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          <DeleteAccountRow />
         </SettingsCard>
 
         <SettingsCard title="Help">

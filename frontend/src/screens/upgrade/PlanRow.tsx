@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { choiceStyles } from '../../components/choiceStyles';
 import { RadioIndicator } from '../../components/RadioIndicator';
 import type { PlanOffer } from '../../services/billing';
-import { borderWidths, colors, radii, sizes, spacing, stateStyles } from '../../theme';
+import { radii, sizes, spacing, stateStyles } from '../../theme';
 import { formatMonthlyPrice, formatPrice, PLANS } from '../../utils/plans';
 
 interface PlanRowProps {
@@ -24,7 +25,12 @@ export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && stateStyles.pressed]}
+      style={({ pressed }) => [
+        choiceStyles.box,
+        styles.row,
+        isSelected && choiceStyles.selected,
+        pressed && stateStyles.pressed,
+      ]}
     >
       <RadioIndicator isSelected={isSelected} />
       <View style={styles.description}>
@@ -48,18 +54,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: {
-    paddingHorizontal: spacing.lg - (borderWidths.thick - borderWidths.thin),
-    borderWidth: borderWidths.thick,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
   },
   description: {
     flex: 1,
