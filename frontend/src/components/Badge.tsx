@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { formatCappedCount } from '../utils/text';
 import { AppText } from './AppText';
 
@@ -17,7 +17,7 @@ export function Badge({ count, style }: BadgeProps): ReactElement | null {
   }
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="tabSelected" color="surface">
+      <AppText variant="tabSelected" color="surface" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatCappedCount(count)}
       </AppText>
     </View>

@@ -74,5 +74,5 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  gridChip: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: spacing.sm },
+  gridChip: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: spacing.xs },
 });

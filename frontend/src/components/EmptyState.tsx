@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -29,7 +30,8 @@ export interface EmptyStateProps {
 
 export function EmptyState({ art, title, body, action, secondaryAction, style }: EmptyStateProps): ReactElement {
   const { height: windowHeight } = useSafeAreaFrame();
-  const artHeight = Math.max(MIN_ART_HEIGHT, Math.min(ART_HEIGHT, windowHeight - RESERVED_HEIGHT));
+  const fontScale = useFontScale();
+  const artHeight = Math.max(MIN_ART_HEIGHT, Math.min(ART_HEIGHT, windowHeight - RESERVED_HEIGHT * fontScale));
   return (
     <MotionView animation="fadeIn" style={[styles.container, style]}>
       <Image source={emptyStateArt[art]} contentFit="contain" aria-hidden style={[styles.art, { height: artHeight }]} />
@@ -37,12 +39,12 @@ export function EmptyState({ art, title, body, action, secondaryAction, style }:
         {title}
       </AppText>
       {body !== undefined && (
-        <AppText color="textMuted" align="center" style={styles.body}>
+        <AppText color="textMuted" align="center" style={[styles.body, { maxWidth: ART_WIDTH * fontScale }]}>
           {body}
         </AppText>
       )}
       {(action ?? secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, { maxWidth: ACTION_WIDTH * fontScale }]}>
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="text" size="compact" {...secondaryAction} />}
         </View>
@@ -54,6 +56,6 @@ export function EmptyState({ art, title, body, action, secondaryAction, style }:
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: sizes.gutter },
   art: { width: '100%', maxWidth: ART_WIDTH },
-  body: { maxWidth: ART_WIDTH, marginTop: spacing.sm },
-  actions: { width: '100%', maxWidth: ACTION_WIDTH, gap: spacing.sm, marginTop: spacing.xxl },
+  body: { marginTop: spacing.sm },
+  actions: { width: '100%', gap: spacing.sm, marginTop: spacing.xxl },
 });

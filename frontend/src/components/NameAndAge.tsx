@@ -2,20 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ProfileCard } from '../api/generated/schema';
+import { MAX_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 
 interface NameAndAgeProps extends Omit<ViewProps, 'children'> {
   profile: Pick<ProfileCard, 'displayName' | 'age'>;
+  maxFontScale?: number;
 }
 
 /** One line in which a long name is truncated and the age is not. */
-export function NameAndAge({ profile, style, ...viewProps }: NameAndAgeProps): ReactElement {
+export function NameAndAge({
+  profile,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+  ...viewProps
+}: NameAndAgeProps): ReactElement {
   return (
     <View style={[styles.line, style]} {...viewProps}>
-      <AppText variant="name" numberOfLines={1} style={styles.name}>
+      <AppText variant="name" maxFontSizeMultiplier={maxFontScale} numberOfLines={1} style={styles.name}>
         {profile.displayName}
       </AppText>
-      <AppText variant="name">{`, ${profile.age}`}</AppText>
+      <AppText variant="name" maxFontSizeMultiplier={maxFontScale}>{`, ${profile.age}`}</AppText>
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText variant="small" color="textMuted">
+        <AppText variant="small" color="textMuted" align="right" style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -29,5 +29,6 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flexShrink: 1, marginRight: 'auto' },
+  detail: { flex: 1 },
 });

@@ -2,7 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, durationsMs, easings, radii, shadows, sizes, spacing, stateStyles } from '../theme';
+import {
+  colors,
+  durationsMs,
+  easings,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  stateStyles,
+} from '../theme';
 import type { Option } from '../utils/options';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -60,7 +70,6 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
             aria-selected={isSelected}
-            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(segmentValue)}
             onLayout={({ nativeEvent: { layout } }) => {
               // A screen that is not displayed measures 0.
@@ -68,7 +77,12 @@ export function SegmentedControl<Value extends string>({
             }}
             style={({ pressed }) => [styles.segment, pressed && stateStyles.pressed]}
           >
-            <AppText variant="smallStrong" color={isSelected ? 'heading' : 'textMuted'} style={styles.label}>
+            <AppText
+              variant="smallStrong"
+              color={isSelected ? 'heading' : 'textMuted'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.label}
+            >
               {label}
             </AppText>
             <Badge count={badgeCount} />
@@ -81,20 +95,21 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    padding: TRACK_PADDING,
+    paddingHorizontal: TRACK_PADDING,
     borderRadius: radii.full,
     backgroundColor: colors.fill,
   },
   segment: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   thumb: {
     position: 'absolute',

@@ -9,6 +9,8 @@ import { RowContent, type RowDescription } from './RowContent';
 interface SettingsRowProps extends RowDescription {
   onPress: () => void;
   value?: string;
+  /** Shows `value` as the subtitle instead of at the end of the row. */
+  isValueBelow?: boolean;
   hasChevron?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -17,6 +19,7 @@ interface SettingsRowProps extends RowDescription {
 export function SettingsRow({
   onPress,
   value,
+  isValueBelow = false,
   hasChevron = true,
   isBusy = false,
   isDisabled = false,
@@ -32,8 +35,8 @@ export function SettingsRow({
       onPress={() => onPress()}
       style={({ pressed }) => [pressed && stateStyles.pressed, isDisabled && stateStyles.disabled]}
     >
-      <RowContent {...description}>
-        {value !== undefined && (
+      <RowContent {...description} subtitle={isValueBelow ? value : description.subtitle}>
+        {!isValueBelow && value !== undefined && (
           <AppText variant="small" color="textMuted" align="right" style={styles.value}>
             {value}
           </AppText>

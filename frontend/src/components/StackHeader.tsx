@@ -23,7 +23,7 @@ export function StackHeader({ title, children, trailing, onBack, style }: StackH
       <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="name" role="heading" align="center" numberOfLines={1}>
+          <AppText variant="name" role="heading" align="center" numberOfLines={2}>
             {title}
           </AppText>
         )}

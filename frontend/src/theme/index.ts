@@ -4,4 +4,4 @@ export { borderWidths, iconSizes, opacities, radii, sizes, spacing } from './lay
 export { animations, durationsMs, easings, type AnimationName } from './motion';
 export { shadows } from './shadows';
 export { stateStyles } from './stateStyles';
-export { MAX_FONT_SCALE, typography, type TextVariant } from './typography';
+export { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography, type TextVariant } from './typography';

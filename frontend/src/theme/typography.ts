@@ -4,6 +4,8 @@ import { fontFamilies } from './fonts';
 
 /** Layouts are designed for system text sizes up to this multiple of the default. */
 export const MAX_FONT_SCALE = 1.5;
+/** The limit for a label whose width cannot grow, such as a badge, a segment or a grid caption. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;
 
 export const typography = {
   display: { fontFamily: fontFamilies.title, fontSize: 44, lineHeight: 50, letterSpacing: -1 },

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { borderWidths, colors, iconSizes, radii, sizes, spacing, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
+
+const MIN_WIDTH = 100;
 
 interface AdvancedFilterTileProps {
   label: string;
@@ -16,6 +19,7 @@ interface AdvancedFilterTileProps {
 
 export function AdvancedFilterTile(props: AdvancedFilterTileProps): ReactElement {
   const { label, selectedCount, isLocked, isExpanded, onPress } = props;
+  const minWidth = MIN_WIDTH * useFontScale();
   const countLabel = selectedCount > 0 ? `${label}, ${selectedCount} selected` : label;
   return (
     <Pressable
@@ -23,7 +27,12 @@ export function AdvancedFilterTile(props: AdvancedFilterTileProps): ReactElement
       aria-label={isLocked ? `${label}, locked` : countLabel}
       aria-expanded={isExpanded}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.tile, isExpanded && styles.expanded, pressed && stateStyles.pressed]}
+      style={({ pressed }) => [
+        styles.tile,
+        { minWidth },
+        isExpanded && styles.expanded,
+        pressed && stateStyles.pressed,
+      ]}
     >
       <AppText variant="label" color={isLocked ? 'textMuted' : 'heading'} numberOfLines={1} style={styles.label}>
         {label}

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: spacing.xs, backgroundColor: colors.surfaceInset },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   unlock: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
-  unlockLabel: { flex: 1 },
+  unlockLabel: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { borderWidths, colors, radii, shadows, spacing, stateStyles } from '../../theme';
+import { borderWidths, colors, MAX_COMPACT_FONT_SCALE, radii, shadows, spacing, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
 import { CELL_CAPTION_HEIGHT, CELL_PHOTO_ASPECT_RATIO, gridStyles } from './gridLayout';
@@ -45,17 +45,17 @@ export function GridCell(props: GridCellProps): ReactElement {
         </View>
         <View style={styles.caption}>
           {titleContent ?? (
-            <AppText variant="label" numberOfLines={1}>
+            <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
               {title}
             </AppText>
           )}
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
+          <AppText variant="small" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="textMuted" numberOfLines={1}>
             {subtitle}
           </AppText>
         </View>
         {tape && (
           <View style={[styles.tape, { transform: [{ rotate: `${tape.rotationDegrees * 2 - 1}deg` }] }]}>
-            <AppText variant="overline" color="heading" maxFontSizeMultiplier={1.2}>
+            <AppText variant="overline" color="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {tape.label}
             </AppText>
           </View>
@@ -87,7 +87,12 @@ const styles = StyleSheet.create({
   },
   printPhoto: { borderRadius: radii.xs, borderTopLeftRadius: radii.xs, borderTopRightRadius: radii.xs },
   pill: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
-  caption: { minHeight: CELL_CAPTION_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.md },
+  caption: {
+    minHeight: CELL_CAPTION_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   tape: {
     position: 'absolute',
     top: -spacing.md,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProfileCard } from '../../api/generated/schema';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { MemberPhoto } from '../MemberPhoto';
@@ -19,7 +20,7 @@ export function MemberCell({ profile, ...cellProps }: MemberCellProps): ReactEle
   return (
     <GridCell
       title={formatNameAndAge(profile)}
-      titleContent={<NameAndAge profile={profile} />}
+      titleContent={<NameAndAge profile={profile} maxFontScale={MAX_COMPACT_FONT_SCALE} />}
       subtitle={LEANING_LABELS[profile.leaning]}
       pillLabel={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
       onPress={() => navigateToProfile(navigation, profile.userId)}

@@ -61,6 +61,6 @@ export function ProfileFacts({ profile, sharedHobbies }: ProfileFactsProps): Rea
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.lg },
 });

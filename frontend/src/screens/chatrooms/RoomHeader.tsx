@@ -3,24 +3,23 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Room } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, sizes, spacing, withOpacity } from '../../theme';
 import { RoomArt } from './RoomArt';
-
-const MIN_FRAME_HEIGHT_FOR_FULL_BANNER = 700;
 
 /** The room's banner. It shrinks to one row on a short screen, and while the keyboard is open. */
 export function RoomHeader({ room }: { room: Room | null }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const isShort = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isCompact = isKeyboardVisible || frame.height < MIN_FRAME_HEIGHT_FOR_FULL_BANNER;
+  const isCompact = isKeyboardVisible || isShort;
 
   return (
     <View style={[styles.header, isCompact && styles.compactHeader, { paddingTop: insets.top + spacing.sm }]}>

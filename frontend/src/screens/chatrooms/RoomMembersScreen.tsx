@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { MemberRow } from '../../components/MemberRow';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentRoomStore } from '../../store/chatroomStore';
 import { sizes, spacing } from '../../theme';
@@ -28,11 +29,13 @@ export function RoomMembersScreen(): ReactElement {
           }
         />
       ) : (
-        <EmptyState
-          art="offline"
-          title="You’re not in the room"
-          body={status === 'closed' ? 'This room has closed.' : 'We’ll show who’s here as soon as you reconnect.'}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            art="offline"
+            title="You’re not in the room"
+            body={status === 'closed' ? 'This room has closed.' : 'We’ll show who’s here as soon as you reconnect.'}
+          />
+        </ScreenScrollView>
       )}
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { PixelRatio, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { CityLocation } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
+import { useFontScale } from '../../hooks/useFontScale';
 import { colors, radii, spacing, stateStyles, withOpacity } from '../../theme';
 import { CITY_LOCATIONS } from './cityLocations';
 
@@ -24,6 +25,7 @@ interface CityTileProps {
 
 export function CityTile({ location, memberCount, isLarge = false, isDisabled, onPress }: CityTileProps): ReactElement {
   const { name, banner, bannerPosition } = CITY_LOCATIONS[location];
+  const fontScale = useFontScale();
   const countLabel = `${memberCount} here`;
   return (
     <Pressable
@@ -33,6 +35,7 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
       onPress={onPress}
       style={({ pressed }) => [
         styles.tile,
+        { minHeight: MIN_HEIGHT * fontScale },
         isLarge && styles.largeTile,
         pressed && stateStyles.pressed,
         isDisabled && stateStyles.disabled,
@@ -41,7 +44,11 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
       <Image source={banner} contentPosition={isLarge ? bannerPosition : 'left'} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={SHADE_COLORS} locations={[0.4, 1]} style={StyleSheet.absoluteFill} />
       {memberCount > 0 && <Pill label={countLabel} tone="dark" dotColor="accentOnDark" style={styles.count} />}
-      <AppText variant={isLarge ? 'name' : 'nameSmall'} color="surface" style={!isLarge && styles.smallName}>
+      <AppText
+        variant={isLarge ? 'name' : 'nameSmall'}
+        color="surface"
+        style={!isLarge && { maxWidth: SMALL_NAME_WIDTH * fontScale }}
+      >
         {name}
       </AppText>
     </Pressable>
@@ -51,7 +58,6 @@ export function CityTile({ location, memberCount, isLarge = false, isDisabled, o
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: MIN_HEIGHT,
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -61,5 +67,4 @@ const styles = StyleSheet.create({
   },
   largeTile: { paddingVertical: spacing.md },
   count: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  smallName: { maxWidth: SMALL_NAME_WIDTH * PixelRatio.getFontScale() },
 });

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.heading,
   },
   member: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  memberText: { flex: 1 },
+  memberText: { flex: 1, paddingVertical: spacing.xs },
 });

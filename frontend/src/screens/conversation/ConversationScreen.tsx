@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { ListStateView } from '../../components/ListStateView';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { StackScreenProps } from '../../navigation/routes';
 import { syncConversation } from '../../store/conversationStore';
 import { ConversationComposer } from './ConversationComposer';
@@ -27,14 +28,16 @@ export function ConversationScreen({ route, navigation }: StackScreenProps<'Conv
 
   if (!isAvailable) {
     return (
-      <Screen edges={['bottom']}>
+      <Screen edges={[]}>
         <ConversationHeader userId={userId} lookup={undefined} />
-        <EmptyState
-          art="blocked"
-          title="This conversation isn’t available"
-          body="You can’t write to this member right now."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            art="blocked"
+            title="This conversation isn’t available"
+            body="You can’t write to this member right now."
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

@@ -64,7 +64,7 @@ export function ImageMessage({
           <AppText variant="label" color="surface">
             Tap to reveal
           </AppText>
-          <AppText variant="caption" color="surface">
+          <AppText variant="caption" color="surface" align="center">
             Photo from someone new
           </AppText>
         </View>
@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    padding: spacing.md,
     backgroundColor: colors.scrim,
   },
 });

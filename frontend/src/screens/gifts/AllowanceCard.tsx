@@ -6,6 +6,7 @@ import type { GiftAllowance } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { radii, spacing } from '../../theme';
 
 interface AllowanceCardProps {
@@ -15,6 +16,7 @@ interface AllowanceCardProps {
 
 export function AllowanceCard({ allowance, now }: AllowanceCardProps): ReactElement {
   const { dailyCount, remainingCount, availableAt } = allowance;
+  const iconCount = useIsNarrowScreen() ? 0 : dailyCount;
   return (
     <Card tone="tint" style={styles.card}>
       <View style={styles.text}>
@@ -25,7 +27,7 @@ export function AllowanceCard({ allowance, now }: AllowanceCardProps): ReactElem
           <AppText variant="small">{`You can send another ${formatAvailability(availableAt, now)}.`}</AppText>
         )}
       </View>
-      {Array.from({ length: dailyCount }, (_, index) => (
+      {Array.from({ length: iconCount }, (_, index) => (
         <Icon key={index} name="gift-outline" color={index < remainingCount ? 'primary' : 'primaryBorder'} />
       ))}
     </Card>

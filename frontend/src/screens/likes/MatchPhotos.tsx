@@ -8,6 +8,7 @@ import { HeartBadge } from '../../components/HeartBadge';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { MotionView } from '../../components/MotionView';
 import { PhotoFrame } from '../../components/PhotoFrame';
+import { useFontScale } from '../../hooks/useFontScale';
 import { durationsMs, shadows, spacing } from '../../theme';
 
 const PHOTO_ASPECT_RATIO = 164 / 205;
@@ -44,10 +45,11 @@ function Print({ member, rotationDegrees }: PrintProps): ReactElement {
 
 export function MatchPhotos({ viewer, member }: { viewer: PicturedMember; member: PicturedMember }): ReactElement {
   const { width, height } = useSafeAreaFrame();
+  const reservedHeight = RESERVED_HEIGHT * useFontScale();
   const fittingScale = Math.min(
     1,
     (width - 2 * spacing.xl) / COLLAGE_WIDTH,
-    (height - RESERVED_HEIGHT) / COLLAGE_HEIGHT,
+    (height - reservedHeight) / COLLAGE_HEIGHT,
   );
   const scale = Math.max(MIN_SCALE, fittingScale);
 

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FittedTitle } from '../../components/FittedTitle';
 import { MemberPhoto } from '../../components/MemberPhoto';
 import { PhotoFrame } from '../../components/PhotoFrame';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOwnProfile } from '../../store/profileStore';
 import { useMe } from '../../store/sessionStore';
 import { spacing, stateStyles } from '../../theme';
@@ -20,6 +21,8 @@ export function ProfileSummary(): ReactElement {
   const profile = useOwnProfile();
   const photoKey = profile.photoKeys.find((key) => !profile.hiddenPhotoKeys.includes(key)) ?? null;
   const leaning = LEANING_LABELS[profile.leaning];
+  const isNarrow = useIsNarrowScreen();
+  const separator = isNarrow ? '\n' : ' · ';
 
   return (
     <View style={styles.summary}>
@@ -35,9 +38,9 @@ export function ProfileSummary(): ReactElement {
       </Pressable>
       <View style={styles.details}>
         <AppText variant="overline">{isUpgraded ? 'Gold member' : 'Free member'}</AppText>
-        <FittedTitle variant="title">{formatNameAndAge(profile)}</FittedTitle>
+        <FittedTitle variant={isNarrow ? 'heading' : 'title'}>{formatNameAndAge(profile)}</FittedTitle>
         <AppText color="textMuted">
-          {profile.religion === 'undisclosed' ? leaning : `${leaning} · ${RELIGION_LABELS[profile.religion]}`}
+          {profile.religion === 'undisclosed' ? leaning : `${leaning}${separator}${RELIGION_LABELS[profile.religion]}`}
         </AppText>
         <Button
           label="Edit profile"

@@ -40,6 +40,7 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
     rateMember(detail.profile, 'hot');
   }
 
+  const likeProps = getLikeButtonProps(detail, handleLike);
   return (
     <ScreenFooter isRaised style={styles.footer}>
       <IconButton
@@ -55,7 +56,11 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
         onPress={() => navigateToConversation(navigation, userId)}
         style={styles.button}
       />
-      <Button {...getLikeButtonProps(detail, handleLike)} style={styles.button} />
+      <Button
+        {...likeProps}
+        icon={isNarrow && detail.match !== null ? undefined : likeProps.icon}
+        style={styles.button}
+      />
       {likeCount > 0 && (
         <MotionView key={likeCount} animation="floatUp" aria-hidden style={styles.heart}>
           <HeartBadge size={HEART_SIZE} />

@@ -1,6 +1,6 @@
 import { isAfter } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { hasErrorCode } from '../../api/ApiError';
 import { formatAvailability, getErrorText } from '../../api/errorText';
@@ -21,6 +21,7 @@ interface PromotionCardProps {
   kind: PromotionKind;
   overview: PromotionOverview;
   now: Date;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Returns `timestamp` if it is later than `now`: a cached overview can be older than its deadlines. */
@@ -37,7 +38,7 @@ function confirmBoostDuringSpotlight(): Promise<boolean> {
   });
 }
 
-export function PromotionCard({ kind, overview, now }: PromotionCardProps): ReactElement {
+export function PromotionCard({ kind, overview, now, style }: PromotionCardProps): ReactElement {
   const { name, icon, effect } = PROMOTIONS[kind];
   const status = overview[kind];
   const endsAt = keepIfFuture(status.endsAt, now);
@@ -98,7 +99,7 @@ export function PromotionCard({ kind, overview, now }: PromotionCardProps): Reac
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View style={styles.header}>
         <Icon name={icon} color="primary" />
         <AppText variant="name" role="heading" style={styles.name}>
@@ -119,7 +120,7 @@ export function PromotionCard({ kind, overview, now }: PromotionCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   description: { flexGrow: 1, marginTop: -spacing.xs },

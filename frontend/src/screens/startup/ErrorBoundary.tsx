@@ -2,6 +2,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getServices } from '../../services/services';
 
 interface ErrorBoundaryState {
@@ -23,13 +24,15 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen edges={['top', 'bottom']}>
-        <EmptyState
-          art="error"
-          title="Something went wrong"
-          body="That’s on us. Your profile and messages are safe."
-          action={{ label: 'Try again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
-        />
+      <Screen>
+        <ScreenScrollView>
+          <EmptyState
+            art="error"
+            title="Something went wrong"
+            body="That’s on us. Your profile and messages are safe."
+            action={{ label: 'Try again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    padding: spacing.md,
     borderRadius: radii.md,
     borderWidth: borderWidths.thin,
     borderStyle: 'dashed',
