@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Skeleton } from '../../components/Skeleton';
 import { planOffers } from '../../store/billingStore';
-import { radii, sizes, spacing } from '../../theme';
-import { PlanRow } from './PlanRow';
+import { radii, spacing } from '../../theme';
+import { PLAN_ROW_HEIGHT, PlanRow } from './PlanRow';
 import { UpgradeNotice } from './UpgradeNotice';
 
 interface PlanListProps {
@@ -43,7 +43,7 @@ export function PlanList({ selectedPlan, isDisabled, onSelect }: PlanListProps):
       {offers === null ? (
         <View accessible role="progressbar" aria-label="Loading plans" style={styles.list}>
           {planValues.map((plan) => (
-            <Skeleton key={plan} height={sizes.row} radius={radii.md} />
+            <Skeleton key={plan} height={PLAN_ROW_HEIGHT} radius={radii.md} />
           ))}
         </View>
       ) : (

@@ -5,8 +5,10 @@ import { AppText } from '../../components/AppText';
 import { choiceStyles } from '../../components/choiceStyles';
 import { RadioIndicator } from '../../components/RadioIndicator';
 import type { PlanOffer } from '../../services/billing';
-import { radii, sizes, spacing, stateStyles } from '../../theme';
+import { radii, spacing, stateStyles } from '../../theme';
 import { formatMonthlyPrice, formatPrice, PLANS } from '../../utils/plans';
+
+export const PLAN_ROW_HEIGHT = 48;
 
 interface PlanRowProps {
   offer: PlanOffer;
@@ -50,7 +52,7 @@ export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.row,
+    minHeight: PLAN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
