@@ -64,7 +64,7 @@ export function ListStateView({
     <EmptyState
       art={isOnline ? 'error' : 'offline'}
       title={isOnline ? errorTitle : 'You’re offline'}
-      body={isOnline ? getErrorText(list.failure?.error) : 'This will load as soon as you’re back online.'}
+      body={isOnline ? getErrorText(list.failure?.error) : 'This will load when you reconnect.'}
       action={{ label: 'Try again', icon: 'refresh', onPress: list.refresh }}
     />,
   );

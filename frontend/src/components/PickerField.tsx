@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
-import { colors } from '../theme';
+import { colors, stateStyles } from '../theme';
 import type { Option } from '../utils/options';
 import { Field } from './Field';
 import { SelectBox } from './SelectBox';
@@ -74,6 +74,7 @@ export function PickerField<Value extends string>({
             aria-label={`${label}, ${selectedLabel ?? PLACEHOLDER}`}
             aria-expanded={isWheelVisible}
             onPress={toggleWheel}
+            style={({ pressed }) => pressed && stateStyles.pressed}
           >
             {box}
           </Pressable>

@@ -47,6 +47,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The default handle is announced as a slider, and has no actions. */
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 function LightBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
@@ -83,8 +92,7 @@ export function Sheet({
       animationConfigs={animationConfigs}
       backdropComponent={Backdrop}
       backgroundComponent={tone === 'dark' ? DarkBackground : LightBackground}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      handleComponent={Handle}
       // By default the sheet is a single accessibility element, which hides its controls from VoiceOver.
       accessible={false}
       accessibilityRole={null}
@@ -125,8 +133,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  handleIndicator: { width: 36, height: 4, backgroundColor: colors.border },
+  handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  handleIndicator: { width: 36, height: 4, borderRadius: radii.full, backgroundColor: colors.border },
   content: { gap: spacing.lg, paddingHorizontal: sizes.sheetGutter },
   header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headerText: { flex: 1, gap: spacing.xs },

@@ -78,7 +78,7 @@ export function Composer({
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.input}
+            style={[styles.input, accessory !== undefined && styles.inputBeforeAccessory]}
           />
           {accessory}
         </View>
@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     color: colors.text,
   },
+  inputBeforeAccessory: { paddingRight: 0 },
   // The muted variant already shows the disabled state.
   sendButton: { opacity: 1 },
 });

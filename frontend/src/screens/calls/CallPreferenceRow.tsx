@@ -11,7 +11,7 @@ export function CallPreferenceRow(): ReactElement {
     <ServerSwitchRow
       icon="call-outline"
       label="Limit calls"
-      subtitle="Calls only from people I’ve written to"
+      subtitle="Only from people I’ve written to"
       value={preferences?.isContactsOnly}
       onSave={setIsContactsOnly}
     />

@@ -23,7 +23,7 @@ export const GAME_TEXTS: Record<Game, GameTexts> = {
     tagline: 'Close counts',
     endTitle: 'Good game',
     instructions: [
-      { icon: 'arrow-down-outline', text: 'Drag down anywhere, then let go.' },
+      { icon: 'arrow-down-outline', text: 'Drag down, then let go.' },
       { icon: 'flag-outline', text: 'Mind the wind. Ringers score 3.' },
     ],
   },

@@ -5,11 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getListProps } from '../../components/listProps';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import type { CachedListResult } from '../../hooks/useCachedList';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCappedCount } from '../../utils/text';
 import type { UpgradeFeature } from '../../utils/upgradeFeatures';
 
@@ -29,29 +30,32 @@ export function LockedList({ list, countSuffix, feature, children }: LockedListP
   const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
 
   return (
-    <View style={[styles.container, { paddingBottom }]}>
+    <View style={styles.container}>
       <ScrollView refreshControl={getListProps(list).refreshControl} showsVerticalScrollIndicator={false}>
         <View aria-hidden>{children}</View>
       </ScrollView>
-      <Card tone="upgrade" style={styles.card}>
-        <View>
-          <AppText variant={titleVariant} role="heading" align="center">
-            <AppText variant={titleVariant} color="primary">
-              {formatCappedCount(list.totalCount ?? 0)}
+      <ScreenFooter style={[styles.footer, { paddingBottom }]}>
+        <Card tone="upgrade" style={styles.card}>
+          <View>
+            <AppText variant={titleVariant} role="heading" align="center">
+              <AppText variant={titleVariant} color="primary">
+                {formatCappedCount(list.totalCount ?? 0)}
+              </AppText>
+              {` ${countSuffix}`}
             </AppText>
-            {` ${countSuffix}`}
-          </AppText>
-          <AppText color="textMuted" align="center">
-            See who with Porchlight Gold.
-          </AppText>
-        </View>
-        <Button label="Upgrade to Gold" onPress={() => requireUpgrade(feature)} />
-      </Card>
+            <AppText color="textMuted" align="center">
+              See who with Porchlight Gold.
+            </AppText>
+          </View>
+          <Button label="Upgrade to Gold" onPress={() => requireUpgrade(feature)} />
+        </Card>
+      </ScreenFooter>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.sm },
-  card: { gap: spacing.md, marginHorizontal: sizes.gutter },
+  container: { flex: 1 },
+  footer: { paddingTop: spacing.xs },
+  card: { gap: spacing.md },
 });

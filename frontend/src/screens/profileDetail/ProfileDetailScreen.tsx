@@ -50,7 +50,7 @@ function ProfileDetailContent({ userId }: { userId: string }): ReactElement {
           <EmptyState
             art="search"
             title="This profile isn’t available"
-            body="There are plenty of other people to meet."
+            body="There are plenty of others to meet."
             action={{ label: 'Go back', onPress: () => navigation.goBack() }}
           />
         }

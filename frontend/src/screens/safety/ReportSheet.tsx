@@ -112,7 +112,7 @@ export function ReportSheet(): ReactElement | null {
       isOpen={isSheetOpen}
       onClose={closeReportSheet}
       title={target.targetType === 'profile' ? `Report ${getMemberName(target)}` : CONTENT_TITLES[target.targetType]}
-      subtitle="Only our moderators see your report."
+      subtitle="Only our moderators see this."
     >
       <ReportForm key={target.targetId} draft={draft} />
     </Sheet>

@@ -12,7 +12,7 @@ import { ProfileCaption } from '../../components/profile/ProfileCaption';
 import { reportProfile } from '../../store/reportStore';
 import { spacing } from '../../theme';
 import { navigateToProfile } from '../../utils/memberNavigation';
-import { formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
+import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { useCardMotion, type CardPosition } from './useCardMotion';
 import { VerdictStamp } from './VerdictStamp';
 
@@ -43,6 +43,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
           accessible
           role="button"
           aria-label={`${formatNameAndAge(profile)}, ${LEANING_LABELS[profile.leaning]}`}
+          aria-valuetext={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
           accessibilityHint="Opens the profile"
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={openProfile}

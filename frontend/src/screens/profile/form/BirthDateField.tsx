@@ -5,6 +5,7 @@ import { Keyboard, Pressable } from 'react-native';
 import { Field } from '../../../components/Field';
 import { SelectBox } from '../../../components/SelectBox';
 import { getServices } from '../../../services/services';
+import { stateStyles } from '../../../theme';
 import { toCalendarDate } from '../../../utils/age';
 import { formatLongDate } from '../../../utils/dates';
 
@@ -43,6 +44,7 @@ export function BirthDateField({ value, onChange, isLocked, error }: BirthDateFi
         aria-expanded={isPickerOpen}
         disabled={isLocked}
         onPress={togglePicker}
+        style={({ pressed }) => pressed && stateStyles.pressed}
       >
         <SelectBox
           text={text}
