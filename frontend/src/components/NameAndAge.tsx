@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ProfileCard } from '../api/generated/schema';
-import { MAX_FONT_SCALE } from '../theme';
+import { MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 
 interface NameAndAgeProps extends Omit<ViewProps, 'children'> {
@@ -20,14 +20,17 @@ export function NameAndAge({
   return (
     <View style={[styles.line, style]} {...viewProps}>
       <AppText variant="name" maxFontSizeMultiplier={maxFontScale} numberOfLines={1} style={styles.name}>
-        {profile.displayName}
+        {`${profile.displayName},`}
       </AppText>
-      <AppText variant="name" maxFontSizeMultiplier={maxFontScale}>{`, ${profile.age}`}</AppText>
+      <AppText variant="name" maxFontSizeMultiplier={maxFontScale} style={styles.age}>
+        {profile.age}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { maxWidth: '100%', flexDirection: 'row' },
+  line: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });
