@@ -3,9 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { getServices } from '../../services/services';
-import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
-import { ScreenScrollView } from '../ScreenScrollView';
+import { ScrollingEmptyState } from '../ScrollingEmptyState';
 
 interface CameraPermissionGateProps {
   onCancel: () => void;
@@ -30,15 +29,13 @@ export function CameraPermissionGate({ onCancel, children }: CameraPermissionGat
   return (
     <Screen>
       {permission && (
-        <ScreenScrollView>
-          <EmptyState
-            art="permission"
-            title="Camera access is off"
-            body="Allow the camera in your phone’s Settings to take a photo, or choose one from your library."
-            action={{ label: 'Open Settings', onPress: () => void getServices().openSettings() }}
-            secondaryAction={{ label: 'Not now', onPress: onCancel }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="permission"
+          title="Camera access is off"
+          body="Allow the camera in your phone’s Settings to take a photo, or choose one from your library."
+          action={{ label: 'Open Settings', onPress: () => void getServices().openSettings() }}
+          secondaryAction={{ label: 'Not now', onPress: onCancel }}
+        />
       )}
     </Screen>
   );

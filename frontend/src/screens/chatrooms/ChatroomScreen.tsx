@@ -1,11 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { Composer } from '../../components/chat/Composer';
-import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { useListState } from '../../hooks/useCachedList';
 import type { StackScreenProps } from '../../navigation/routes';
 import {
@@ -38,14 +37,12 @@ export function ChatroomScreen({ navigation, route }: StackScreenProps<'Chatroom
     return (
       <Screen edges={[]}>
         <RoomHeader room={room} />
-        <ScreenScrollView>
-          <EmptyState
-            art="search"
-            title="This room has closed"
-            body="There’s good company in the other rooms."
-            action={{ label: 'See other rooms', onPress: () => navigation.goBack() }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="search"
+          title="This room has closed"
+          body="There’s good company in the other rooms."
+          action={{ label: 'See other rooms', onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { MemberRow } from '../../components/MemberRow';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentRoomStore } from '../../store/chatroomStore';
 import { sizes, spacing } from '../../theme';
@@ -29,13 +28,11 @@ export function RoomMembersScreen(): ReactElement {
           }
         />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            art="offline"
-            title="You’re not in the room"
-            body={status === 'closed' ? 'This room has closed.' : 'We’ll show who’s here as soon as you reconnect.'}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="offline"
+          title="You’re not in the room"
+          body={status === 'closed' ? 'This room has closed.' : 'We’ll show who’s here as soon as you reconnect.'}
+        />
       )}
     </Screen>
   );

@@ -2,9 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/ApiError';
 import { getErrorText } from '../../api/errorText';
-import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { type EmptyStateProps } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { StackHeader } from '../../components/StackHeader';
 import type { StackScreenProps } from '../../navigation/routes';
 import { enterCity, leaveCity, rejoinCity, useCityStore, type CityConnection } from '../../store/cityStore';
@@ -70,9 +70,7 @@ export function CityScreen({ navigation, route }: StackScreenProps<'City'>): Rea
   return (
     <Screen>
       <StackHeader title={CITY_LOCATIONS[location].name} />
-      <ScreenScrollView>
-        <EmptyState {...notice} />
-      </ScreenScrollView>
+      <ScrollingEmptyState {...notice} />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
-import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { ListStateView } from '../../components/ListStateView';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import type { StackScreenProps } from '../../navigation/routes';
 import { syncConversation } from '../../store/conversationStore';
 import { ConversationComposer } from './ConversationComposer';
@@ -30,14 +29,12 @@ export function ConversationScreen({ route, navigation }: StackScreenProps<'Conv
     return (
       <Screen edges={[]}>
         <ConversationHeader userId={userId} lookup={undefined} />
-        <ScreenScrollView>
-          <EmptyState
-            art="blocked"
-            title="This conversation isn’t available"
-            body="You can’t write to this member right now."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="blocked"
+          title="This conversation isn’t available"
+          body="You can’t write to this member right now."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
       </Screen>
     );
   }

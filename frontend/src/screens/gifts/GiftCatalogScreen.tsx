@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { giftCodeValues, type GiftCode } from '../../api/generated/schema';
 import { Avatar } from '../../components/Avatar';
-import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { StackHeader } from '../../components/StackHeader';
 import { TitleHeader } from '../../components/TitleHeader';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -51,14 +51,12 @@ export function GiftCatalogScreen({ navigation, route }: StackScreenProps<'GiftC
     return (
       <Screen>
         <StackHeader />
-        <ScreenScrollView contentContainerStyle={styles.centered}>
-          <EmptyState
-            art="gifts"
-            title="You can’t send a gift here"
-            body="This member isn’t available right now."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="gifts"
+          title="You can’t send a gift here"
+          body="This member isn’t available right now."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }
@@ -90,6 +88,5 @@ export function GiftCatalogScreen({ navigation, route }: StackScreenProps<'GiftC
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm },
-  centered: { justifyContent: 'center' },
   rows: { gap: spacing.sm },
 });

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../api/errorText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FieldError } from '../../components/FieldError';
 import { ScreenFooter } from '../../components/ScreenFooter';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { locateDevice } from '../../store/locationStore';
 import { showToast } from '../../utils/toast';
 
@@ -38,13 +37,11 @@ export function LocationStep({ onFinish }: LocationStepProps): ReactElement {
 
   return (
     <>
-      <ScreenScrollView>
-        <EmptyState
-          art="location"
-          title="See who’s close to home"
-          body="We keep only your general area, never your exact spot. Members see a range, like “Under 50 km.”"
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        art="location"
+        title="See who’s close to home"
+        body="We keep only your general area, never your exact spot. Members see a range, like “Under 50 km.”"
+      />
       <ScreenFooter>
         <FieldError message={errorText} />
         <Button

@@ -1,9 +1,8 @@
 import * as Clipboard from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { StackHeader } from '../../components/StackHeader';
 import { useMe } from '../../store/sessionStore';
 import { composeEmail } from '../../utils/composeEmail';
@@ -20,15 +19,13 @@ export function SupportScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Support" />
-      <ScreenScrollView>
-        <EmptyState
-          art="inbox"
-          title="Drop us a line"
-          body={`Write to ${supportEmail} from the address you sign in with, so we can find your account.`}
-          action={{ label: 'Email support', icon: 'mail-outline', onPress: () => void composeEmail(supportEmail) }}
-          secondaryAction={{ label: 'Copy address', onPress: () => void copyAddress() }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        art="inbox"
+        title="Drop us a line"
+        body={`Write to ${supportEmail} from the address you sign in with, so we can find your account.`}
+        action={{ label: 'Email support', icon: 'mail-outline', onPress: () => void composeEmail(supportEmail) }}
+        secondaryAction={{ label: 'Copy address', onPress: () => void copyAddress() }}
+      />
     </Screen>
   );
 }

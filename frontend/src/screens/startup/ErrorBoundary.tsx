@@ -1,8 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { getServices } from '../../services/services';
 
 interface ErrorBoundaryState {
@@ -25,14 +24,12 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <ScreenScrollView>
-          <EmptyState
-            art="error"
-            title="Something went wrong"
-            body="That’s on us. Your profile and messages are safe."
-            action={{ label: 'Try again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          art="error"
+          title="Something went wrong"
+          body="That’s on us. Your profile and messages are safe."
+          action={{ label: 'Try again', icon: 'refresh', onPress: () => this.setState({ hasError: false }) }}
+        />
       </Screen>
     );
   }

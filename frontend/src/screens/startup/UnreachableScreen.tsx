@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { restoreSession, signOut } from '../../store/sessionStore';
 
 export function UnreachableScreen(): ReactElement {
@@ -16,15 +15,13 @@ export function UnreachableScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenScrollView>
-        <EmptyState
-          art="offline"
-          title="We couldn’t sign you in"
-          body="Porchlight isn’t answering right now. Check your connection and try again."
-          action={{ label: 'Try again', icon: 'refresh', isBusy: isRetrying, onPress: handleRetry }}
-          secondaryAction={{ label: 'Sign out', onPress: signOut }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        art="offline"
+        title="We couldn’t sign you in"
+        body="Porchlight isn’t answering right now. Check your connection and try again."
+        action={{ label: 'Try again', icon: 'refresh', isBusy: isRetrying, onPress: handleRetry }}
+        secondaryAction={{ label: 'Sign out', onPress: signOut }}
+      />
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function UpgradeFooter({ selectedOffer, actions }: UpgradeFooterProps): R
         <AppText variant="caption" color="textMuted" align="center" accessibilityLiveRegion="polite">
           {hasUnfinishedPurchase
             ? 'Gold starts as soon as this is confirmed. You won’t pay twice.'
-            : `Renews at ${price} every ${period}. Cancel anytime.`}
+            : `Renews at ${price} every ${period}. Cancel\u00a0anytime.`}
         </AppText>
         <Button
           label={hasUnfinishedPurchase ? 'Finishing your purchase' : `Get ${name} for ${price}`}
