@@ -4,6 +4,8 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 import { stateStyles } from '../../theme';
 
 const LONG_PRESS_DELAY_MS = 350;
+/** Extends a one-line bubble, which is 40 points tall, to the minimum touch target. */
+const HIT_SLOP = 2;
 
 export interface MessagePressableProps {
   isOwn: boolean;
@@ -30,6 +32,7 @@ export function MessagePressable({
       onPress={onPress}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_DELAY_MS}
+      hitSlop={HIT_SLOP}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: 'Message options' }]}
       onAccessibilityAction={onLongPress}
       style={({ pressed }) => [
