@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { CityMember } from '../../api/generated/schema';
 import { Avatar } from '../../components/Avatar';
