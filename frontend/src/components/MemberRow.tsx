@@ -5,10 +5,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { ProfileCard } from '../api/generated/schema';
 import { useMe } from '../store/sessionStore';
 import { borderWidths, colors, radii, spacing, stateStyles } from '../theme';
+import { navigateToProfile } from '../utils/memberNavigation';
 import { formatNameAndAge, LEANING_LABELS } from '../utils/profileLabels';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
+import { NameAndAge } from './NameAndAge';
 
 interface MemberRowProps {
   profile: ProfileCard;
@@ -30,15 +32,13 @@ export function MemberRow({ profile, leading, trailing, accessibilityDetail }: M
     <Pressable
       role="button"
       aria-label={accessibilityDetail === undefined ? name : `${name}, ${accessibilityDetail}`}
-      onPress={() => (isViewer ? navigation.navigate('MyProfile') : navigation.navigate('ProfileDetail', { userId }))}
+      onPress={() => (isViewer ? navigation.navigate('MyProfile') : navigateToProfile(navigation, userId))}
       style={({ pressed }) => [styles.row, isViewer && styles.viewerRow, pressed && stateStyles.pressed]}
     >
       {leading}
       <Avatar photoKey={profile.photoKey} />
       <View style={styles.text}>
-        <AppText variant="name" numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </AppText>
+        {isViewer ? <AppText variant="name">{name}</AppText> : <NameAndAge profile={profile} />}
         <AppText variant="small" color="textMuted" numberOfLines={1}>
           {LEANING_LABELS[profile.leaning]}
         </AppText>

@@ -8,23 +8,26 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title?: string;
+  /** Rendered in place of a title. */
+  children?: ReactNode;
   trailing?: ReactNode;
   /** Defaults to the navigator's `goBack`. */
   onBack?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StackHeader({ title, trailing, onBack, style }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, children, trailing, onBack, style }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={[styles.header, style]}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="name" role="heading" align="center" numberOfLines={1}>
+          <AppText variant="name" role="heading" align="center" numberOfLines={2}>
             {title}
           </AppText>
         )}
+        {children}
       </View>
       <View style={styles.trailing}>{trailing}</View>
     </View>

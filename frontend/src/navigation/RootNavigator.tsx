@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { ChatroomScreen } from '../screens/chatrooms/ChatroomScreen';
@@ -26,8 +27,8 @@ import { UnreachableScreen } from '../screens/startup/UnreachableScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAccountStore, useSessionStore } from '../store/sessionStore';
+import { getMemberRouteId } from '../utils/memberNavigation';
 import { MemberOverlays } from './MemberOverlays';
-import { popToExistingRoute } from './popToExistingRoute';
 import type { RootStackParamList } from './routes';
 import { ScreenContainer } from './ScreenContainer';
 import { TabNavigator } from './TabNavigator';
@@ -46,20 +47,16 @@ function useStage(): Stage {
   });
 }
 
-function getMemberRouteId({ params }: { params: { userId: string } }): string {
-  return params.userId;
-}
-
 export function RootNavigator(): ReactElement {
   const stage = useStage();
+  const isMotionReduced = useReducedMotion();
   if (stage === 'unreachable') return <UnreachableScreen />;
 
   return (
     <>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         layout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
-        UNSTABLE_router={popToExistingRoute}
       >
         {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
 
@@ -88,7 +85,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="GiftCatalog" component={GiftCatalogScreen} />
             {/* Not a native modal, which would cover dialogs and toasts on iOS. */}
-            <Stack.Screen name="Upgrade" component={UpgradeScreen} options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen
+              name="Upgrade"
+              component={UpgradeScreen}
+              options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            />
             <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
           </Stack.Group>

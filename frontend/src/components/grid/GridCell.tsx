@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { borderWidths, colors, radii, shadows, spacing, stateStyles } from '../../theme';
+import { borderWidths, colors, MAX_COMPACT_FONT_SCALE, radii, shadows, spacing, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
 import { CELL_CAPTION_HEIGHT, CELL_PHOTO_ASPECT_RATIO, gridStyles } from './gridLayout';
@@ -10,7 +10,8 @@ const FRAME_PADDING = 6;
 
 export interface GridCellProps {
   title: string;
-  titleVariant?: 'name' | 'label';
+  /** Rendered in place of `title`, which remains in the accessible name. */
+  titleContent?: ReactNode;
   subtitle: string;
   pillLabel?: string;
   /** Draws the cell as a tilted photo print, held by tape with this text. */
@@ -23,7 +24,7 @@ export interface GridCellProps {
 }
 
 export function GridCell(props: GridCellProps): ReactElement {
-  const { title, titleVariant = 'name', subtitle, pillLabel, tape, action, onPress, children } = props;
+  const { title, titleContent, subtitle, pillLabel, tape, action, onPress, children } = props;
   return (
     <View style={gridStyles.slot}>
       <Pressable
@@ -43,16 +44,18 @@ export function GridCell(props: GridCellProps): ReactElement {
           </View>
         </View>
         <View style={styles.caption}>
-          <AppText variant={titleVariant} numberOfLines={1} ellipsizeMode={titleVariant === 'name' ? 'middle' : 'tail'}>
-            {title}
-          </AppText>
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {titleContent ?? (
+            <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="small" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="textMuted" numberOfLines={1}>
             {subtitle}
           </AppText>
         </View>
         {tape && (
           <View style={[styles.tape, { transform: [{ rotate: `${tape.rotationDegrees * 2 - 1}deg` }] }]}>
-            <AppText variant="overline" color="heading" maxFontSizeMultiplier={1.2}>
+            <AppText variant="overline" color="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {tape.label}
             </AppText>
           </View>
@@ -84,7 +87,12 @@ const styles = StyleSheet.create({
   },
   printPhoto: { borderRadius: radii.xs, borderTopLeftRadius: radii.xs, borderTopRightRadius: radii.xs },
   pill: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
-  caption: { minHeight: CELL_CAPTION_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.md },
+  caption: {
+    minHeight: CELL_CAPTION_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   tape: {
     position: 'absolute',
     top: -spacing.md,

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
-import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { ListStateView } from '../../components/ListStateView';
 import { Screen } from '../../components/Screen';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import type { StackScreenProps } from '../../navigation/routes';
 import { syncConversation } from '../../store/conversationStore';
 import { ConversationComposer } from './ConversationComposer';
@@ -27,9 +27,9 @@ export function ConversationScreen({ route, navigation }: StackScreenProps<'Conv
 
   if (!isAvailable) {
     return (
-      <Screen edges={['bottom']}>
+      <Screen edges={[]}>
         <ConversationHeader userId={userId} lookup={undefined} />
-        <EmptyState
+        <ScrollingEmptyState
           art="blocked"
           title="This conversation isn’t available"
           body="You can’t write to this member right now."

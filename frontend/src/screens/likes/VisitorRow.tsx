@@ -7,9 +7,11 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Divider } from '../../components/Divider';
 import { HeartBadge } from '../../components/HeartBadge';
+import { NameAndAge } from '../../components/NameAndAge';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { borderWidths, colors, radii, spacing, stateStyles } from '../../theme';
 import { formatDay, formatElapsedTime } from '../../utils/dates';
+import { navigateToProfile } from '../../utils/memberNavigation';
 import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 
 export const VISITOR_ROW_HEIGHT = 80;
@@ -43,7 +45,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
         <Pressable
           role="button"
           aria-label={[name, ...details, time, likesYou && 'Likes you'].filter(Boolean).join(', ')}
-          onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+          onPress={() => navigateToProfile(navigation, profile.userId)}
           style={({ pressed }) => [styles.row, pressed && stateStyles.pressed]}
         >
           <View>
@@ -52,9 +54,7 @@ export function VisitorRow({ visit, isFirstOfDay, isLastOfDay }: VisitorRowProps
           </View>
           <View style={styles.text}>
             <View style={styles.line}>
-              <AppText variant="name" numberOfLines={1} ellipsizeMode="middle" style={styles.text}>
-                {name}
-              </AppText>
+              <NameAndAge profile={profile} style={styles.name} />
               <AppText variant="caption" color="textMuted">
                 {time}
               </AppText>
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
   },
   heart: { position: 'absolute', right: -spacing.xs, bottom: -2 },
   text: { flex: 1, gap: 2 },
+  name: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { rateMember, requestUnmatch, requestWithdrawal } from '../../store/verdictStore';
 import { spacing } from '../../theme';
+import { navigateToConversation } from '../../utils/memberNavigation';
 
 const HEART_SIZE = 56;
 
@@ -39,6 +40,7 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
     rateMember(detail.profile, 'hot');
   }
 
+  const likeProps = getLikeButtonProps(detail, handleLike);
   return (
     <ScreenFooter isRaised style={styles.footer}>
       <IconButton
@@ -51,10 +53,14 @@ export function ProfileActions({ detail }: { detail: ProfileDetail }): ReactElem
         label="Message"
         icon={isNarrow ? undefined : 'chatbubble-outline'}
         variant={detail.match === null ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('Conversation', { userId })}
+        onPress={() => navigateToConversation(navigation, userId)}
         style={styles.button}
       />
-      <Button {...getLikeButtonProps(detail, handleLike)} style={styles.button} />
+      <Button
+        {...likeProps}
+        icon={isNarrow && detail.match !== null ? undefined : likeProps.icon}
+        style={styles.button}
+      />
       {likeCount > 0 && (
         <MotionView key={likeCount} animation="floatUp" aria-hidden style={styles.heart}>
           <HeartBadge size={HEART_SIZE} />

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { getServices } from '../../services/services';
 
 interface ErrorBoundaryState {
@@ -23,8 +23,8 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen edges={['top', 'bottom']}>
-        <EmptyState
+      <Screen>
+        <ScrollingEmptyState
           art="error"
           title="Something went wrong"
           body="That’s on us. Your profile and messages are safe."

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScrollingEmptyState } from '../../components/ScrollingEmptyState';
 import { restoreSession, signOut } from '../../store/sessionStore';
 
 export function UnreachableScreen(): ReactElement {
@@ -14,8 +14,8 @@ export function UnreachableScreen(): ReactElement {
   }
 
   return (
-    <Screen edges={['top', 'bottom']}>
-      <EmptyState
+    <Screen>
+      <ScrollingEmptyState
         art="offline"
         title="We couldn’t sign you in"
         body="Porchlight isn’t answering right now. Check your connection and try again."

@@ -11,7 +11,8 @@ import { PhotoFrame } from '../../components/PhotoFrame';
 import { ProfileCaption } from '../../components/profile/ProfileCaption';
 import { reportProfile } from '../../store/reportStore';
 import { spacing } from '../../theme';
-import { formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
+import { navigateToProfile } from '../../utils/memberNavigation';
+import { DISTANCE_BAND_LABELS, formatNameAndAge, LEANING_LABELS } from '../../utils/profileLabels';
 import { useCardMotion, type CardPosition } from './useCardMotion';
 import { VerdictStamp } from './VerdictStamp';
 
@@ -32,7 +33,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
   const { userId, displayName } = profile;
   const isTop = motionOptions.position === 'top';
 
-  const openProfile = () => navigation.navigate('ProfileDetail', { userId });
+  const openProfile = () => navigateToProfile(navigation, userId);
   const tap = Gesture.Tap().enabled(isTop).maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(openProfile);
 
   return (
@@ -42,6 +43,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
           accessible
           role="button"
           aria-label={`${formatNameAndAge(profile)}, ${LEANING_LABELS[profile.leaning]}`}
+          aria-valuetext={profile.distanceBand === null ? undefined : DISTANCE_BAND_LABELS[profile.distanceBand]}
           accessibilityHint="Opens the profile"
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={openProfile}
@@ -52,7 +54,7 @@ export function SwipeCard({ profile, ...motionOptions }: SwipeCardProps): ReactE
             style={styles.fill}
             caption={
               <Animated.View style={[styles.caption, detailStyle]}>
-                <ProfileCaption profile={profile} nameLineCount={1} />
+                <ProfileCaption profile={profile} />
               </Animated.View>
             }
           >

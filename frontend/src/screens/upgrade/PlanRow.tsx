@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { choiceStyles } from '../../components/choiceStyles';
 import { RadioIndicator } from '../../components/RadioIndicator';
 import type { PlanOffer } from '../../services/billing';
-import { borderWidths, colors, radii, sizes, spacing, stateStyles } from '../../theme';
+import { radii, spacing, stateStyles } from '../../theme';
 import { formatMonthlyPrice, formatPrice, PLANS } from '../../utils/plans';
+
+export const PLAN_ROW_HEIGHT = 48;
 
 interface PlanRowProps {
   offer: PlanOffer;
@@ -24,7 +27,12 @@ export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && stateStyles.pressed]}
+      style={({ pressed }) => [
+        choiceStyles.box,
+        styles.row,
+        isSelected && choiceStyles.selected,
+        pressed && stateStyles.pressed,
+      ]}
     >
       <RadioIndicator isSelected={isSelected} />
       <View style={styles.description}>
@@ -44,22 +52,12 @@ export function PlanRow({ offer, isSelected, isDisabled, onPress }: PlanRowProps
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.row,
+    minHeight: PLAN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: {
-    paddingHorizontal: spacing.lg - (borderWidths.thick - borderWidths.thin),
-    borderWidth: borderWidths.thick,
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryTint,
   },
   description: {
     flex: 1,
