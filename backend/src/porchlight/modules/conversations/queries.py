@@ -20,9 +20,6 @@ from porchlight.modules.members.queries import lock_pair
 from porchlight.modules.visibility.queries import get_visible_profile
 from porchlight.policies.messaging import NEW_ACCOUNT_CONTACT_QUOTA, MessageKind, is_new_account
 
-_SELECT_SENT_MESSAGE = select(Message).where(
-    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
-)
 _STARTED_CONVERSATIONS = QuotaQuery(
     ErrorCode.CONTACT_LIMIT_REACHED, Conversation.created_at, Conversation.initiator_id == bindparam("sender_id")
 )
@@ -30,6 +27,10 @@ _IS_SENDER = Participant.user_id == bindparam("sender_id")
 _SELECT_IS_READ_ONLY = select(Participant.is_read_only).where(
     _IS_SENDER, Participant.other_id == bindparam("recipient_id")
 )
+_SELECT_SENT_MESSAGE_ID = select(Message.id).where(
+    Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
+)
+_SELECT_SEND_STATE = select(_SELECT_SENT_MESSAGE_ID.scalar_subquery(), _SELECT_IS_READ_ONLY.scalar_subquery())
 _IS_PAIR_CONVERSATION = Conversation.member_ids == bindparam("pair_ids")
 _SELECT_CONVERSATION_ID = select(Conversation.id).where(_IS_PAIR_CONVERSATION)
 _ADVANCED_CONVERSATION = (
@@ -50,7 +51,7 @@ _TAKE_SEQUENCE_NUMBER = (
         + case((_IS_SENDER, 0), else_=bindparam("unread_increment", type_=Integer)),
     )
     .returning(Participant.conversation_id, _ADVANCED_CONVERSATION.c.last_sequence_number)
-    .execution_options(synchronize_session=False)
+    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -64,13 +65,32 @@ class MessageDelivery:
 async def lock_correspondents(
     session: AsyncSession, sender_id: UUID, recipient_id: UUID, now: datetime
 ) -> tuple[Member, Member]:
-    """Lock the pair and return the sender and the recipient. Call `check_can_write` before adding a message."""
+    """Lock the pair and return the sender and the recipient. Then call `check_can_write` or `check_send`."""
     return await lock_pair(session, sender_id, recipient_id, now, requires_visibility=False)
 
 
 async def check_can_write(session: AsyncSession, sender: Member, recipient_id: UUID, now: datetime) -> None:
     """Raise unless `sender` may continue or start a conversation with `recipient_id`."""
     is_read_only = await session.scalar(_SELECT_IS_READ_ONLY, {"sender_id": sender.id, "recipient_id": recipient_id})
+    await _check_conversation(session, sender, recipient_id, is_read_only, now)
+
+
+async def check_send(
+    session: AsyncSession, sender: Member, recipient_id: UUID, client_id: UUID, now: datetime
+) -> Message | None:
+    """Return the message that an earlier send with `client_id` stored. Without one, apply `check_can_write`."""
+    parameters = {"sender_id": sender.id, "recipient_id": recipient_id, "client_id": client_id}
+    message_id, is_read_only = (await session.execute(_SELECT_SEND_STATE, parameters)).one()
+    if message_id is not None:
+        return await _get_resent_message(session, message_id, recipient_id)
+    await _check_conversation(session, sender, recipient_id, is_read_only, now)
+    return None
+
+
+async def _check_conversation(
+    session: AsyncSession, sender: Member, recipient_id: UUID, is_read_only: bool | None, now: datetime
+) -> None:
+    """`is_read_only` is None if the pair has no conversation."""
     if is_read_only is not None:
         if is_read_only:
             raise ApiError(409, ErrorCode.CONVERSATION_READ_ONLY, "conversation is read-only until the pair matches")
@@ -81,18 +101,13 @@ async def check_can_write(session: AsyncSession, sender: Member, recipient_id: U
         await _STARTED_CONVERSATIONS.enforce(session, NEW_ACCOUNT_CONTACT_QUOTA, now, sender_id=sender.id)
 
 
-async def find_sent_message(
-    session: AsyncSession, sender_id: UUID, recipient_id: UUID, client_id: UUID
-) -> Message | None:
-    """Return the message that an earlier send with `client_id` stored, which must be to the same recipient."""
-    message = await session.scalar(_SELECT_SENT_MESSAGE, {"sender_id": sender_id, "client_id": client_id})
-    if message is None:
-        return None
+async def _get_resent_message(session: AsyncSession, message_id: UUID, recipient_id: UUID) -> Message:
+    message = await session.get_one(Message, message_id)
     conversation = await session.get_one(Conversation, message.conversation_id)
     if recipient_id not in conversation.member_ids:
         # A recipient who is not visible must give the same error as a missing one.
-        await get_visible_profile(session, sender_id, recipient_id)
-        raise ApiError(409, ErrorCode.CONFLICT, f"clientId={client_id} was used for another recipient")
+        await get_visible_profile(session, message.sender_id, recipient_id)
+        raise ApiError(409, ErrorCode.CONFLICT, f"clientId={message.client_id} was used for another recipient")
     return message
 
 

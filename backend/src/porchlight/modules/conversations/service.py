@@ -105,7 +105,7 @@ async def send_message(context: Context, viewer: Member, event: MessageSendEvent
     now = context.now()
     async with context.database.begin() as session:
         sender, recipient = await queries.lock_correspondents(session, viewer.id, event.recipient_id, now)
-        message = await queries.find_sent_message(session, sender.id, recipient.id, event.client_id)
+        message = await queries.check_send(session, sender, recipient.id, event.client_id, now)
         is_new = message is None
         if message is None:
             message = await _store_message(session, sender, event, now)
@@ -116,7 +116,6 @@ async def send_message(context: Context, viewer: Member, event: MessageSendEvent
 
 
 async def _store_message(session: AsyncSession, sender: Member, event: MessageSendEvent, now: datetime) -> Message:
-    await queries.check_can_write(session, sender, event.recipient_id, now)
     if not sender.is_upgraded:
         await _SENT_MESSAGES.enforce(session, FREE_MESSAGE_QUOTA, now, sender_id=sender.id)
     media = None

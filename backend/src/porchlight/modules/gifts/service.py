@@ -29,10 +29,9 @@ async def send_gift(context: Context, viewer: Member, request: GiftRequest) -> S
     now = context.now()
     async with context.database.begin() as session:
         sender, recipient = await conversation_queries.lock_correspondents(session, viewer.id, request.to_id, now)
-        message = await conversation_queries.find_sent_message(session, sender.id, recipient.id, request.client_id)
+        message = await conversation_queries.check_send(session, sender, recipient.id, request.client_id, now)
         is_new = message is None
         if message is None:
-            await conversation_queries.check_can_write(session, sender, recipient.id, now)
             await _SENT_GIFTS.enforce(session, GIFT_QUOTA, now, sender_id=sender.id)
             message = await queries.add_gift(session, sender.id, request, now)
         elif message.kind is not MessageKind.GIFT:
