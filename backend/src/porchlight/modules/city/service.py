@@ -1,5 +1,5 @@
 import asyncio
-from dataclasses import asdict, replace
+from dataclasses import asdict
 from datetime import timedelta
 
 from sqlalchemy import bindparam
@@ -93,13 +93,14 @@ def move_member(context: Context, connection: Connection, target: CityPosition) 
         message = f"city.move rate exceeds MAX_MOVES_PER_SECOND={policy.MAX_MOVES_PER_SECOND}"
         raise LimitError(ErrorCode.RATE_LIMITED, message, now + timedelta(seconds=1 / policy.MAX_MOVES_PER_SECOND))
 
-    occupant.allowance = replace(allowance, move_count=allowance.move_count - 1)
     distance = policy.get_ground_distance(scene.key.location, occupant.position.value, position)
-    if distance > allowance.meters:
+    is_too_far = distance > allowance.meters
+    remaining_meters = allowance.meters if is_too_far else allowance.meters - distance
+    occupant.allowance = MoveAllowance(now, remaining_meters, allowance.move_count - 1)
+    if is_too_far:
         connection.send_event(CityCorrectedEvent(position=CityPosition.model_validate(occupant.position.value)))
-        return
-    occupant.allowance = replace(occupant.allowance, meters=allowance.meters - distance)
-    occupant.position.value = position
+    else:
+        occupant.position.value = position
 
 
 async def send_bubble(context: Context, viewer: Member, connection: Connection, event: CitySayEvent) -> None:
