@@ -30,7 +30,7 @@ const { manifest } = android.manifest;
 const permissionRules = new Map(
   manifest['uses-permission'].map(({ $ }) => [$['android:name'], $['tools:node'] ?? 'keep']),
 );
-for (const name of ['ACCESS_COARSE_LOCATION', 'CAMERA', 'RECORD_AUDIO', 'VIBRATE']) {
+for (const name of ['ACCESS_COARSE_LOCATION', 'BLUETOOTH_CONNECT', 'CAMERA', 'RECORD_AUDIO', 'VIBRATE']) {
   assert.equal(permissionRules.get(`android.permission.${name}`), 'keep', `${name} must be requested`);
 }
 for (const name of ['ACCESS_FINE_LOCATION', 'SYSTEM_ALERT_WINDOW']) {

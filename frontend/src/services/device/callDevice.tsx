@@ -1,7 +1,7 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import type { ReactElement } from 'react';
-import { Platform, Vibration } from 'react-native';
+import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
@@ -14,10 +14,19 @@ const NO_MANAGER_VIBRATION = 0;
 const LOOP_UNTIL_STOPPED = -1;
 /** In ascending order of priority. */
 const HEADSET_ROUTES = ['WIRED_HEADSET', 'BLUETOOTH'];
+const ANDROID_12_API_LEVEL = 31;
+
+/** Without this permission, Android 12 and later hide Bluetooth headsets. A call also works without it. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+}
 
 async function requestPermission(permission: CallPermission): Promise<boolean> {
   const request = permission === 'camera' ? Camera.requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
-  return (await request()).granted;
+  const { granted } = await request();
+  if (granted && permission === 'microphone') await requestBluetoothPermission();
+  return granted;
 }
 
 async function openMedia(mode: CallMode): Promise<LocalMedia> {

@@ -1,9 +1,9 @@
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
 import { callDevice } from './callDevice';
 
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: async () => ({ granted: true }) }));
 jest.mock('expo-camera', () => ({}));
 jest.mock('react-native-incall-manager');
 jest.mock('react-native-webrtc', () => ({}));
@@ -26,4 +26,22 @@ test('turning the speaker on chooses no headset', () => {
 
   expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(true);
   expect(getChosenRoutes()).toEqual([]);
+});
+
+describe('the microphone permission on a recent system', () => {
+  beforeEach(() => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  });
+
+  test('comes with the Bluetooth permission on Android only', async () => {
+    await callDevice.requestPermission('microphone');
+
+    const expectedCalls = Platform.OS === 'android' ? [['android.permission.BLUETOOTH_CONNECT']] : [];
+    expect(jest.mocked(PermissionsAndroid.request).mock.calls).toEqual(expectedCalls);
+  });
+
+  test('is granted although Bluetooth is refused', async () => {
+    expect(await callDevice.requestPermission('microphone')).toBe(true);
+  });
 });
