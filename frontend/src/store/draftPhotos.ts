@@ -43,7 +43,8 @@ async function uploadDraftPhoto(photoId: string): Promise<void> {
   } catch (error) {
     const isApiError = error instanceof ApiError;
     const errorText = isApiError ? getErrorText(error) : UNREADABLE_FILE_TEXT;
-    setUpload(photoId, { status: 'failed', errorText, isRetryable: isApiError && error.isRetryable });
+    const isRetryable = isApiError && (error.isRetryable || error.details.availableAt !== null);
+    setUpload(photoId, { status: 'failed', errorText, isRetryable });
   }
 }
 

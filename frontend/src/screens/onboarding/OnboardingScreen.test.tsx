@@ -124,6 +124,17 @@ describe('the photo step', () => {
     expect(getDraft().photos).toMatchObject([{ key: UPLOAD.key }]);
   });
 
+  test('offers a retry for a photo that a limit refused', async () => {
+    await renderStep(PHOTO_STEP_INDEX, { photos: [] });
+    mockRoute('post', '/media', () => {
+      throw createHttpError(429, 'storage_limit_reached', { availableAt: '2099-01-01T12:00:00Z' });
+    });
+
+    await press('Add photo 1');
+
+    expect(screen.getByRole('button', { name: 'Retry photo 1' })).toBeOnTheScreen();
+  });
+
   test('explains an oversized file and does not continue with it', async () => {
     await renderStep(PHOTO_STEP_INDEX, { photos: [] });
     mockRoute('post', '/media', () => {
