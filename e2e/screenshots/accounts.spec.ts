@@ -1,5 +1,5 @@
 import { openDeleteAccount } from '../support/account';
-import { clickButton } from '../support/profileForm';
+import { clickButton } from '../support/buttons';
 import { captureScreenshot } from '../support/screenshot';
 import { openSignInPage, readCode, submitAddress, submitCode } from '../support/signIn';
 import { expect, test } from './fixtures';

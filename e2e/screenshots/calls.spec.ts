@@ -1,5 +1,5 @@
+import { clickButton } from '../support/buttons';
 import { connectCall } from '../support/calls';
-import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';
 

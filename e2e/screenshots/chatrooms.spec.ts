@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { openRoom, sendRoomMessage } from '../support/community';
+import { sendText } from '../support/chat';
+import { openRoom } from '../support/community';
 import type { Member } from '../support/member';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
@@ -52,7 +53,7 @@ test('Community and a chatroom', async ({ loadSeed, createMember, openApp, serve
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.context().setOffline(true);
-  await sendRoomMessage(page, 'Save me a seat!');
+  await sendText(page, 'Save me a seat!');
   await captureScreenshot(page, 'chatroom-offline');
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -79,7 +80,7 @@ test('a refused message and a closed room', async ({ createMember, openApp, open
   }
   const page = await openApp(member);
   await openRoom(page, 'Book Club');
-  await sendRoomMessage(page, 'What is everyone reading?');
+  await sendText(page, 'What is everyone reading?');
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
   await captureScreenshot(page, 'chatroom-refused');
 

@@ -1,4 +1,5 @@
-import { getButton, getMemberCard, openFilters, openLikesSegment, startDrag } from '../support/discovery';
+import { getButton } from '../support/buttons';
+import { getMemberCard, openFilters, openLikesSegment, startDrag } from '../support/discovery';
 import { openTab } from '../support/navigation';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';

@@ -1,11 +1,11 @@
 import type { Page, Route } from '@playwright/test';
 
 import { openSettings } from '../support/account';
+import { clickButton } from '../support/buttons';
 import { openConversation } from '../support/chat';
 import { openBusyRoad, openRoom } from '../support/community';
 import { getMemberCard, openLikesSegment } from '../support/discovery';
 import { openTab } from '../support/navigation';
-import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';
 

@@ -4,13 +4,13 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { hobbyValues } from '../../frontend/src/api/generated/schema';
-import { openConversation } from '../support/chat';
-import { openRoom, sendRoomMessage } from '../support/community';
-import { getButton, getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
+import { clickButton, getButton } from '../support/buttons';
+import { openConversation, sendText } from '../support/chat';
+import { openRoom } from '../support/community';
+import { getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
 import { ROOT_DIRECTORY } from '../support/environment';
 import type { Member, MemberFields } from '../support/member';
 import { openTab } from '../support/navigation';
-import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test as baseTest } from './fixtures';
 
@@ -106,7 +106,7 @@ test('messaging', async ({ longPair: { viewer, member }, openApp, sendMessages }
   await captureScreenshot(page, 'long-call-outgoing');
   await clickButton(memberPage, 'Decline');
 
-  await sendRoomMessage(memberPage, LONGEST_FIELDS.bio.slice(0, 130));
+  await sendText(memberPage, LONGEST_FIELDS.bio.slice(0, 130));
   await clickButton(page, 'Done');
   await clickButton(page, 'Back');
   await openRoom(page, 'Faith & Family');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import { clickButton } from '../support/buttons';
 import { getBubble, openConversation, sendText } from '../support/chat';
 import { openTab } from '../support/navigation';
-import { clickButton, getSeedPhotoPath } from '../support/profileForm';
+import { getSeedPhotoPath } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';
 

@@ -1,6 +1,6 @@
+import { clickButton } from '../support/buttons';
 import {
   choosePhotos,
-  clickButton,
   DANIEL,
   fillBackground,
   fillBasics,

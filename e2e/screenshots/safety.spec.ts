@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { openSettings } from '../support/account';
 import { suspendReportedMember } from '../support/backoffice';
+import { clickButton } from '../support/buttons';
 import { openConversation } from '../support/chat';
-import { clickButton } from '../support/profileForm';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';
 

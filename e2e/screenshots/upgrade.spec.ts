@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { openSettings } from '../support/account';
 import { applyStoreAction, openUpgrade, PURCHASE_LABEL, setStoreOption } from '../support/billing';
-import { getButton, getMemberCard } from '../support/discovery';
+import { getButton } from '../support/buttons';
+import { getMemberCard } from '../support/discovery';
 import { captureScreenshot } from '../support/screenshot';
 import { expect, test } from './fixtures';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton } from './profileForm';
+import { clickButton } from './buttons';
 
 export async function openSettings(page: Page): Promise<void> {
   await clickButton(page, 'My profile');

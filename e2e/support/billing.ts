@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from './buttons';
 import type { Member } from './member';
-import { clickButton } from './profileForm';
 
 export const DAY_SECONDS = 86_400;
 export const PURCHASE_LABEL = 'Get 3 months for $59.99';

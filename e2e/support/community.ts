@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { sendText } from './chat';
 import { getScene, SCENE_TIMEOUT_MS } from './city';
 import { expect } from './fixtures';
 import { openTab } from './navigation';
@@ -10,9 +9,6 @@ export async function openRoom(page: Page, roomName: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${roomName},`) }).click();
   await expect(page.getByRole('button', { name: /^Members, \d+ here$/ })).toBeVisible();
 }
-
-/** A room has the same composer as a conversation. */
-export const sendRoomMessage = sendText;
 
 export async function openBusyRoad(page: Page): Promise<void> {
   await openTab(page, 'Community');

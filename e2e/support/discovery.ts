@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './buttons';
 import type { Member } from './member';
 
 export async function likeMember(sender: Member, recipient: Member): Promise<void> {
@@ -9,10 +10,6 @@ export async function likeMember(sender: Member, recipient: Member): Promise<voi
 /** Returns the grid cell, visitor row or top Swipe card of the member named `displayName`. */
 export function getMemberCard(page: Page, displayName: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${displayName}, \\d+,`) });
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function openLikesSegment(page: Page, name: 'Matches' | 'Likes you' | 'Visitors'): Promise<void> {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
+import { clickButton } from './buttons';
 import { ROOT_DIRECTORY } from './environment';
 
 type FileSelection = string[] | { name: string; mimeType: string; buffer: Buffer };
@@ -17,10 +18,6 @@ export const DANIEL: Basics = { displayName: 'Daniel', birthDate: '1994-03-14', 
 /** Returns the path of a seed image, such as `man-01` or `scene-01`. */
 export function getSeedPhotoPath(name: string): string {
   return path.join(ROOT_DIRECTORY, 'backend/dev/images', `${name}.jpg`);
-}
-
-export async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function fillBasics(page: Page, { displayName, birthDate, gender, seeking }: Basics): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, type APIRequestContext, type Page } from '@playwright/test';
 
-import { clickButton } from './profileForm';
+import { clickButton } from './buttons';
 
 /** Presses a button of Welcome and returns the window that opens. */
 export async function openSignInPage(page: Page, providerName: 'Apple' | 'Google' | 'email'): Promise<Page> {

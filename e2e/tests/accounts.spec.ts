@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import { openDeleteAccount, openSettings } from '../support/account';
+import { clickButton } from '../support/buttons';
 import { getBubble, openConversation, sendText, test } from '../support/chat';
 import { expect } from '../support/fixtures';
 import { openTab } from '../support/navigation';
-import { clickButton } from '../support/profileForm';
 import { openSignInPage, readCode, signInByEmail, submitAddress, submitCode } from '../support/signIn';
 
 test('email sign-in explains each failure, keeps what was typed and resumes', async ({

@@ -1,10 +1,11 @@
-import { openRoom, sendRoomMessage } from '../support/community';
+import { sendText } from '../support/chat';
+import { openRoom } from '../support/community';
 import { expect, test } from '../support/fixtures';
 
 test('two members chat in a room until one blocks the other', async ({ createMember, openApp }) => {
   const wyattPage = await openApp(await createMember({ displayName: 'Wyatt', gender: 'man' }));
   await openRoom(wyattPage, 'Front Porch');
-  await sendRoomMessage(wyattPage, 'Anybody home?');
+  await sendText(wyattPage, 'Anybody home?');
   await expect(wyattPage.getByLabel('You: Anybody home?')).toBeVisible();
 
   const gracePage = await openApp(await createMember({ displayName: 'Grace' }));
@@ -12,7 +13,7 @@ test('two members chat in a room until one blocks the other', async ({ createMem
   await expect(gracePage.getByLabel('Wyatt: Anybody home?')).toBeVisible();
   await expect(wyattPage.getByRole('button', { name: 'Members, 2 here' })).toBeVisible();
 
-  await sendRoomMessage(gracePage, 'Just me and the dog.');
+  await sendText(gracePage, 'Just me and the dog.');
   await expect(wyattPage.getByLabel('Grace: Just me and the dog.')).toBeVisible();
 
   await gracePage.getByLabel('Wyatt: Anybody home?').click();

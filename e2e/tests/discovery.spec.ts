@@ -1,5 +1,6 @@
 import { PURCHASE_LABEL } from '../support/billing';
-import { dragElement, getButton, getMemberCard, likeMember, openFilters, openLikesSegment } from '../support/discovery';
+import { getButton } from '../support/buttons';
+import { dragElement, getMemberCard, likeMember, openFilters, openLikesSegment } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 

@@ -1,5 +1,6 @@
+import { getButton } from '../support/buttons';
 import { getBubble } from '../support/chat';
-import { getButton, getMemberCard } from '../support/discovery';
+import { getMemberCard } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
 
 test('a gift reaches its recipient as a banner, a message and an entry on My profile', async ({

@@ -1,17 +1,11 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
+import { clickButton } from '../support/buttons';
 import { getBubble, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { createJpeg } from '../support/images';
 import { openTab } from '../support/navigation';
-import {
-  advanceToPhotoStep,
-  choosePhotos,
-  clickButton,
-  DANIEL,
-  waitForUpload,
-  type Basics,
-} from '../support/profileForm';
+import { advanceToPhotoStep, choosePhotos, DANIEL, waitForUpload, type Basics } from '../support/profileForm';
 import { signInByEmail } from '../support/signIn';
 
 const GRACE: Basics = { displayName: 'Grace', birthDate: '1996-07-04', gender: 'Woman', seeking: 'Men' };

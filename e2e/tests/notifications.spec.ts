@@ -1,6 +1,7 @@
 import { openSettings } from '../support/account';
+import { getButton } from '../support/buttons';
 import { test } from '../support/chat';
-import { getButton, likeMember } from '../support/discovery';
+import { likeMember } from '../support/discovery';
 import { expect } from '../support/fixtures';
 
 test('banners and pushes follow Settings, and a tap on a banner opens its screen', async ({

@@ -1,12 +1,6 @@
+import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import {
-  advanceToPhotoStep,
-  choosePhotos,
-  clickButton,
-  DANIEL,
-  fillBasics,
-  waitForUpload,
-} from '../support/profileForm';
+import { advanceToPhotoStep, choosePhotos, DANIEL, fillBasics, waitForUpload } from '../support/profileForm';
 
 const OVERSIZED_BYTE_COUNT = 11 * 1024 * 1024;
 /** A value of `HTMLMediaElement.readyState`. */

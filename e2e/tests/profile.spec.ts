@@ -1,7 +1,8 @@
 import type { OwnProfile } from '../../frontend/src/api/generated/schema';
+import { clickButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import type { Member } from '../support/member';
-import { choosePhotos, clickButton, getSeedPhotoPath, openEditProfile, waitForUpload } from '../support/profileForm';
+import { choosePhotos, getSeedPhotoPath, openEditProfile, waitForUpload } from '../support/profileForm';
 
 const NASHVILLE_GEOHASH = 'dn6m9';
 const DALLAS_GEOHASH = '9vg4m';

@@ -1,11 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { suspendReportedMember, test } from '../support/backoffice';
+import { clickButton } from '../support/buttons';
 import { getBubble, openConversation, sendText } from '../support/chat';
 import { likeMember } from '../support/discovery';
 import { expect } from '../support/fixtures';
 import { openTab } from '../support/navigation';
-import { clickButton } from '../support/profileForm';
 import { readCode, submitAddress, submitCode } from '../support/signIn';
 
 function getMemberButton(page: Page, displayName: string): Locator {

@@ -1,7 +1,8 @@
 import { openSettings } from '../support/account';
 import { DAY_SECONDS, openUpgrade, PURCHASE_LABEL, setStoreOption } from '../support/billing';
+import { getButton } from '../support/buttons';
 import { getBubble, openConversation, sendText, test } from '../support/chat';
-import { getButton, getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
+import { getMemberCard, likeMember, openLikesSegment } from '../support/discovery';
 import { expect } from '../support/fixtures';
 import { openTab } from '../support/navigation';
 

@@ -1,0 +1,9 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function clickButton(page: Page, name: string): Promise<void> {
+  await getButton(page, name).click();
+}
