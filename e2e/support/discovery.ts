@@ -18,9 +18,10 @@ export async function openLikesSegment(page: Page, name: 'Matches' | 'Likes you'
 
 export async function openFilters(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Filters/ }).click();
-  // Playwright would scroll the whole page to reach a control that is still sliding in.
-  await expect(getButton(page, 'Reset')).toBeInViewport();
-  await getButton(page, 'Reset').hover();
+  // Playwright would scroll the sheet's container to reach a control that is still sliding in.
+  const resetButton = getButton(page, 'Reset');
+  await expect(resetButton).toBeInViewport();
+  await (await resetButton.elementHandle())?.waitForElementState('stable');
 }
 
 /** Presses the middle of `element` and moves the pointer by `distanceX`, without releasing it. */
