@@ -8,11 +8,22 @@ test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotio
 
 const MAX_DRAW_CALL_COUNT = 150;
 const TAG_TO_AVATAR_PIXELS = 42;
+/** Two layouts of one view can differ by a fraction of a pixel. A metre in the scene is about 35 pixels. */
+const MAX_TAG_DRIFT_PIXELS = 1;
 
-async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+interface Point {
+  x: number;
+  y: number;
+}
+
+async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
   if (box === null) throw new Error(`${locator} is not rendered`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 test('two members see each other move', async ({ createMember, openApp }) => {
@@ -74,7 +85,7 @@ test('a tap on an avatar opens the profile, and Back returns to the same positio
   await page.getByRole('button', { name: 'Back' }).last().click();
 
   await expect(tag).toBeVisible();
-  await expect.poll(() => getCenter(tag)).toEqual(tagCenter);
+  await expect.poll(async () => getDistance(await getCenter(tag), tagCenter)).toBeLessThan(MAX_TAG_DRIFT_PIXELS);
 });
 
 test('the city recovers from a lost WebGL context', async ({ createMember, openApp }) => {
